@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { countries } from '../countries.ts';
+import { languages } from '../language.ts';
+import { roles } from '../rules/roles.ts';
+import { endpoint } from './endpoint.ts';
+import { country, phone, text, timestamp } from './fields.ts';
+
+export const user = v.object({
+  id: v.string(),
+  email: v.string(),
+  role: v.picklist(['customer', 'staff']),
+  workshopId: v.nullable(v.string()),
+  isDriver: v.boolean(),
+  isManager: v.boolean(),
+  language: v.picklist(languages),
+  name: v.nullable(v.string()),
+  phone: v.nullable(v.string()),
+  country: v.picklist(countries),
+  createdAt: timestamp,
+});
+export type User = v.InferOutput<typeof user>;
+
+export const signedIn = v.object({ token: v.string(), user });
+export type SignedIn = v.InferOutput<typeof signedIn>;
+
+export const contactDetails = v.object({ name: text(1, 100), phone });
+
+export const signOut = endpoint({
+  method: 'POST',
+  path: '/api/auth/sign-out',
+  summary: 'End this session, and stop pushes to this device',
+  access: roles,
+});
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/api/me',
+  summary: 'The signed-in user',
+  access: roles,
+  response: user,
+});
+
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/api/me',
+  summary: 'Change language, country or contact details',
+  access: roles,
+  body: v.partial(
+    v.object({ ...contactDetails.entries, language: v.picklist(languages), country }),
+  ),
+  response: user,
+});

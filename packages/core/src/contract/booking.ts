@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { handovers, returnMethods } from '../rules/order.ts';
+import { endpoint } from './endpoint.ts';
+import { id, instant, text } from './fields.ts';
+import { order } from './orders.ts';
+
+export const faultText = text(10, 1000);
+
+export const bookOrder = endpoint({
+  method: 'POST',
+  path: '/api/orders',
+  summary: 'Book a repair',
+  access: ['customer'],
+  body: v.object({
+    workshopId: id,
+    bikeId: id,
+    fault: faultText,
+    handover: v.picklist(handovers),
+    pickupAddressId: v.nullish(id),
+    pickupWindowStart: v.nullish(instant),
+    pickupWindowEnd: v.nullish(instant),
+    returnMethod: v.picklist(returnMethods),
+    returnAddressId: v.nullish(id),
+  }),
+  response: v.object({
+    ...order.entries,
+    warnings: v.array(v.object({ code: v.string(), message: v.string() })),
+  }),
+  creates: true,
+});

@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+import type { Role } from '../rules/roles.ts';
+
+/** One HTTP route. Validation, access, OpenAPI and the typed client all come from this. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Who gets in. What they then find is limited by their scope. */
+  access: 'public' | readonly Role[];
+  params?: v.GenericSchema;
+  query?: v.GenericSchema;
+  body?: v.GenericSchema;
+  /** Set where the body is a file: its bytes arrive unparsed. */
+  upload?: { maxBytes: number };
+  /** Left out where the answer is 204. */
+  response?: v.GenericSchema;
+  /** Set where the answer is a file: its media type. */
+  download?: string;
+  creates?: true;
+  requiresIdempotencyKey?: true;
+  /** Body fields that must never be stored, not even as a hash. */
+  secretFields?: readonly string[];
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+type Part = 'params' | 'query' | 'body';
+type SchemaOf<E, P extends string> =
+  E extends Record<P, infer S extends v.GenericSchema> ? S : never;
+type PartsOf<E> = Extract<keyof E, Part>;
+
+/** What a client sends. */
+export type Input<E extends Endpoint> = {
+  [P in Exclude<PartsOf<E>, 'query'>]: v.InferInput<SchemaOf<E, P>>;
+} & {
+  [P in Extract<PartsOf<E>, 'query'>]?: v.InferInput<SchemaOf<E, P>>;
+} & (E extends { upload: object } ? { body: Blob | Uint8Array } : unknown);
+
+/** What a handler receives, once validated. */
+export type Parsed<E extends Endpoint> = {
+  [P in PartsOf<E>]: v.InferOutput<SchemaOf<E, P>>;
+} & (E extends { upload: object } ? { body: Uint8Array } : unknown);
+
+export type Answer<E extends Endpoint> = E extends { response: infer S extends v.GenericSchema }
+  ? v.InferOutput<S>
+  : undefined;
+
+type Scalar = string | number | boolean;
+export interface UrlParts {
+  params?: Record<string, Scalar>;
+  query?: Record<string, Scalar | readonly Scalar[] | undefined>;
+}
+
+export function urlOf({ path }: Endpoint, { params = {}, query = {} }: UrlParts = {}): string {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const pairs = Object.entries(query).flatMap(([name, values]) =>
+    [values ?? []].flat().map((value) => `${name}=${encodeURIComponent(value)}`),
+  );
+  return pairs.length > 0 ? `${filled}?${pairs.join('&')}` : filled;
+}
+
+/** Every error's body, sent as `application/problem+json`. */
+export const problemBody = v.object({
+  status: v.number(),
+  code: v.string(),
+  title: v.string(),
+  detail: v.string(),
+  fields: v.optional(v.record(v.string(), v.string())),
+});
+export type ProblemBody = v.InferOutput<typeof problemBody>;

@@ -1,0 +1,107 @@
+import * as v from 'valibot';
+import { fieldMessages } from '../messages/fields.ts';
+import { returnMethods, type Action } from '../rules/order.ts';
+import { roles } from '../rules/roles.ts';
+import { endpoint } from './endpoint.ts';
+import { byId, id, instant, optionalText, text } from './fields.ts';
+import { order } from './orders.ts';
+import { addressInput } from './places.ts';
+import { say } from './validation.ts';
+
+// Every role gets in: the transition table then decides who may do what.
+const orderAction = <const A extends Action, Body extends v.GenericSchema>(
+  action: A,
+  summary: string,
+  body: Body,
+) =>
+  endpoint({
+    method: 'POST',
+    path: `/api/orders/:id/${action}`,
+    summary,
+    access: roles,
+    params: byId,
+    body,
+    response: order,
+    action,
+  });
+
+const nothing = v.object({});
+export const noteText = text(1, 1000);
+const reason = v.object({ reason: noteText });
+const proof = v.object({ photoId: v.nullish(id), occurredAt: v.nullish(instant) });
+export type Proof = v.InferOutput<typeof proof>;
+
+export const appointment = v.pipe(
+  v.object({ driverId: id, start: instant, end: instant }),
+  v.forward(
+    v.check(({ start, end }) => start < end, say(fieldMessages.endAfterStart)),
+    ['end'],
+  ),
+);
+export type Appointment = v.InferOutput<typeof appointment>;
+
+export const accept = orderAction('accept', 'Accept a new order (staff)', nothing);
+export const reject = orderAction('reject', 'Reject an order (staff)', reason);
+export const cancel = orderAction(
+  'cancel',
+  'Cancel an order (the customer, or staff with a reason)',
+  v.object({ reason: optionalText(1000) }),
+);
+export const schedulePickup = orderAction(
+  'schedule-pickup',
+  'Set or move the pickup’s time and driver (staff)',
+  appointment,
+);
+export const switchToDropoff = orderAction(
+  'switch-to-dropoff',
+  'Let the customer bring the bicycle instead (staff)',
+  nothing,
+);
+export const failAttempt = orderAction(
+  'fail-attempt',
+  'Record that a pickup or delivery was in vain (driver)',
+  v.object({ ...reason.entries, ...proof.entries }),
+);
+export const pickUp = orderAction('pick-up', 'Confirm the pickup (driver)', proof);
+export const receive = orderAction('receive', 'Confirm arrival at the workshop (staff)', proof);
+export const noRepair = orderAction('no-repair', 'Return it unrepaired, free (staff)', reason);
+export const startRepair = orderAction('start-repair', 'Mark the repair started (staff)', nothing);
+export const markReady = orderAction('mark-ready', 'Mark the bicycle ready (staff)', nothing);
+export const chooseReturn = orderAction(
+  'choose-return',
+  'Choose delivery or self collection (customer or staff)',
+  v.object({
+    returnMethod: v.picklist(returnMethods),
+    returnAddressId: v.nullish(id),
+    /** An address that the customer has not saved, such as one given on the phone. */
+    returnAddress: v.nullish(addressInput),
+  }),
+);
+export const scheduleReturn = orderAction(
+  'schedule-return',
+  'Set or move the delivery’s time and driver (staff)',
+  appointment,
+);
+export const dispatch = orderAction('dispatch', 'Set out with the bicycle (driver)', proof);
+export const deliver = orderAction('deliver', 'Confirm the delivery (driver)', proof);
+export const handOver = orderAction(
+  'hand-over',
+  'Hand the bicycle over against the customer’s code, or with a note (staff)',
+  v.object({ code: optionalText(20), note: optionalText(1000), ...proof.entries }),
+);
+export const addNote = orderAction(
+  'note',
+  'Put an update on the timeline, such as “waiting for parts” (staff)',
+  v.object({ note: noteText, photoId: v.nullish(id) }),
+);
+export const close = orderAction('close', 'Close it as lost or abandoned (manager)', reason);
+
+export const declineQuote = endpoint({
+  method: 'POST',
+  path: '/api/quotes/:id/decline',
+  summary: 'Decline a quote (the customer, or staff with a note)',
+  access: roles,
+  params: byId,
+  body: v.object({ note: optionalText(1000) }),
+  response: order,
+});

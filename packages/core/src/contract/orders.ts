@@ -1,0 +1,129 @@
+import * as v from 'valibot';
+import {
+  actions,
+  handovers,
+  legKinds,
+  legStates,
+  returnMethods,
+  statuses,
+  steps,
+} from '../rules/order.ts';
+import { roles } from '../rules/roles.ts';
+import { waits } from '../rules/waiting-for.ts';
+import { bikeDetails, bikeTypes } from './bikes.ts';
+import { orderDocument } from './documents.ts';
+import { endpoint } from './endpoint.ts';
+import { byId, pageOf, paging, repeatable, timestamp } from './fields.ts';
+import { payment } from './payments.ts';
+import { addressDetails } from './places.ts';
+import { quote } from './quotes.ts';
+import { workshopCard } from './workshops.ts';
+
+const orderAddress = v.object({ ...addressDetails.entries, distanceKm: v.number() });
+export type OrderAddress = v.InferOutput<typeof orderAddress>;
+
+const statusEvent = v.object({
+  id: v.string(),
+  orderId: v.string(),
+  sequence: v.number(),
+  step: v.picklist(steps),
+  status: v.picklist(statuses),
+  note: v.nullable(v.string()),
+  photoUrl: v.nullable(v.string()),
+  actorId: v.nullable(v.string()),
+  details: v.object({
+    window: v.optional(v.object({ start: timestamp, end: timestamp })),
+    amountOre: v.optional(v.number()),
+    returnMethod: v.optional(v.picklist(returnMethods)),
+  }),
+  /** When it happened. Earlier than `at` for a handover that was confirmed without coverage. */
+  occurredAt: timestamp,
+  at: timestamp,
+});
+export type StatusEvent = v.InferOutput<typeof statusEvent>;
+
+export const leg = v.object({
+  id: v.string(),
+  kind: v.picklist(legKinds),
+  state: v.picklist(legStates),
+  driverId: v.string(),
+  driverName: v.nullable(v.string()),
+  start: timestamp,
+  end: timestamp,
+});
+export type Leg = v.InferOutput<typeof leg>;
+
+const orderHead = {
+  id: v.string(),
+  number: v.number(),
+  customerId: v.string(),
+  workshopId: v.string(),
+  bikeId: v.string(),
+  handover: v.picklist(handovers),
+  returnMethod: v.picklist(returnMethods),
+  status: v.picklist(statuses),
+  waitingFor: v.picklist(waits),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+};
+
+export const orderSummary = v.object({
+  ...orderHead,
+  workshopName: v.string(),
+  bikeLabel: v.string(),
+  bikeType: v.picklist(bikeTypes),
+});
+export type OrderSummary = v.InferOutput<typeof orderSummary>;
+
+export const order = v.object({
+  ...orderHead,
+  workshop: workshopCard,
+  bike: bikeDetails,
+  contact: v.object({
+    name: v.nullable(v.string()),
+    phone: v.nullable(v.string()),
+    email: v.nullable(v.string()),
+  }),
+  fault: v.string(),
+  pickupAddressId: v.nullable(v.string()),
+  pickupAddress: v.nullable(orderAddress),
+  pickupWindowStart: v.nullable(timestamp),
+  pickupWindowEnd: v.nullable(timestamp),
+  returnAddressId: v.nullable(v.string()),
+  returnAddress: v.nullable(orderAddress),
+  returnFeeOre: v.number(),
+  returnFee: v.nullable(v.picklist(['due', 'paid'])),
+  driverId: v.nullable(v.string()),
+  repairStartedAt: v.nullable(timestamp),
+  cancelReason: v.nullable(v.string()),
+  /** Set when a manager closed the order because the bicycle was lost or abandoned. */
+  closeReason: v.nullable(v.string()),
+  /** Only the customer sees it, and shows it when collecting. */
+  collectionCode: v.nullable(v.string()),
+  events: v.array(statusEvent),
+  legs: v.array(leg),
+  quotes: v.array(quote),
+  payments: v.array(payment),
+  documents: v.array(orderDocument),
+  actions: v.array(v.picklist(actions)),
+  returnChoices: v.array(v.picklist(returnMethods)),
+});
+export type Order = v.InferOutput<typeof order>;
+
+export const listOrders = endpoint({
+  method: 'GET',
+  path: '/api/orders',
+  summary: 'The orders in the caller’s scope, newest first',
+  access: roles,
+  query: v.object({ status: repeatable(v.picklist(statuses)), ...paging }),
+  response: pageOf(orderSummary),
+});
+
+export const getOrder = endpoint({
+  method: 'GET',
+  path: '/api/orders/:id',
+  summary: 'One order, with the actions open to the caller',
+  access: roles,
+  params: byId,
+  response: order,
+});

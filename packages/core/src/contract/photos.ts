@@ -1,0 +1,1 @@
+export const photoUrlOf = (photoId: string): string => `/api/photos/${photoId}`;

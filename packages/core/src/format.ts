@@ -1,0 +1,56 @@
+import { workshopTimeZone } from './countries.ts';
+import type { Language, Localized } from './language.ts';
+
+type Time = string | Date;
+export interface TimeSpan {
+  start: string;
+  end: string;
+}
+
+const locales: Localized = { da: 'da-DK', en: 'en-GB', de: 'de-DE' };
+const currencySuffix: Localized = { da: 'kr.', en: 'kr', de: 'DKK' };
+
+function createFormats(language: Language) {
+  const numbers = (options: Intl.NumberFormatOptions) => {
+    const formatter = new Intl.NumberFormat(locales[language], options);
+    return (value: number) => formatter.format(value);
+  };
+  const times = (options: Intl.DateTimeFormatOptions) => {
+    const formatter = new Intl.DateTimeFormat(locales[language], {
+      timeZone: workshopTimeZone,
+      ...options,
+    });
+    return (time: Time) => formatter.format(new Date(time));
+  };
+  const whole = numbers({ maximumFractionDigits: 0 });
+  const tenths = numbers({ maximumFractionDigits: 1 });
+  const hundredths = numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  const day = times({ weekday: 'short', day: 'numeric', month: 'short' });
+  const time = times({ hour: '2-digit', minute: '2-digit' });
+  const hours = ({ start, end }: TimeSpan) => `${time(start)}–${time(end)}`;
+  const kroner = (amount: string) => `${amount}\u00a0${currencySuffix[language]}`;
+
+  return {
+    number: tenths,
+    /** Leaves out `,00`. Columns and documents use `exactMoney`. */
+    money: (ore: number) => kroner((ore % 100 === 0 ? whole : hundredths)(ore / 100)),
+    exactMoney: (ore: number) => kroner(hundredths(ore / 100)),
+    distance: (km: number) => `${(km < 100 ? tenths : whole)(km)}\u00a0km`,
+    date: times({ day: 'numeric', month: 'long', year: 'numeric' }),
+    day,
+    time,
+    dayAndTime: (at: Time) => `${day(at)}, ${time(at)}`,
+    hours,
+    window: (span: TimeSpan) => `${day(span.start)}, ${hours(span)}`,
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;
+const created: Partial<Record<Language, Formats>> = {};
+
+/** Numbers as the language writes them. Times are always the workshop's. */
+export const formatsFor = (language: Language): Formats =>
+  (created[language] ??= createFormats(language));
+
+export const addressText = (address: { line: string; postalCode: string; city: string }) =>
+  `${address.line}, ${address.postalCode} ${address.city}`;

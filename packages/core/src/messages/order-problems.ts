@@ -1,0 +1,37 @@
+import { problem } from '../problem.ts';
+import type { Wait } from '../rules/waiting-for.ts';
+import { waitTexts } from './waits.ts';
+
+export const orderProblems = {
+  wrongState: (wait: Wait) =>
+    problem(409, 'wrong_state', {
+      en: `That is not possible now. ${waitTexts[wait].en}`,
+      da: `Det kan ikke lade sig gøre nu. ${waitTexts[wait].da}`,
+      de: `Das ist jetzt nicht möglich. ${waitTexts[wait].de}`,
+    }),
+  paymentPending: problem(409, 'payment_pending', {
+    en: 'The order is waiting for a payment to be confirmed.',
+    da: 'Ordren venter på, at en betaling bliver bekræftet.',
+    de: 'Der Auftrag wartet auf die Bestätigung einer Zahlung.',
+  }),
+  returnFeeKept: problem(409, 'return_fee_kept', {
+    en: 'The return fee is paid or being paid, so no new quote can be sent.',
+    da: 'Returgebyret er betalt eller ved at blive det, så der kan ikke sendes et nyt tilbud.',
+    de: 'Die Rückliefergebühr ist bezahlt oder in Zahlung. Ein neues Angebot ist nicht möglich.',
+  }),
+  noDelivery: problem(422, 'delivery_not_offered', {
+    en: 'This workshop does not deliver bicycles. Choose self collection.',
+    da: 'Værkstedet leverer ikke cykler. Vælg egen afhentning.',
+    de: 'Diese Werkstatt liefert keine Fahrräder. Wähle Selbstabholung.',
+  }),
+  deliveryNeedsWorkshop: problem(409, 'delivery_needs_workshop', {
+    en: 'Only the workshop can change to delivery now. Give them a call.',
+    da: 'Kun værkstedet kan skifte til levering nu. Ring til dem.',
+    de: 'Jetzt kann nur noch die Werkstatt auf Lieferung umstellen. Ruf dort an.',
+  }),
+  deliveryNotPaid: problem(409, 'delivery_not_paid', {
+    en: 'Delivery can be granted only when an accepted quote included it.',
+    da: 'Levering kan kun gives, når et accepteret tilbud omfattede den.',
+    de: 'Die Lieferung ist nur möglich, wenn ein angenommenes Angebot sie enthielt.',
+  }),
+};

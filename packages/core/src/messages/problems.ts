@@ -1,0 +1,55 @@
+import { problem } from '../problem.ts';
+
+export const problems = {
+  invalidInput: problem(422, 'invalid_input', {
+    en: 'Something needs correcting.',
+    da: 'Noget skal rettes.',
+    de: 'Etwas muss korrigiert werden.',
+  }),
+  unreadableRequest: problem(400, 'unreadable_request', {
+    en: 'The request could not be read. Send valid JSON as application/json.',
+    da: 'Forespørgslen kunne ikke læses. Send gyldig JSON som application/json.',
+    de: 'Die Anfrage war nicht lesbar. Sende gültiges JSON als application/json.',
+  }),
+  signedOut: problem(401, 'signed_out', {
+    en: 'Sign in to continue.',
+    da: 'Log ind for at fortsætte.',
+    de: 'Melde dich an, um fortzufahren.',
+  }),
+  forbidden: problem(403, 'forbidden', {
+    en: 'Your account cannot do this.',
+    da: 'Det kan din konto ikke gøre.',
+    de: 'Das ist mit deinem Konto nicht möglich.',
+  }),
+  notFound: problem(404, 'not_found', {
+    en: 'We could not find that.',
+    da: 'Det kunne vi ikke finde.',
+    de: 'Das konnten wir nicht finden.',
+  }),
+  tooLarge: (limit: string) =>
+    problem(413, 'too_large', {
+      en: `That is too large. The limit is ${limit}.`,
+      da: `Det fylder for meget. Grænsen er ${limit}.`,
+      de: `Das ist zu groß. Die Grenze liegt bei ${limit}.`,
+    }),
+  keyRequired: problem(400, 'idempotency_key_required', {
+    en: 'Send an Idempotency-Key header of 1 to 200 characters.',
+    da: 'Send en Idempotency-Key-header på 1 til 200 tegn.',
+    de: 'Sende einen Idempotency-Key-Header mit 1 bis 200 Zeichen.',
+  }),
+  keyReused: problem(422, 'idempotency_key_reused', {
+    en: 'This Idempotency-Key was already used for another request.',
+    da: 'Denne Idempotency-Key er allerede brugt til en anden forespørgsel.',
+    de: 'Dieser Idempotency-Key wurde schon für eine andere Anfrage verwendet.',
+  }),
+  serverFault: problem(500, 'server_fault', {
+    en: 'Something went wrong on our side. Try again.',
+    da: 'Noget gik galt hos os. Prøv igen.',
+    de: 'Bei uns ist etwas schiefgelaufen. Versuche es noch einmal.',
+  }),
+  unavailable: problem(503, 'unavailable', {
+    en: 'The service is unavailable right now. Try again in a moment.',
+    da: 'Tjenesten er utilgængelig lige nu. Prøv igen om lidt.',
+    de: 'Der Dienst ist gerade nicht erreichbar. Versuche es gleich noch einmal.',
+  }),
+};

@@ -1,0 +1,64 @@
+import type { Localized } from '../language.ts';
+import type { Step } from '../rules/order.ts';
+
+/** A step's line on the timeline, and the title of its notification. */
+export const stepTitles: Record<Step, Localized> = {
+  book: { en: 'Booking received', da: 'Bestilling modtaget', de: 'Buchung eingegangen' },
+  accept: {
+    en: 'Accepted by the workshop',
+    da: 'Bekræftet af værkstedet',
+    de: 'Von der Werkstatt angenommen',
+  },
+  reject: {
+    en: 'Rejected by the workshop',
+    da: 'Afvist af værkstedet',
+    de: 'Von der Werkstatt abgelehnt',
+  },
+  cancel: { en: 'Order cancelled', da: 'Ordren er annulleret', de: 'Auftrag storniert' },
+  'schedule-pickup': { en: 'Pickup scheduled', da: 'Afhentning planlagt', de: 'Abholung geplant' },
+  'switch-to-dropoff': {
+    en: 'Changed to self drop-off',
+    da: 'Ændret til egen aflevering',
+    de: 'Auf Selbstanlieferung geändert',
+  },
+  'fail-attempt': {
+    en: 'The driver came in vain',
+    da: 'Chaufføren kørte forgæves',
+    de: 'Anfahrt war vergeblich',
+  },
+  'pick-up': { en: 'Bicycle picked up', da: 'Cyklen er hentet', de: 'Fahrrad abgeholt' },
+  receive: {
+    en: 'Arrived at the workshop',
+    da: 'Ankommet til værkstedet',
+    de: 'In der Werkstatt angekommen',
+  },
+  'send-quote': { en: 'New quote', da: 'Nyt tilbud', de: 'Neues Angebot' },
+  'decline-quote': { en: 'Quote declined', da: 'Tilbud afslået', de: 'Angebot abgelehnt' },
+  pay: { en: 'Payment received', da: 'Betaling modtaget', de: 'Zahlung eingegangen' },
+  'approve-repair': { en: 'Repair agreed', da: 'Reparation aftalt', de: 'Reparatur beauftragt' },
+  'ask-return-choice': {
+    en: 'No quote accepted',
+    da: 'Intet tilbud accepteret',
+    de: 'Kein Angebot angenommen',
+  },
+  'no-repair': {
+    en: 'Going back without repair',
+    da: 'Sendes retur uden reparation',
+    de: 'Geht ohne Reparatur zurück',
+  },
+  'start-repair': { en: 'Repair started', da: 'Reparationen er i gang', de: 'Reparatur begonnen' },
+  'mark-ready': { en: 'Bicycle ready', da: 'Cyklen er klar', de: 'Fahrrad ist fertig' },
+  'choose-return': { en: 'Return chosen', da: 'Returnering valgt', de: 'Rückgabe gewählt' },
+  'open-collection': { en: 'Ready for collection', da: 'Klar til afhentning', de: 'Abholbereit' },
+  'schedule-return': { en: 'Delivery scheduled', da: 'Levering planlagt', de: 'Lieferung geplant' },
+  dispatch: { en: 'Out for delivery', da: 'Ude til levering', de: 'In Zustellung' },
+  deliver: { en: 'Bicycle delivered', da: 'Cyklen er leveret', de: 'Fahrrad geliefert' },
+  'hand-over': { en: 'Bicycle collected', da: 'Cyklen er udleveret', de: 'Fahrrad übergeben' },
+  note: { en: 'Update from the workshop', da: 'Nyt fra værkstedet', de: 'Neues aus der Werkstatt' },
+  refund: { en: 'Money refunded', da: 'Beløb refunderet', de: 'Betrag erstattet' },
+  close: {
+    en: 'Closed by the workshop',
+    da: 'Lukket af værkstedet',
+    de: 'Von der Werkstatt geschlossen',
+  },
+};

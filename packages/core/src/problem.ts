@@ -1,0 +1,29 @@
+import type { Localized } from './language.ts';
+
+/** A reason to say no. `code` is stable for programs; `text` is for people. */
+export interface Problem {
+  status: number;
+  code: string;
+  text: Localized;
+}
+
+export const problem = (status: number, code: string, text: Localized): Problem => ({
+  status,
+  code,
+  text,
+});
+
+export class Refusal extends Error {
+  readonly problem: Problem;
+  readonly field: string | undefined;
+
+  constructor(reason: Problem, field?: string) {
+    super(reason.text.en);
+    this.problem = reason;
+    this.field = field;
+  }
+}
+
+export function refuse(reason: Problem, field?: string): never {
+  throw new Refusal(reason, field);
+}

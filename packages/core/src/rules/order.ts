@@ -1,0 +1,110 @@
+export const finalStatuses = ['delivered', 'collected', 'cancelled', 'rejected'] as const;
+export const statuses = [
+  'requested',
+  'accepted',
+  'pickup_scheduled',
+  'picked_up',
+  'at_workshop',
+  'quote_sent',
+  'in_repair',
+  'awaiting_return_choice',
+  'ready',
+  'out_for_delivery',
+  'ready_for_collection',
+  ...finalStatuses,
+] as const;
+export type Status = (typeof statuses)[number];
+
+export const handovers = ['pickup', 'self_dropoff'] as const;
+export const returnMethods = ['delivery', 'self_collect'] as const;
+export type ReturnMethod = (typeof returnMethods)[number];
+
+export const actions = [
+  'accept',
+  'reject',
+  'cancel',
+  'schedule-pickup',
+  'switch-to-dropoff',
+  'fail-attempt',
+  'pick-up',
+  'receive',
+  'send-quote',
+  'decline-quote',
+  'pay',
+  'no-repair',
+  'start-repair',
+  'mark-ready',
+  'choose-return',
+  'schedule-return',
+  'dispatch',
+  'deliver',
+  'hand-over',
+  'note',
+  'close',
+] as const;
+export type Action = (typeof actions)[number];
+
+export const automaticSteps = ['approve-repair', 'ask-return-choice', 'open-collection'] as const;
+export type AutomaticStep = (typeof automaticSteps)[number];
+
+/** Everything that can stand on an order's timeline. */
+export const steps = ['book', ...actions, ...automaticSteps, 'refund'] as const;
+export type Step = (typeof steps)[number];
+
+export const quoteStates = ['sent', 'accepted', 'declined', 'withdrawn'] as const;
+export const paymentKinds = ['quote', 'return_fee'] as const;
+export const paymentStates = ['pending', 'succeeded', 'failed', 'refunded'] as const;
+export const legKinds = ['pickup', 'return'] as const;
+export const legStates = ['scheduled', 'under_way', 'done', 'failed', 'cancelled'] as const;
+
+export interface QuoteFacts {
+  id: string;
+  /** Alternatives share a group, of which only one can be paid. */
+  groupId: string;
+  state: (typeof quoteStates)[number];
+  deliveryIncludedOre: number;
+}
+
+interface PaymentFacts {
+  kind: (typeof paymentKinds)[number];
+  state: (typeof paymentStates)[number];
+  quoteId: string | null;
+  applied: boolean;
+}
+
+interface LegFacts {
+  kind: (typeof legKinds)[number];
+  state: (typeof legStates)[number];
+}
+
+/** What the rules need to know about an order. */
+export interface OrderFacts {
+  status: Status;
+  handover: (typeof handovers)[number];
+  returnMethod: ReturnMethod;
+  driverId: string | null;
+  repairStartedAt: string | null;
+  /** How far paid return delivery has come, after every quote was declined. */
+  returnFee: 'due' | 'paid' | null;
+  quotes: readonly QuoteFacts[];
+  payments: readonly PaymentFacts[];
+  legs: readonly LegFacts[];
+}
+
+export const isFinal = (status: Status): boolean => finalStatuses.some((each) => each === status);
+
+export const isOpen = (quote: QuoteFacts): boolean => quote.state === 'sent';
+export const isAccepted = (quote: QuoteFacts): boolean => quote.state === 'accepted';
+export const carriesDelivery = (quote: { deliveryIncludedOre: number }): boolean =>
+  quote.deliveryIncludedOre > 0;
+
+export const pendingPayment = <Payment extends PaymentFacts>(order: {
+  payments: readonly Payment[];
+}): Payment | undefined => order.payments.find((payment) => payment.state === 'pending');
+
+/** The leg that a driver has yet to finish. An order has at most one. */
+export const activeLeg = <Leg extends LegFacts>(order: { legs: readonly Leg[] }): Leg | undefined =>
+  order.legs.find((leg) => leg.state === 'scheduled' || leg.state === 'under_way');
+
+export const deliveryIsPaid = (order: OrderFacts): boolean =>
+  order.quotes.some((quote) => isAccepted(quote) && carriesDelivery(quote));

@@ -1,0 +1,19 @@
+export const roles = ['customer', 'driver', 'staff', 'manager'] as const;
+export type Role = (typeof roles)[number];
+
+/** Those who see the whole workshop. A driver sees only their own legs. */
+export const staffRoles = ['staff', 'manager'] as const;
+export const teamRoles = ['driver', ...staffRoles] as const;
+
+export interface Actor {
+  id: string;
+  role: Role;
+}
+
+export function roleOf(user: { role: string; isDriver: boolean; isManager: boolean }): Role {
+  if (user.role === 'customer') return 'customer';
+  if (user.isManager) return 'manager';
+  return user.isDriver ? 'driver' : 'staff';
+}
+
+export const isStaff = (role: Role): boolean => role === 'staff' || role === 'manager';

@@ -1,0 +1,93 @@
+import { is, type Condition } from './conditions.ts';
+import {
+  isFinal,
+  statuses,
+  type Action,
+  type AutomaticStep,
+  type ReturnMethod,
+  type Status,
+} from './order.ts';
+
+/** `driver` is whoever was assigned the leg, or other staff in their place. */
+export type Party = 'customer' | 'driver' | 'staff' | 'manager';
+
+export interface Transition {
+  action: Action;
+  choice?: ReturnMethod;
+  from: readonly Status[];
+  by: readonly Party[];
+  when?: readonly Condition[];
+  /** Left out where the step keeps the status. */
+  to?: Status;
+}
+
+const active = statuses.filter((status) => !isFinal(status));
+const beforeCustody = ['requested', 'accepted', 'pickup_scheduled'] as const;
+const inCustody = active.filter((status) => !beforeCustody.some((early) => early === status));
+const beforeRepair = [...beforeCustody, 'picked_up', 'at_workshop', 'quote_sent'] as const;
+const quoting = ['quote_sent', 'in_repair'] as const;
+const awaitingPickup = ['accepted', 'pickup_scheduled'] as const;
+
+const chooseDelivery = { action: 'choose-return', choice: 'delivery' } as const;
+const chooseCollection = { action: 'choose-return', choice: 'self_collect' } as const;
+
+/** Decides both what the server allows and which buttons the app shows. */
+// prettier-ignore
+export const transitions: readonly Transition[] = [
+  { action: 'accept',            by: ['staff'],             from: ['requested'],                     to: 'accepted' },
+  { action: 'reject',            by: ['staff'],             from: ['requested', 'accepted'],         to: 'rejected' },
+  { action: 'cancel',            by: ['customer', 'staff'], from: ['requested', 'pickup_scheduled'], to: 'cancelled' },
+
+  { action: 'schedule-pickup',   by: ['staff'],  from: awaitingPickup,       to: 'pickup_scheduled', when: [is.pickup] },
+  { action: 'switch-to-dropoff', by: ['staff'],  from: awaitingPickup,       to: 'accepted',         when: [is.pickup] },
+  { action: 'fail-attempt',      by: ['driver'], from: ['pickup_scheduled'] },
+  { action: 'pick-up',           by: ['driver'], from: ['pickup_scheduled'], to: 'picked_up' },
+  { action: 'receive',           by: ['staff'],  from: ['picked_up'],        to: 'at_workshop' },
+  { action: 'receive',           by: ['staff'],  from: ['accepted'],         to: 'at_workshop',      when: [is.dropoff] },
+
+  { action: 'send-quote',    by: ['staff'],             from: ['at_workshop', 'quote_sent'], to: 'quote_sent' },
+  { action: 'send-quote',    by: ['staff'],             from: ['awaiting_return_choice'],    to: 'quote_sent', when: [is.noFeeKept] },
+  { action: 'send-quote',    by: ['staff'],             from: ['in_repair'] },
+  { action: 'decline-quote', by: ['customer', 'staff'], from: quoting,                    when: [is.quoteOpen] },
+  { action: 'pay',           by: ['customer'],          from: quoting,                    when: [is.noPaymentPending, is.quoteOpen] },
+  { action: 'pay',           by: ['customer'],          from: ['awaiting_return_choice'], when: [is.noPaymentPending, is.feeDue] },
+
+  { action: 'no-repair',    by: ['staff'], from: ['at_workshop'],            to: 'ready' },
+  { action: 'start-repair', by: ['staff'], from: ['in_repair'],                           when: [is.noQuoteOpen, is.repairNotStarted] },
+  { action: 'mark-ready',   by: ['staff'], from: ['in_repair'],              to: 'ready', when: [is.noQuoteOpen] },
+  { action: 'mark-ready',   by: ['staff'], from: ['awaiting_return_choice'], to: 'ready', when: [is.feePaid] },
+
+  { ...chooseDelivery,   by: ['customer', 'staff'], from: [...quoting, 'ready'],      when: [is.noPaymentPending, is.delivery] },
+  { ...chooseDelivery,   by: ['staff'],             from: quoting,                    when: [is.noPaymentPending, is.deliveryOwed] },
+  { ...chooseDelivery,   by: ['customer', 'staff'], from: [...beforeRepair, 'in_repair'], when: [is.noPaymentPending, is.noQuoteAccepted] },
+  { ...chooseDelivery,   by: ['customer'],          from: ['awaiting_return_choice'], when: [is.noPaymentPending] },
+  { ...chooseDelivery,   by: ['staff'],             from: ['awaiting_return_choice'], when: [is.noPaymentPending, is.feeChosen] },
+  { ...chooseDelivery,   by: ['customer'],          from: ['ready_for_collection'],   when: [is.everyQuoteDeclined], to: 'awaiting_return_choice' },
+  { ...chooseDelivery,   by: ['staff'],             from: ['ready_for_collection'],   when: [is.deliveryOwed],       to: 'ready' },
+  { ...chooseCollection, by: ['customer', 'staff'], from: [...beforeRepair, 'in_repair', 'ready'], when: [is.noPaymentPending, is.delivery] },
+  { ...chooseCollection, by: ['customer', 'staff'], from: ['awaiting_return_choice'], when: [is.noPaymentPending],   to: 'ready' },
+
+  { action: 'schedule-return', by: ['staff'],  from: ['ready'],                                        when: [is.delivery] },
+  { action: 'dispatch',        by: ['driver'], from: ['ready'],                to: 'out_for_delivery', when: [is.returnScheduled] },
+  { action: 'deliver',         by: ['driver'], from: ['out_for_delivery'],     to: 'delivered' },
+  { action: 'fail-attempt',    by: ['driver'], from: ['out_for_delivery'],     to: 'ready' },
+  { action: 'hand-over',       by: ['staff'],  from: ['ready_for_collection'], to: 'collected' },
+
+  { action: 'note',  by: ['staff'],   from: active },
+  { action: 'close', by: ['manager'], from: inCustody, to: 'collected', when: [is.noPaymentPending] },
+];
+
+export interface AutomaticTransition {
+  step: AutomaticStep;
+  from: Status;
+  when: readonly Condition[];
+  to: Status;
+}
+
+/** Taken at once, in the transaction of the step that made them possible. */
+// prettier-ignore
+export const automaticTransitions: readonly AutomaticTransition[] = [
+  { step: 'approve-repair',    from: 'quote_sent', to: 'in_repair',              when: [is.noQuoteOpen, is.quoteAccepted] },
+  { step: 'ask-return-choice', from: 'quote_sent', to: 'awaiting_return_choice', when: [is.noQuoteOpen, is.noQuoteAccepted] },
+  { step: 'open-collection',   from: 'ready',      to: 'ready_for_collection',   when: [is.selfCollection] },
+];
