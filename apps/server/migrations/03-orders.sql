@@ -1,0 +1,72 @@
+-- An order keeps its own copies of bicycle, contact and addresses. The ids beside them are no
+-- foreign keys, because the saved originals can be deleted.
+create table orders (
+  id uuid primary key default gen_random_uuid(),
+  number bigint generated always as identity (start with 1001) unique,
+  "customerId" uuid not null references users,
+  "workshopId" uuid not null references workshops,
+  "bikeId" uuid not null,
+  bike jsonb not null,
+  contact jsonb not null,
+  fault text not null,
+  handover text not null check (handover in ('pickup', 'self_dropoff')),
+  "pickupAddressId" uuid,
+  "pickupAddress" jsonb,
+  "pickupWindowStart" timestamptz,
+  "pickupWindowEnd" timestamptz,
+  "returnMethod" text not null check ("returnMethod" in ('delivery', 'self_collect')),
+  "returnAddressId" uuid,
+  "returnAddress" jsonb,
+  "agreedReturnKm" float8 not null default 0,
+  "returnFeeOre" integer not null,
+  "returnFee" text check ("returnFee" in ('due', 'paid')),
+  status text not null default 'requested',
+  "waitingFor" text not null default 'acceptance',
+  "waitingSince" timestamptz not null,
+  "driverId" uuid references users,
+  "repairStartedAt" timestamptz,
+  "cancelReason" text,
+  "closeReason" text,
+  "collectionCode" text not null,
+  "createdAt" timestamptz not null,
+  "updatedAt" timestamptz not null
+);
+create index on orders ("customerId", number);
+create index on orders ("workshopId", number);
+create index on orders ("workshopId", number) where "waitingFor" <> 'nothing';
+
+create table status_events (
+  id uuid not null,
+  "orderId" uuid not null references orders on delete cascade,
+  sequence integer not null,
+  step text not null,
+  status text not null,
+  note text,
+  "photoId" uuid,
+  "actorId" uuid,
+  details jsonb not null,
+  "occurredAt" timestamptz not null,
+  at timestamptz not null,
+  primary key ("orderId", sequence)
+);
+
+-- Who may see a photo besides its owner: those who see the order, down to this audience.
+create table order_photos (
+  "photoId" uuid not null references photos on delete cascade,
+  "orderId" uuid not null references orders on delete cascade,
+  audience text not null check (audience in ('everyone', 'customer_and_staff', 'staff')),
+  primary key ("photoId", "orderId", audience)
+);
+create index on order_photos ("orderId");
+
+create table notifications (
+  id uuid primary key default gen_random_uuid(),
+  sequence bigint generated always as identity,
+  "userId" uuid not null,
+  "orderId" uuid not null references orders on delete cascade,
+  status text not null,
+  title text not null,
+  body text not null,
+  "createdAt" timestamptz not null
+);
+create index on notifications ("userId", sequence);

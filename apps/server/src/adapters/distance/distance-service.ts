@@ -1,0 +1,6 @@
+import type { Position } from '@bike-repair/core/contract/places';
+
+export interface DistanceService {
+  /** Kilometres to each destination. Takes many, so that a routing service needs one call. */
+  kilometres(from: Position, destinations: readonly Position[]): Promise<number[]>;
+}

@@ -1,0 +1,15 @@
+import type { Language } from '@bike-repair/core/language';
+
+/** Plain text only: each mailer lays it out, and escapes it, itself. */
+export interface Mail {
+  to: string;
+  language: Language;
+  subject: string;
+  paragraphs: string[];
+  code?: string;
+  link?: { label: string; url: string };
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}

@@ -1,0 +1,6 @@
+import type { Feature } from '#platform/feature.ts';
+import { savedBikeRoutes } from './saved-bikes.ts';
+
+export { findOwnBike } from './saved-bikes.ts';
+
+export const bikes: Feature = { routes: savedBikeRoutes };

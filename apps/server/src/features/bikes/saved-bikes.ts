@@ -1,0 +1,41 @@
+import { addBike, listBikes, type Bike } from '@bike-repair/core/contract/bikes';
+import { photoUrlOf } from '@bike-repair/core/contract/photos';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { requireOwnPhotos } from '#features/photos/index.ts';
+import { newestFirst, toPageBySequence } from '#platform/database/paging.ts';
+import { only, query, sql } from '#platform/database/query.ts';
+import { route, type CallerContext } from '#platform/http/route.ts';
+
+const columns = sql`id, "ownerId", label, type, brand, ${photoUrlOf('')} || "photoId" as "photoUrl"`;
+
+export async function findOwnBike({ db, caller }: CallerContext, id: string, field?: string) {
+  const [bike] = await query<Bike & { photoId: string | null }>(
+    db,
+    sql`select ${columns}, "photoId" from bikes where id = ${id} and "ownerId" = ${caller.id}`,
+  );
+  return bike ?? refuse(problems.notFound, field);
+}
+
+export const savedBikeRoutes = [
+  route(listBikes, async ({ db, caller, query: paging }) => {
+    const rows = await query<Bike & { sequence: number }>(
+      db,
+      sql`select ${columns}, sequence from bikes
+        where "ownerId" = ${caller.id} and ${newestFirst(sql`sequence`, paging)}`,
+    );
+    return toPageBySequence(rows, paging);
+  }),
+
+  route(addBike, async (context) => {
+    const { label, type, brand, photoId = null } = context.body;
+    if (photoId) await requireOwnPhotos(context, [photoId], 'photoId');
+    return only(
+      await query<Bike>(
+        context.db,
+        sql`insert into bikes ("ownerId", label, type, brand, "photoId")
+          values (${context.caller.id}, ${label}, ${type}, ${brand}, ${photoId}) returning ${columns}`,
+      ),
+    );
+  }),
+];

@@ -1,0 +1,22 @@
+import type { Feature } from '#platform/feature.ts';
+import { accounts } from './accounts/index.ts';
+import { bikes } from './bikes/index.ts';
+import { booking } from './booking/index.ts';
+import { orders } from './orders/index.ts';
+import { places } from './places/index.ts';
+import { quotes } from './quotes/index.ts';
+import { service } from './service/index.ts';
+import { transport } from './transport/index.ts';
+
+export const features: readonly Feature[] = [
+  accounts,
+  bikes,
+  booking,
+  orders,
+  places,
+  quotes,
+  service,
+  transport,
+];
+
+export const jobs = features.flatMap((feature) => feature.jobs ?? []);

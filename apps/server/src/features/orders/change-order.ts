@@ -1,0 +1,50 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import type { Endpoint } from '@bike-repair/core/contract/endpoint';
+import type { Action } from '@bike-repair/core/rules/order';
+import { decide, type Command } from '@bike-repair/core/rules/order-flow';
+import { attachPhotos } from '#features/photos/index.ts';
+import { route, type CallerContext, type Context, type Route } from '#platform/http/route.ts';
+import { loadOrder, lockOrder, type StoredOrder } from './load-order.ts';
+import { recordStep, type StepEffects } from './record-step.ts';
+import { viewOrder } from './view-order.ts';
+
+export interface Effects extends StepEffects {
+  /** Writes to the order's quotes, payments, legs or documents, after which it is read again. */
+  write?: () => Promise<unknown>;
+}
+
+type Plan = (order: StoredOrder) => Effects | Promise<Effects>;
+
+/** Carries out a person's command, if the transition table allows it. */
+export async function changeOrder(
+  context: CallerContext,
+  orderId: string,
+  command: Command,
+  plan: Plan,
+): Promise<Order> {
+  const locked = await lockOrder(context, orderId);
+  const to = decide(locked, context.caller, command);
+  const { write, ...effects } = await plan(locked);
+
+  const photoIds = effects.photoId ? [effects.photoId] : [];
+  await attachPhotos(context, { orderId, photoIds, audience: 'everyone', field: 'photoId' });
+  await write?.();
+  const current = write ? await loadOrder(context, orderId) : locked;
+
+  const changed = await recordStep(context, current, { ...effects, step: command.action, to });
+  return viewOrder(changed, context.caller);
+}
+
+/** Serves one of the contract's order actions. */
+export function actionRoute<E extends Endpoint & { action: Action }>(
+  endpoint: E,
+  plan: (context: Context<E>, order: StoredOrder) => ReturnType<Plan> = () => ({}),
+): Route {
+  return route(endpoint, (context) => {
+    const signedIn = context as unknown as CallerContext & { params: { id: string } };
+    const command = { action: endpoint.action };
+    return changeOrder(signedIn, signedIn.params.id, command, (order) =>
+      plan(context, order),
+    ) as never;
+  });
+}

@@ -1,0 +1,13 @@
+import type { Feature } from '#platform/feature.ts';
+import { readRoutes } from './read-orders.ts';
+import { workshopActionRoutes } from './workshop-actions.ts';
+
+export { actionRoute, changeOrder, type Effects } from './change-order.ts';
+export { loadOrder, lockOrder, type StoredOrder } from './load-order.ts';
+export { fieldRequired } from './messages.ts';
+export { orderChannel, refreshScreens, type OrderChange } from './order-changed.ts';
+export { summaryColumns } from './read-orders.ts';
+export { recordStep } from './record-step.ts';
+export { viewOrder } from './view-order.ts';
+
+export const orders: Feature = { routes: [...readRoutes, ...workshopActionRoutes] };

@@ -1,0 +1,23 @@
+import type { Localized } from '@bike-repair/core/language';
+import { fieldMessages } from '@bike-repair/core/messages/fields';
+import { problem } from '@bike-repair/core/problem';
+
+export const fieldRequired = problem(422, 'invalid_input', fieldMessages.required);
+
+export const codeOrNoteRequired = problem(422, 'code_or_note_required', {
+  en: 'Enter the code that the customer shows, or a note on why there is none.',
+  da: 'Skriv koden, som kunden viser, eller en note om, hvorfor den mangler.',
+  de: 'Gib den vorgezeigten Code ein oder notiere, warum es keinen gibt.',
+});
+
+export const wrongCollectionCode = problem(422, 'wrong_collection_code', {
+  en: 'That is not this order’s code.',
+  da: 'Det er ikke koden til denne ordre.',
+  de: 'Das ist nicht der Code dieses Auftrags.',
+});
+
+export const replaceQuoteHint: Localized = {
+  en: 'An open quote no longer fits the return. Replace it.',
+  da: 'Et åbent tilbud passer ikke længere til returneringen. Erstat det.',
+  de: 'Ein offenes Angebot passt nicht mehr zur Rückgabe. Ersetze es.',
+};

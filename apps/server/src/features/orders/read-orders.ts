@@ -1,0 +1,30 @@
+import { getOrder, listOrders, type OrderSummary } from '@bike-repair/core/contract/orders';
+import { orderScope } from '#platform/auth/scope.ts';
+import { newestFirst, toPage } from '#platform/database/paging.ts';
+import { empty, query, sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
+import { loadOrder } from './load-order.ts';
+import { viewOrder } from './view-order.ts';
+
+/** An `OrderSummary`'s columns, from `orders o`. */
+export const summaryColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId",
+  o.handover, o."returnMethod", o.status, o."waitingFor",
+  iso(o."createdAt") as "createdAt", iso(o."updatedAt") as "updatedAt",
+  o.bike ->> 'label' as "bikeLabel", o.bike ->> 'type' as "bikeType",
+  (select name from workshops where id = o."workshopId") as "workshopName"`;
+
+export const readRoutes = [
+  route(listOrders, async ({ db, caller, query: filter }) => {
+    const inStatus = filter.status.length > 0 ? sql`and o.status = any(${filter.status})` : empty;
+    const rows = await query<OrderSummary>(
+      db,
+      sql`select ${summaryColumns} from orders o
+        where ${orderScope(caller)} ${inStatus} and ${newestFirst(sql`o.number`, filter)}`,
+    );
+    return toPage(rows, filter, (order) => order.number);
+  }),
+
+  route(getOrder, async (context) =>
+    viewOrder(await loadOrder(context, context.params.id), context.caller),
+  ),
+];

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import type { StatusEvent } from '@bike-repair/core/contract/orders';
+import { photoUrlOf } from '@bike-repair/core/contract/photos';
+import type { Status, Step } from '@bike-repair/core/rules/order';
+import { automaticTransitionOf } from '@bike-repair/core/rules/order-flow';
+import { waitingFor } from '@bike-repair/core/rules/waiting-for';
+import { query, sql } from '#platform/database/query.ts';
+import { announceStep } from './announce-step.ts';
+import type { Acting, StoredOrder } from './load-order.ts';
+import { orderChanged } from './order-changed.ts';
+
+/** What a step does besides moving the status. */
+export interface StepEffects {
+  /** New values for the order's own columns. */
+  changes?: Partial<
+    Pick<
+      StoredOrder,
+      | 'handover'
+      | 'returnMethod'
+      | 'returnAddressId'
+      | 'returnAddress'
+      | 'agreedReturnKm'
+      | 'returnFee'
+      | 'driverId'
+      | 'repairStartedAt'
+      | 'cancelReason'
+      | 'closeReason'
+    >
+  >;
+  note?: string | null;
+  photoId?: string | null | undefined;
+  occurredAt?: string | null | undefined;
+  details?: StatusEvent['details'];
+}
+
+interface TakenStep extends StepEffects {
+  step: Step;
+  to?: Status;
+}
+
+/**
+ * The one function that changes an order. It writes the order, its event and its notifications,
+ * then takes the automatic step that follows, if any. The order must be locked, and read after
+ * the step's own writes to quotes, payments and legs.
+ */
+export async function recordStep(
+  acting: Acting,
+  before: StoredOrder,
+  taken: TakenStep,
+): Promise<StoredOrder> {
+  const now = acting.clock.now().toISOString();
+  const { step, to: status = before.status, photoId = null } = taken;
+  const event: StatusEvent = {
+    id: randomUUID(),
+    orderId: before.id,
+    sequence: before.events.length + 1,
+    step,
+    status,
+    note: taken.note ?? null,
+    photoUrl: photoId && photoUrlOf(photoId),
+    actorId: acting.caller?.id ?? null,
+    details: taken.details ?? {},
+    occurredAt: taken.occurredAt && taken.occurredAt < now ? taken.occurredAt : now,
+    at: now,
+  };
+  const order = {
+    ...before,
+    ...taken.changes,
+    status,
+    updatedAt: now,
+    events: [...before.events, event],
+  };
+  order.waitingFor = waitingFor(order);
+  if (order.waitingFor !== before.waitingFor) order.waitingSince = now;
+  await save(acting, order, event, photoId);
+
+  const next = automaticTransitionOf(order);
+  await announceStep(acting, order, event, {
+    // One push is enough when a payment or an answer moves the order on at once.
+    tellCustomer: status !== before.status || !next,
+  });
+  if (!next) return order;
+  return recordStep({ ...acting, caller: undefined }, order, {
+    step: next.step,
+    to: next.to,
+    // The return fee is payable only after a fresh choice of delivery.
+    changes: next.to === 'awaiting_return_choice' ? { returnFee: null } : {},
+  });
+}
+
+async function save(
+  { db }: Acting,
+  order: StoredOrder,
+  event: StatusEvent,
+  photoId: string | null,
+) {
+  await query(
+    db,
+    sql`with changed as (
+        update orders set status = ${order.status}, "waitingFor" = ${order.waitingFor},
+          "waitingSince" = ${order.waitingSince}, handover = ${order.handover},
+          "returnMethod" = ${order.returnMethod}, "returnAddressId" = ${order.returnAddressId},
+          "returnAddress" = ${order.returnAddress}, "agreedReturnKm" = ${order.agreedReturnKm},
+          "returnFee" = ${order.returnFee}, "driverId" = ${order.driverId},
+          "repairStartedAt" = ${order.repairStartedAt}, "cancelReason" = ${order.cancelReason},
+          "closeReason" = ${order.closeReason}, "updatedAt" = ${order.updatedAt}
+        where id = ${order.id}
+      ), recorded as (
+        insert into status_events
+          (id, "orderId", sequence, step, status, note, "photoId", "actorId", details, "occurredAt", at)
+        values (${event.id}, ${order.id}, ${event.sequence}, ${event.step}, ${event.status}, ${event.note},
+          ${photoId}, ${event.actorId}, ${event.details}, ${event.occurredAt}, ${event.at})
+      )
+      select ${orderChanged(order)}`,
+  );
+}

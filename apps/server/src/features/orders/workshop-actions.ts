@@ -1,0 +1,37 @@
+import {
+  accept,
+  addNote,
+  handOver,
+  markReady,
+  reject,
+  startRepair,
+} from '@bike-repair/core/contract/order-actions';
+import { refuse } from '@bike-repair/core/problem';
+import { actionRoute } from './change-order.ts';
+import { codeOrNoteRequired, wrongCollectionCode } from './messages.ts';
+
+export const workshopActionRoutes = [
+  actionRoute(accept, (_, order) => ({
+    changes: { agreedReturnKm: order.returnAddress?.distanceKm ?? 0 },
+  })),
+
+  actionRoute(reject, ({ body }) => ({
+    note: body.reason,
+    changes: { cancelReason: body.reason },
+  })),
+
+  actionRoute(startRepair, ({ clock }) => ({
+    changes: { repairStartedAt: clock.now().toISOString() },
+  })),
+
+  actionRoute(markReady),
+
+  actionRoute(addNote, ({ body }) => body),
+
+  actionRoute(handOver, ({ body: { code, ...handover } }, order) => {
+    if (!code && !handover.note) refuse(codeOrNoteRequired, 'code');
+    if (code && code.replace(/\s/g, '') !== order.collectionCode)
+      refuse(wrongCollectionCode, 'code');
+    return handover;
+  }),
+];

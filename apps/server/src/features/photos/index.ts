@@ -1,0 +1,1 @@
+export { attachPhotos, requireOwnPhotos } from './attach-photos.ts';

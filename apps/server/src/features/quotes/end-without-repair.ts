@@ -1,0 +1,19 @@
+import { close, noRepair } from '@bike-repair/core/contract/order-actions';
+import { actionRoute } from '#features/orders/index.ts';
+import { callOffLeg } from '#features/transport/index.ts';
+
+export const endWithoutRepairRoutes = [
+  actionRoute(noRepair, ({ body }) => ({ note: body.reason })),
+
+  actionRoute(close, (context, order) => ({
+    note: context.body.reason,
+    changes: { closeReason: context.body.reason },
+    async write() {
+      await callOffLeg(context, order).write?.();
+      await context
+        .db('quotes')
+        .where({ orderId: order.id, state: 'sent' })
+        .update({ state: 'withdrawn' });
+    },
+  })),
+];

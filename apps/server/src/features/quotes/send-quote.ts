@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { photoUrlOf } from '@bike-repair/core/contract/photos';
+import { sendQuote, type Quote } from '@bike-repair/core/contract/quotes';
+import { limits } from '@bike-repair/core/limits';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { groupIdOf, quoteTotal, whyNotSendable } from '@bike-repair/core/rules/quotes';
+import { changeOrder, type StoredOrder } from '#features/orders/index.ts';
+import { attachPhotos } from '#features/photos/index.ts';
+import { only } from '#platform/database/query.ts';
+import { route, type Context } from '#platform/http/route.ts';
+import { totalTooHigh } from './messages.ts';
+
+type Sending = Context<typeof sendQuote>;
+
+function draftQuote({ body, clock }: Sending, order: StoredOrder): Quote {
+  const { items, deliveryIncludedOre } = body;
+  const named = (field: 'alternativeTo' | 'replaces') =>
+    body[field]
+      ? (order.quotes.find(({ id }) => id === body[field]) ?? refuse(problems.notFound, field))
+      : undefined;
+  const draft = {
+    deliveryIncludedOre,
+    alternativeTo: named('alternativeTo'),
+    replaces: named('replaces'),
+  };
+  const totalOre = quoteTotal(body);
+  if (totalOre > limits.amountOre) refuse(totalTooHigh, 'items');
+  const reason = whyNotSendable(order, draft);
+  if (reason) refuse(reason);
+
+  const id = randomUUID();
+  return {
+    id,
+    orderId: order.id,
+    number: order.quotes.length + 1,
+    groupId: groupIdOf(draft) ?? id,
+    replaces: draft.replaces?.id ?? null,
+    items,
+    deliveryIncludedOre,
+    totalOre,
+    state: 'sent',
+    photos: body.photos.map(photoUrlOf),
+    sentAt: clock.now().toISOString(),
+    answeredAt: null,
+  };
+}
+
+async function saveQuote(context: Sending, quote: Quote): Promise<void> {
+  const { db, body } = context;
+  await attachPhotos(context, {
+    orderId: quote.orderId,
+    photoIds: body.photos,
+    audience: 'customer_and_staff',
+    field: 'photos',
+  });
+  if (quote.replaces)
+    await db('quotes').where({ id: quote.replaces }).update({ state: 'withdrawn' });
+  await db('quotes').insert({ ...quote, items: JSON.stringify(quote.items) });
+}
+
+export const sendQuoteRoute = route(sendQuote, async (context) => {
+  const { quotes } = await changeOrder(
+    context,
+    context.params.id,
+    { action: 'send-quote' },
+    (order) => {
+      const quote = draftQuote(context, order);
+      return {
+        write: () => saveQuote(context, quote),
+        changes: { returnFee: null },
+        details: { amountOre: quote.totalOre },
+      };
+    },
+  );
+  return only(quotes.slice(-1));
+});

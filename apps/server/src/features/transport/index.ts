@@ -1,0 +1,7 @@
+import type { Feature } from '#platform/feature.ts';
+import { chooseReturnRoute } from './choose-return.ts';
+import { legActionRoutes } from './leg-actions.ts';
+
+export { callOffLeg } from './legs.ts';
+
+export const transport: Feature = { routes: [...legActionRoutes, chooseReturnRoute] };

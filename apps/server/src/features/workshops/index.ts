@@ -1,0 +1,1 @@
+export { findWorkshop, offersPickup, type WorkshopRow } from './workshop.ts';

@@ -1,0 +1,34 @@
+import type { Skill, WorkshopCard } from '@bike-repair/core/contract/workshops';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { query, sql, type Sql } from '#platform/database/query.ts';
+import type { Services } from '#platform/services.ts';
+
+export interface WorkshopRow extends WorkshopCard {
+  skills: Skill[];
+  returnFeeOre: number;
+  openingHours: string;
+  closedDates: string[];
+  pickupsPerWindow: number | null;
+  pickupsPaused: boolean;
+  searchPaused: boolean;
+  vatNumber: string | null;
+  vatPercent: number;
+  paymentAccountId: string | null;
+  paymentAccountReady: boolean;
+  active: boolean;
+}
+
+/** Which workshops take bookings, as a condition on `workshops w`. */
+export const isBookable = (_: Services): Sql => sql`w.active and w."vatNumber" is not null`;
+
+export const offersPickup = (workshop: WorkshopRow): boolean =>
+  workshop.insurance !== null && workshop.pickupRadiusKm > 0 && !workshop.pickupsPaused;
+
+export async function findWorkshop(services: Services, id: string, field?: string) {
+  const [workshop] = await query<WorkshopRow & { bookable: boolean }>(
+    services.db,
+    sql`select w.*, ${isBookable(services)} as bookable from workshops w where id = ${id}`,
+  );
+  return workshop ?? refuse(problems.notFound, field);
+}

@@ -1,0 +1,16 @@
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { sql, type Sql } from '../database/query.ts';
+import type { Caller } from './sessions.ts';
+
+/** The orders that a caller may see, as a condition on `orders o`. Every order query starts here. */
+export function orderScope(caller: Caller): Sql {
+  if (caller.role === 'customer') return sql`o."customerId" = ${caller.id}`;
+  const ofWorkshop = sql`o."workshopId" = ${caller.workshopId}`;
+  if (caller.role !== 'driver') return ofWorkshop;
+  return sql`${ofWorkshop} and exists (select from legs
+    where legs."orderId" = o.id and legs."driverId" = ${caller.id})`;
+}
+
+export const workshopIdOf = (caller: Caller): string =>
+  caller.workshopId ?? refuse(problems.forbidden);

@@ -1,0 +1,24 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { runMigrations } from 'graphile-worker';
+import type { Knex } from 'knex';
+import { workerLogger } from '../jobs.ts';
+import { paths } from '../paths.ts';
+import type { Services } from '../services.ts';
+
+const sqlFiles: Knex.MigrationSource<string> = {
+  getMigrations: async () => (await readdir(paths.migrations)).sort(),
+  getMigrationName: (file) => file,
+  async getMigration(file) {
+    const statements = await readFile(join(paths.migrations, file), 'utf8');
+    return {
+      up: (db) => db.raw(statements),
+      down: () => Promise.reject(new Error('Migrations only run forward: restore a backup')),
+    };
+  },
+};
+
+export async function migrate({ db, config, log }: Services): Promise<void> {
+  await runMigrations({ connectionString: config.databaseUrl, logger: workerLogger(log) });
+  await db.migrate.latest({ migrationSource: sqlFiles });
+}

@@ -1,0 +1,76 @@
+import { createHash } from 'node:crypto';
+import type { Endpoint } from '@bike-repair/core/contract/endpoint';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import type { FastifyRequest } from 'fastify';
+import { only, query, sql } from '../database/query.ts';
+import type { CallerContext } from './route.ts';
+
+export interface Attempt {
+  key: string;
+  fingerprint: Buffer;
+}
+
+export interface StoredAnswer {
+  status: number;
+  body: string | null;
+}
+
+/** Thrown to leave the handler when its key has been answered before. */
+export class Replay extends Error {
+  readonly answer: StoredAnswer;
+
+  constructor(answer: StoredAnswer) {
+    super('Answered before');
+    this.answer = answer;
+  }
+}
+
+export function attemptOf(request: FastifyRequest, endpoint: Endpoint, body: unknown) {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined && !endpoint.requiresIdempotencyKey) return undefined;
+  if (typeof key !== 'string' || key === '' || key.length > 200) refuse(problems.keyRequired);
+
+  const withoutSecrets = (field: string, value: unknown) =>
+    endpoint.secretFields?.includes(field) ? undefined : value;
+  const content = body instanceof Uint8Array ? body : JSON.stringify(body ?? {}, withoutSecrets);
+  const fingerprint = createHash('sha256')
+    .update(request.method + request.url)
+    .update(content);
+  return { key, fingerprint: fingerprint.digest() } satisfies Attempt;
+}
+
+/** A concurrent request with the same key waits here until the first one has committed. */
+export async function claim(context: CallerContext, attempt: Attempt, answer?: StoredAnswer) {
+  const { db, clock, caller } = context;
+  const claimed = await query(
+    db,
+    sql`insert into idempotency_keys ("userId", key, fingerprint, status, body, "createdAt")
+      values (${caller.id}, ${attempt.key}, ${attempt.fingerprint},
+        ${answer?.status ?? null}, ${answer?.body ?? null}, ${clock.now()})
+      on conflict do nothing returning key`,
+  );
+  if (claimed.length > 0) return;
+
+  const earlier = only(
+    await query<StoredAnswer & { fingerprint: Buffer }>(
+      db,
+      sql`select fingerprint, status, body from idempotency_keys
+        where "userId" = ${caller.id} and key = ${attempt.key}`,
+    ),
+  );
+  if (!earlier.fingerprint.equals(attempt.fingerprint)) refuse(problems.keyReused);
+  throw new Replay(earlier);
+}
+
+export async function remember(
+  { db, caller }: CallerContext,
+  { key }: Attempt,
+  answer: StoredAnswer,
+) {
+  await query(
+    db,
+    sql`update idempotency_keys set status = ${answer.status}, body = ${answer.body}
+      where "userId" = ${caller.id} and key = ${key}`,
+  );
+}

@@ -1,0 +1,48 @@
+import type { Answer, Endpoint, Parsed } from '@bike-repair/core/contract/endpoint';
+import type { Language } from '@bike-repair/core/language';
+import type { FastifyRequest } from 'fastify';
+import type { Caller } from '../auth/sessions.ts';
+import type { Services } from '../services.ts';
+
+export interface CallerContext extends Services {
+  caller: Caller;
+}
+
+export interface Download {
+  bytes: Uint8Array;
+  fileName: string;
+}
+
+export type Context<E extends Endpoint> = Parsed<E> &
+  (E['access'] extends 'public' ? Services : CallerContext) & {
+    language: Language;
+    request: FastifyRequest;
+  };
+
+type Result<E extends Endpoint> = E extends { download: string }
+  ? Download
+  : E extends { response: object }
+    ? Answer<E>
+    : unknown;
+type Handler<E extends Endpoint> = (context: Context<E>) => Promise<Result<E>> | Result<E>;
+type Commit<E extends Endpoint> = (work: Handler<E>) => Promise<Result<E>>;
+
+export interface Route {
+  endpoint: Endpoint;
+  handle: (context: never, commit: never) => unknown;
+}
+
+/**
+ * For work that must partly happen outside the transaction, such as calling the payment provider.
+ * `commit` runs its part once per idempotency key. On a repeat, nothing after it runs either.
+ */
+export const stagedRoute = <E extends Endpoint>(
+  endpoint: E,
+  handle: (context: Context<E>, commit: Commit<E>) => Promise<Result<E>> | Result<E>,
+): Route => ({ endpoint, handle });
+
+/** A signed-in change runs in one transaction, once per idempotency key. */
+export const route = <E extends Endpoint>(endpoint: E, handle: Handler<E>): Route =>
+  stagedRoute(endpoint, (context, commit) =>
+    endpoint.method === 'GET' || endpoint.access === 'public' ? handle(context) : commit(handle),
+  );

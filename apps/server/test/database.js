@@ -1,0 +1,55 @@
+import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { chmod, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { pino } from 'pino';
+import { localAdapters } from '#adapters/local.ts';
+import { systemClock } from '#platform/clock.ts';
+import { connect } from '#platform/database/connect.ts';
+import { startPrivatePostgres } from '#platform/database/private-postgres.ts';
+import { prepareDatabase } from '#server.ts';
+
+export function servicesFor(databaseUrl, { clock = systemClock, config } = {}) {
+  const db = connect(databaseUrl);
+  const secret = createSecretKey(randomBytes(32));
+  return {
+    db,
+    clock,
+    log: pino({ level: process.env.LOG_LEVEL ?? 'error' }),
+    config: { demo: false, databaseUrl, secret, publicUrl: 'http://127.0.0.1', ...config },
+    ...localAdapters({ db, clock }),
+  };
+}
+
+/** Makes a database on the run's PostgreSQL: a copy of the migrated one, unless told otherwise. */
+export async function createDatabase({ name = randomUUID(), template = 'migrated' } = {}) {
+  const url = new URL(process.env.TEST_POSTGRES_URL);
+  const admin = new pg.Client(url.href);
+  await admin.connect();
+  await admin.query(`create database "${name}" template "${template}"`);
+  await admin.end();
+  url.pathname = name;
+  return url.href;
+}
+
+/** Starts one PostgreSQL for a whole test run. Returns the function that removes it. */
+export async function startTestPostgres() {
+  const folder = await mkdtemp(join(tmpdir(), 'bike-repair-test-'));
+  await chmod(folder, 0o755);
+  const postgres = await startPrivatePostgres(folder, { fsync: 'off', max_connections: '200' });
+  process.env.TEST_POSTGRES_URL = postgres.url;
+  const stop = async () => {
+    await postgres.stop();
+    await rm(folder, { recursive: true });
+  };
+
+  const services = servicesFor(await createDatabase({ name: 'migrated', template: 'template0' }));
+  try {
+    await prepareDatabase(services).finally(() => services.db.destroy());
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return stop;
+}
