@@ -4,8 +4,10 @@ import { bikes } from './bikes/index.ts';
 import { booking } from './booking/index.ts';
 import { orders } from './orders/index.ts';
 import { places } from './places/index.ts';
+import { priceList } from './price-list/index.ts';
 import { quotes } from './quotes/index.ts';
 import { service } from './service/index.ts';
+import { team } from './team/index.ts';
 import { transport } from './transport/index.ts';
 
 export const features: readonly Feature[] = [
@@ -14,8 +16,10 @@ export const features: readonly Feature[] = [
   booking,
   orders,
   places,
+  priceList,
   quotes,
   service,
+  team,
   transport,
 ];
 
