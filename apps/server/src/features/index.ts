@@ -1,6 +1,7 @@
 import type { Feature } from '#platform/feature.ts';
 import { accounts } from './accounts/index.ts';
 import { bikes } from './bikes/index.ts';
+import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
 import { orders } from './orders/index.ts';
 import { places } from './places/index.ts';
@@ -13,6 +14,7 @@ import { transport } from './transport/index.ts';
 export const features: readonly Feature[] = [
   accounts,
   bikes,
+  board,
   booking,
   orders,
   places,

@@ -106,5 +106,5 @@ export const pendingPayment = <Payment extends PaymentFacts>(order: {
 export const activeLeg = <Leg extends LegFacts>(order: { legs: readonly Leg[] }): Leg | undefined =>
   order.legs.find((leg) => leg.state === 'scheduled' || leg.state === 'under_way');
 
-export const deliveryIsPaid = (order: OrderFacts): boolean =>
+export const deliveryIsPaid = (order: Pick<OrderFacts, 'quotes'>): boolean =>
   order.quotes.some((quote) => isAccepted(quote) && carriesDelivery(quote));

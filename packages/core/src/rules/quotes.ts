@@ -18,6 +18,9 @@ export interface QuoteDraft {
   replaces?: QuoteFacts | undefined;
 }
 
+/** All that decides whether a quote can be paid. */
+export type QuotedOrder = Pick<OrderFacts, 'handover' | 'returnMethod' | 'quotes'>;
+
 export const quoteTotal = (quote: {
   items: readonly { amountOre: number }[];
   deliveryIncludedOre: number;
@@ -34,10 +37,10 @@ export const openAlternativesTo = <Quote extends QuoteFacts>(
     (other) => other.groupId === quote.groupId && other.id !== quote.id && isOpen(other),
   );
 
-const hasTransport = (order: OrderFacts) =>
+const hasTransport = (order: QuotedOrder) =>
   order.handover === 'pickup' || order.returnMethod === 'delivery';
 
-const groupIsPaid = (order: OrderFacts, groupId: string | undefined) =>
+const groupIsPaid = (order: QuotedOrder, groupId: string | undefined) =>
   order.quotes.some((quote) => quote.groupId === groupId && isAccepted(quote));
 
 /** A quote is answered once, and not while its payment is under way. */
@@ -77,7 +80,7 @@ function whyDeliveryIsWrong(order: OrderFacts, draft: QuoteDraft): Problem | und
   return missing ? quoteProblems.deliveryMissing : undefined;
 }
 
-export function whyNotPayable(order: OrderFacts, quote: QuoteFacts): Problem | undefined {
+export function whyNotPayable(order: QuotedOrder, quote: QuoteFacts): Problem | undefined {
   if (!isOpen(quote)) return quoteProblems.notOpen;
   if (groupIsPaid(order, quote.groupId)) return quoteProblems.alternativePaid;
   if (carriesDelivery(quote)) {
@@ -91,7 +94,7 @@ export function whyNotPayable(order: OrderFacts, quote: QuoteFacts): Problem | u
 
 /** Open quotes that the return no longer fits, and that staff must therefore replace. */
 export const misfitQuotes = <Quote extends QuoteFacts>(
-  order: OrderFacts & { quotes: readonly Quote[] },
+  order: QuotedOrder & { quotes: readonly Quote[] },
 ): Quote[] =>
   (order.quotes as readonly Quote[]).filter((quote) => {
     const reason = whyNotPayable(order, quote);

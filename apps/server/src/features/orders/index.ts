@@ -9,5 +9,6 @@ export { orderChannel, refreshScreens, type OrderChange } from './order-changed.
 export { summaryColumns } from './read-orders.ts';
 export { recordStep } from './record-step.ts';
 export { viewOrder } from './view-order.ts';
+export { acceptance } from './workshop-actions.ts';
 
 export const orders: Feature = { routes: [...readRoutes, ...workshopActionRoutes] };

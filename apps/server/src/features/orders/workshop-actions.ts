@@ -7,13 +7,17 @@ import {
   startRepair,
 } from '@bike-repair/core/contract/order-actions';
 import { refuse } from '@bike-repair/core/problem';
-import { actionRoute } from './change-order.ts';
+import { actionRoute, type Effects } from './change-order.ts';
+import type { StoredOrder } from './load-order.ts';
 import { codeOrNoteRequired, wrongCollectionCode } from './messages.ts';
 
+/** Accepting an order also agrees to the distance of its return. */
+export const acceptance = (order: StoredOrder): Effects => ({
+  changes: { agreedReturnKm: order.returnAddress?.distanceKm ?? 0 },
+});
+
 export const workshopActionRoutes = [
-  actionRoute(accept, (_, order) => ({
-    changes: { agreedReturnKm: order.returnAddress?.distanceKm ?? 0 },
-  })),
+  actionRoute(accept, (_, order) => acceptance(order)),
 
   actionRoute(reject, ({ body }) => ({
     note: body.reason,

@@ -2,6 +2,6 @@ import type { Feature } from '#platform/feature.ts';
 import { chooseReturnRoute } from './choose-return.ts';
 import { legActionRoutes } from './leg-actions.ts';
 
-export { callOffLeg } from './legs.ts';
+export { callOffLeg, scheduleLeg } from './legs.ts';
 
 export const transport: Feature = { routes: [...legActionRoutes, chooseReturnRoute] };

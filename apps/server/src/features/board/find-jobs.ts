@@ -1,0 +1,34 @@
+import { findJobs, getBoard, getJobByNumber } from '@bike-repair/core/contract/board';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { searchPatterns } from '@bike-repair/core/rules/job-search';
+import { newestFirst, toPage } from '#platform/database/paging.ts';
+import { sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
+import { jobCards } from './job-cards.ts';
+
+const searchedText = sql`concat_ws('|', o.number, o.contact ->> 'name', o.contact ->> 'phone',
+  o.bike ->> 'label', o.bike ->> 'brand')`;
+
+export const findJobRoutes = [
+  route(getBoard, async (context) => ({
+    items: await jobCards(
+      context,
+      sql`o."waitingFor" <> 'nothing' order by o."waitingSince", o.number`,
+    ),
+  })),
+
+  route(findJobs, async (context) => {
+    const { search, ...paging } = context.query;
+    const cards = await jobCards(
+      context,
+      sql`${searchedText} ~* all(${searchPatterns(search)}) and ${newestFirst(sql`o.number`, paging)}`,
+    );
+    return toPage(cards, paging, (card) => card.number);
+  }),
+
+  route(getJobByNumber, async (context) => {
+    const [card] = await jobCards(context, sql`o.number = ${context.params.number}`);
+    return card ?? refuse(problems.notFound);
+  }),
+];

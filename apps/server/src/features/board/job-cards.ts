@@ -1,0 +1,31 @@
+import type { JobCard } from '@bike-repair/core/contract/board';
+import { misfitQuotes, type QuotedOrder } from '@bike-repair/core/rules/quotes';
+import { orderScope } from '#platform/auth/scope.ts';
+import { jsonList, jsonRow, query, sql, type Sql } from '#platform/database/query.ts';
+import type { CallerContext } from '#platform/http/route.ts';
+
+type Row = Omit<JobCard, 'needsNewQuote'> & { quoted: QuotedOrder | null };
+
+const columns = sql`o.id, o.number, o.status, o."waitingFor", iso(o."waitingSince") as "waitingSince",
+  o."repairStartedAt" is not null as "repairStarted",
+  o.contact ->> 'name' as "customerName", o.contact ->> 'phone' as "customerPhone",
+  o.bike ->> 'label' as "bikeLabel", o.bike ->> 'brand' as "bikeBrand", o.bike ->> 'type' as "bikeType",
+  left(o.fault, 100) as "faultStart",
+  ${jsonRow(sql`select kind, iso(start) as start, iso("end") as "end",
+      (select name from users where id = legs."driverId") as "driverName"
+    from legs where "orderId" = o.id and state in ('scheduled', 'under_way')`)} as "nextLeg",
+  ${jsonRow(sql`select o.handover, o."returnMethod",
+      ${jsonList(sql`select id, "groupId", state, "deliveryIncludedOre" from quotes where "orderId" = o.id`)} as quotes
+    where o."waitingFor" = 'answer'`)} as quoted`;
+
+/** The caller's jobs. `selection` ends a `where` clause on `orders o`. */
+export async function jobCards({ db, caller }: CallerContext, selection: Sql): Promise<JobCard[]> {
+  const rows = await query<Row>(
+    db,
+    sql`select ${columns} from orders o where ${orderScope(caller)} and ${selection}`,
+  );
+  return rows.map(({ quoted, ...card }) => ({
+    ...card,
+    needsNewQuote: quoted !== null && misfitQuotes(quoted).length > 0,
+  }));
+}
