@@ -22,6 +22,30 @@ create table sessions (
 );
 create index on sessions ("userId");
 
+-- In the next three tables, addresses, devices and codes are keyed hashes.
+create table known_devices (
+  "userId" uuid not null references users,
+  device bytea not null,
+  primary key ("userId", device)
+);
+
+create table sign_in_codes (
+  id bigint generated always as identity primary key,
+  allowance bytea not null, -- an e-mail address, or an address on a device known to it
+  network bytea not null,
+  code bytea, -- null if it could not be sent
+  used boolean not null default false,
+  "createdAt" timestamptz not null
+);
+create index on sign_in_codes (allowance, id);
+create index on sign_in_codes (network, "createdAt");
+
+create table wrong_tries (
+  "codeId" bigint not null references sign_in_codes on delete cascade,
+  at timestamptz not null
+);
+create index on wrong_tries ("codeId");
+
 create table idempotency_keys (
   "userId" uuid not null,
   key text not null,

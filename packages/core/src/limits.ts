@@ -9,5 +9,11 @@ export const limits = {
   activeOrdersPerCustomer: 100,
   amountOre: 10_000_000,
   sessionHours: 20,
+  codeMinutes: 10,
+  triesPerCode: 5,
+  wrongTriesPerDay: 20,
+  codeWindowMinutes: 15,
+  codesPerAddress: 10,
+  codesPerNetwork: 300,
   pickupNoticeHours: 2,
 } as const;

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import { countries } from '../countries.ts';
 import { languages } from '../language.ts';
+import { fieldMessages } from '../messages/fields.ts';
 import { roles } from '../rules/roles.ts';
 import { endpoint } from './endpoint.ts';
-import { country, phone, text, timestamp } from './fields.ts';
+import { country, email, phone, text, timestamp } from './fields.ts';
+import { say } from './validation.ts';
 
 export const user = v.object({
   id: v.string(),
@@ -24,6 +26,38 @@ export const signedIn = v.object({ token: v.string(), user });
 export type SignedIn = v.InferOutput<typeof signedIn>;
 
 export const contactDetails = v.object({ name: text(1, 100), phone });
+
+const signInCode = v.pipe(
+  v.string(),
+  v.transform((typed) => typed.replace(/[\s.-]/g, '')),
+  v.regex(/^\d{6}$/, say(fieldMessages.signInCode)),
+);
+
+const deviceId = v.optional(
+  v.pipe(
+    v.string(),
+    v.minLength(16),
+    v.maxLength(100),
+    v.description('A random secret that the device keeps. Send the same one to both routes.'),
+  ),
+);
+
+export const requestCode = endpoint({
+  method: 'POST',
+  path: '/api/auth/code',
+  summary: 'E-mail a sign-in code',
+  access: 'public',
+  body: v.object({ email, deviceId }),
+});
+
+export const redeemCode = endpoint({
+  method: 'POST',
+  path: '/api/auth/token',
+  summary: 'Exchange the newest code for an access token. The first time makes the account',
+  access: 'public',
+  body: v.object({ email, code: signInCode, deviceId, country: v.optional(country) }),
+  response: signedIn,
+});
 
 export const signOut = endpoint({
   method: 'POST',

@@ -52,6 +52,11 @@ export const fieldMessages = {
     da: 'Skriv et telefonnummer som +45 12 34 56 78.',
     de: 'Gib eine Telefonnummer wie +49 30 1234567 ein.',
   },
+  signInCode: {
+    en: 'Enter the 6 digits from the e-mail.',
+    da: 'Skriv de 6 cifre fra e-mailen.',
+    de: 'Gib die 6 Ziffern aus der E-Mail ein.',
+  },
   instant: {
     en: 'Give a real time in ISO 8601, such as 2027-03-30T07:00:00Z.',
     da: 'Angiv et gyldigt tidspunkt i ISO 8601, fx 2027-03-30T07:00:00Z.',

@@ -1,6 +1,12 @@
 import type { Feature } from '#platform/feature.ts';
+import { forgetOldCodes } from './forget-old-codes.ts';
 import { meRoutes } from './me.ts';
+import { redeemCodeRoute } from './redeem-code.ts';
+import { requestCodeRoute } from './request-code.ts';
 
 export { findOrCreateUser, findUser } from './users.ts';
 
-export const accounts: Feature = { routes: meRoutes };
+export const accounts: Feature = {
+  routes: [requestCodeRoute, redeemCodeRoute, ...meRoutes],
+  jobs: [forgetOldCodes],
+};

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { redeemCode, requestCode } from '@bike-repair/core/contract/accounts';
+
+export const anEmail = () => `${randomUUID()}@example.com`;
+
+/** Asks for a code, and reads it from the mail. */
+export async function aCode(server, body) {
+  await server.stranger.call(requestCode, { body });
+  return server.mails.findLast((mail) => mail.to === body.email.trim().toLowerCase()).code;
+}
+
+export async function signInByCode(server, body, headers) {
+  const code = await aCode(server, body);
+  return server.stranger.call(redeemCode, { body: { ...body, code }, headers });
+}
