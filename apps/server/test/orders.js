@@ -2,6 +2,7 @@ import { addBike } from '@bike-repair/core/contract/bikes';
 import { bookOrder } from '@bike-repair/core/contract/booking';
 import * as action from '@bike-repair/core/contract/order-actions';
 import { getOrder } from '@bike-repair/core/contract/orders';
+import { pay } from '@bike-repair/core/contract/payments';
 import { addAddress } from '@bike-repair/core/contract/places';
 import { sendQuote } from '@bike-repair/core/contract/quotes';
 import { aCustomer, aWorkshop } from './people.js';
@@ -34,6 +35,21 @@ export const quoteOf550 = {
   deliveryIncludedOre: 10_000,
 };
 
+export const aCard = (number = '4242 4242 4242 4242') => ({
+  type: 'card',
+  number,
+  expMonth: 12,
+  expYear: 2040,
+  cvc: '123',
+});
+
+/** Pays a quote, or an order's return fee. An approved card is settled when this returns. */
+export function payFor(customer, quoteOrOrder, details) {
+  const { id, orderId } = quoteOrOrder;
+  const subject = orderId ? { kind: 'quote', quoteId: id } : { kind: 'return_fee' };
+  return customer.on({ id: orderId ?? id }, pay, { ...subject, method: aCard(), ...details });
+}
+
 export function anAppointment(server, driver) {
   const start = server.clock.now();
   return { driverId: driver.id, start, end: new Date(+start + 2 * 3_600_000) };
@@ -59,7 +75,8 @@ function pathFor(server, { order, customer, staff, driver }) {
       'quote_sent',
       async () => customer.on(await firstQuote(), action.declineQuote),
     ],
-    ready: ['at_workshop', take(staff, action.noRepair, { reason: 'Nothing is wrong with it.' })],
+    in_repair: ['quote_sent', async () => payFor(customer, await firstQuote())],
+    ready: ['in_repair', take(staff, action.markReady)],
     ready_for_collection: ['ready', async () => {}],
     out_for_delivery: [
       'ready',

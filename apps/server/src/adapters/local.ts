@@ -2,12 +2,15 @@ import type { Services } from '#platform/services.ts';
 import { straightLineDistance } from './distance/straight-line.ts';
 import type { Adapters } from './index.ts';
 import { localMailer } from './mail/local-mailer.ts';
+import { localPaymentProvider } from './payments/local-provider.ts';
 
 /** Need nothing but PostgreSQL: for the demo and the tests. */
-export function localAdapters(_: Pick<Services, 'db' | 'clock'>): Adapters {
+export function localAdapters({ db }: Pick<Services, 'db' | 'clock'>): Adapters {
   return {
     distance: straightLineDistance,
 
     mailer: localMailer,
+
+    paymentProvider: localPaymentProvider(db),
   };
 }

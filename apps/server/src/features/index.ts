@@ -4,6 +4,7 @@ import { bikes } from './bikes/index.ts';
 import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
 import { orders } from './orders/index.ts';
+import { payments } from './payments/index.ts';
 import { places } from './places/index.ts';
 import { priceList } from './price-list/index.ts';
 import { quotes } from './quotes/index.ts';
@@ -17,6 +18,7 @@ export const features: readonly Feature[] = [
   board,
   booking,
   orders,
+  payments,
   places,
   priceList,
   quotes,

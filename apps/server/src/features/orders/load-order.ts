@@ -30,7 +30,10 @@ const wholeOrder = sql`o.*,
       "totalOre", state, photos, iso("sentAt") as "sentAt", iso("answeredAt") as "answeredAt"
     from quotes where "orderId" = o.id order by number`)} as quotes,
   ${jsonList(sql`select id, "orderId", "quoteId", kind, "amountOre", currency, "providerRef", state,
-      applied, "failureCode", "refundedOre", iso("createdAt") as "createdAt"
+      applied, "needsAction", "failureCode", "refundedOre", iso("createdAt") as "createdAt",
+      ${jsonList(sql`select id, "paymentId", "amountOre", reason, automatic, state,
+          iso("createdAt") as "createdAt"
+        from refunds where "paymentId" = payments.id order by sequence`)} as refunds
     from payments where "orderId" = o.id order by sequence`)} as payments,
   ${jsonList(sql`select id, "orderId", kind, "subjectId", number, "totalOre",
       '/api/documents/' || id as "fileUrl", iso("createdAt") as "createdAt"

@@ -9,11 +9,11 @@ import { changeOrder, type StoredOrder } from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
 import { only } from '#platform/database/query.ts';
 import { route, type Context } from '#platform/http/route.ts';
-import { totalTooHigh } from './messages.ts';
+import { totalTooHigh, totalTooLow } from './messages.ts';
 
 type Sending = Context<typeof sendQuote>;
 
-function draftQuote({ body, clock }: Sending, order: StoredOrder): Quote {
+function draftQuote({ body, clock, paymentProvider }: Sending, order: StoredOrder): Quote {
   const { items, deliveryIncludedOre } = body;
   const named = (field: 'alternativeTo' | 'replaces') =>
     body[field]
@@ -26,6 +26,8 @@ function draftQuote({ body, clock }: Sending, order: StoredOrder): Quote {
   };
   const totalOre = quoteTotal(body);
   if (totalOre > limits.amountOre) refuse(totalTooHigh, 'items');
+  const { minimumOre } = paymentProvider;
+  if (totalOre < minimumOre) refuse(totalTooLow(minimumOre), 'items');
   const reason = whyNotSendable(order, draft);
   if (reason) refuse(reason);
 

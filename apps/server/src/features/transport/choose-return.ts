@@ -8,6 +8,7 @@ import {
   type Effects,
   type StoredOrder,
 } from '#features/orders/index.ts';
+import { refundReturnFee } from '#features/payments/index.ts';
 import { findSavedAddress, placeAddress, withDistance } from '#features/places/index.ts';
 import { route, type Context } from '#platform/http/route.ts';
 import { callOffLeg } from './legs.ts';
@@ -62,7 +63,10 @@ async function chooseDelivery(context: Choice, order: StoredOrder): Promise<Effe
 function chooseCollection(context: Choice, order: StoredOrder): Effects {
   const deliveryPlanned = activeLeg(order)?.kind === 'return';
   return {
-    ...(deliveryPlanned && callOffLeg(context, order)),
+    async write() {
+      if (deliveryPlanned) await callOffLeg(context, order).write?.();
+      await refundReturnFee(context, order);
+    },
     changes: {
       returnMethod: 'self_collect',
       returnFee: null,

@@ -1,0 +1,66 @@
+import type { Payment, PaymentMethod, Refund } from '@bike-repair/core/contract/payments';
+import type { FailureCode } from '@bike-repair/core/rules/payments';
+
+/** The workshop's account at the provider, or null where the provider has no accounts. */
+export type Account = string | null;
+
+export interface ChargeRequest extends Pick<
+  Payment,
+  'amountOre' | 'currency' | 'orderId' | 'quoteId' | 'kind'
+> {
+  /** Our payment's id. */
+  idempotencyKey: string;
+  method: PaymentMethod;
+  account: Account;
+}
+
+export interface Charge {
+  id: string;
+  amount: number;
+  currency: string;
+  /** `requires_action` waits for the customer, and `processing` for the bank. */
+  status: 'requires_action' | 'processing' | 'succeeded' | 'failed';
+  failureCode: FailureCode | null;
+  metadata: Pick<Payment, 'orderId' | 'quoteId' | 'kind'> & { paymentId: string };
+}
+
+export interface RefundRequest {
+  chargeId: string;
+  amountOre: number;
+  /** Our refund's id. */
+  idempotencyKey: string;
+  account: Account;
+}
+
+export interface RefundResult {
+  /** Null where the provider refused to make one. */
+  id: string | null;
+  status: Refund['state'];
+}
+
+export type ProviderEvent =
+  | { type: 'charge'; account: Account; charge: Charge }
+  | { type: 'refund'; account: Account; refundId: string; result: RefundResult };
+
+export type EventListener = (event: ProviderEvent) => Promise<void>;
+
+/** The provider said no and made no charge. Any other error leaves the outcome unknown. */
+export class ChargeRefused extends Error {}
+
+export interface PaymentProvider {
+  minimumOre: number;
+  methods: readonly PaymentMethod['type'][];
+  createCharge(request: ChargeRequest): Promise<Charge>;
+  getCharge(id: string, account: Account): Promise<Charge>;
+  /** For when the charge's id never reached us. Creates nothing. */
+  findCharge(
+    payment: Pick<Payment, 'id' | 'createdAt'>,
+    account: Account,
+  ): Promise<Charge | undefined>;
+  /** Answers with the charge as it then stands, which may be that it succeeded first. */
+  cancelCharge(id: string, account: Account): Promise<Charge>;
+  /** Makes the refund once, however often and late it is asked, and tells how it stands. */
+  refund(request: RefundRequest): Promise<RefundResult>;
+  /** Events may come late, twice, out of order or never. */
+  onEvent(listener: EventListener): void;
+}

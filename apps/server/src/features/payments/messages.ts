@@ -1,0 +1,40 @@
+import { formatsFor } from '@bike-repair/core/format';
+import type { Messages } from '@bike-repair/core/language';
+import { problem } from '@bike-repair/core/problem';
+
+export const paymentProblems = {
+  methodNotOffered: problem(422, 'payment_method_not_offered', {
+    en: 'That way of paying is not offered here.',
+    da: 'Den betalingsmåde tilbydes ikke her.',
+    de: 'Diese Zahlungsart wird hier nicht angeboten.',
+  }),
+  feeHasNoQuote: problem(422, 'invalid_input', {
+    en: 'The return fee belongs to no quote. Leave this out.',
+    da: 'Returgebyret hører ikke til et tilbud. Udelad feltet.',
+    de: 'Die Rückliefergebühr gehört zu keinem Angebot. Lass das Feld weg.',
+  }),
+  nothingToRefund: problem(409, 'nothing_to_refund', {
+    en: 'Nothing is left to refund of this payment.',
+    da: 'Der er ikke noget at refundere af denne betaling.',
+    de: 'Von dieser Zahlung ist nichts mehr zu erstatten.',
+  }),
+  refundTooHigh: (leftOre: number) =>
+    problem(422, 'refund_too_high', {
+      en: `Only ${formatsFor('en').money(leftOre)} is left to refund.`,
+      da: `Der er kun ${formatsFor('da').money(leftOre)} tilbage at refundere.`,
+      de: `Es sind nur noch ${formatsFor('de').money(leftOre)} zu erstatten.`,
+    }),
+};
+
+export const refundFailed = {
+  title: {
+    en: 'A refund failed',
+    da: 'En refusion mislykkedes',
+    de: 'Eine Erstattung ist fehlgeschlagen',
+  },
+  advice: {
+    en: 'The customer did not get the money. Try again, or pay it back another way.',
+    da: 'Kunden har ikke fået pengene. Prøv igen, eller betal dem tilbage på anden vis.',
+    de: 'Das Geld ist nicht angekommen. Versuche es erneut oder zahle es auf anderem Weg zurück.',
+  },
+} satisfies Messages;

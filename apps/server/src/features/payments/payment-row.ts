@@ -1,0 +1,36 @@
+import type { Payment } from '@bike-repair/core/contract/payments';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import type { Account } from '#adapters/payments/payment-provider.ts';
+import { loadOrder, type StoredOrder } from '#features/orders/index.ts';
+import { orderScope } from '#platform/auth/scope.ts';
+import { only, query, sql } from '#platform/database/query.ts';
+import type { CallerContext } from '#platform/http/route.ts';
+import type { Services } from '#platform/services.ts';
+
+/** A payment with what only the server needs to know of it. */
+export interface PaymentRow extends Omit<Payment, 'refunds'> {
+  account: Account;
+  declineAlternatives: boolean;
+}
+
+export async function findPayment({ db }: Services, id: string): Promise<PaymentRow | undefined> {
+  const [row] = await query<PaymentRow>(db, sql`select * from payments where id = ${id}`);
+  return row;
+}
+
+export async function callersPayment({ db, caller }: CallerContext, id: string) {
+  const [row] = await query<PaymentRow>(
+    db,
+    sql`select p.* from payments p join orders o on o.id = p."orderId"
+      where p.id = ${id} and ${orderScope(caller)}`,
+  );
+  return row ?? refuse(problems.notFound);
+}
+
+export const paymentIn = (order: StoredOrder, id: string): Payment =>
+  only(order.payments.filter((payment) => payment.id === id));
+
+/** The payment as the API shows it. */
+export const showPayment = async (services: Services, { id, orderId }: PaymentRow) =>
+  paymentIn(await loadOrder(services, orderId), id);

@@ -1,0 +1,93 @@
+import type { FailureCode } from '@bike-repair/core/rules/payments';
+import type { Charge } from '#adapters/payments/payment-provider.ts';
+import { query, sql } from '#platform/database/query.ts';
+import type { Job } from '#platform/jobs.ts';
+import type { Services } from '#platform/services.ts';
+import { findPayment, type PaymentRow } from './payment-row.ts';
+import { sendRefund } from './refunds.ts';
+import { settlePayment } from './settle-payment.ts';
+
+const minute = 60_000;
+/** Longer than a request to the provider can take, retries included. */
+const chargeMayStillAppear = 2 * minute;
+const leftUnfinished = 30 * minute;
+const failureMayStillTurn = 3 * 24 * 60 * minute;
+
+const ageOf = ({ clock }: Services, payment: PaymentRow) =>
+  +clock.now() - Date.parse(payment.createdAt);
+
+const isUnfinished = ({ status }: Charge) =>
+  status === 'requires_action' || status === 'processing';
+
+const chargeOf = ({ paymentProvider }: Services, payment: PaymentRow) =>
+  payment.providerRef
+    ? paymentProvider.getCharge(payment.providerRef, payment.account)
+    : paymentProvider.findCharge(payment, payment.account);
+
+/** Stops the charge if it still can be stopped, and settles the payment with how that ended. */
+export async function callOffPayment(services: Services, payment: PaymentRow, why: FailureCode) {
+  const found = await chargeOf(services, payment);
+  const charge =
+    found && isUnfinished(found)
+      ? await services.paymentProvider.cancelCharge(found.id, payment.account)
+      : found;
+  const outcome = charge ?? { id: null, status: 'failed', failureCode: 'cancelled' };
+  const failureCode = outcome.failureCode === 'cancelled' ? why : outcome.failureCode;
+  await settlePayment(services, payment, { ...outcome, failureCode });
+}
+
+async function reconcilePending(services: Services, payment: PaymentRow): Promise<void> {
+  const age = ageOf(services, payment);
+  if (age >= leftUnfinished) return callOffPayment(services, payment, 'timed_out');
+  const charge = await chargeOf(services, payment);
+  if (charge) return settlePayment(services, payment, charge);
+  if (age < chargeMayStillAppear) return;
+  await settlePayment(services, payment, { id: null, status: 'failed', failureCode: 'timed_out' });
+}
+
+/** A failed payment can still go through, and that event can be lost too. Asks ever more rarely. */
+async function recheckFailed(services: Services, payment: PaymentRow): Promise<void> {
+  await callOffPayment(services, payment, 'timed_out');
+  const age = ageOf(services, payment);
+  const recheckAt = age < failureMayStillTurn ? new Date(+services.clock.now() + age) : null;
+  await services.db('payments').where({ id: payment.id, state: 'failed' }).update({ recheckAt });
+}
+
+/** An early look at one payment, so that its customer need not wait for the sweep. */
+export const checkPayment: Job<{ id: string }> = {
+  name: 'check-payment',
+  maxAttempts: 1,
+  async run(services, { id }) {
+    const payment = await findPayment(services, id);
+    if (payment?.state === 'pending') await reconcilePending(services, payment);
+  },
+};
+
+/** A sweep over the tables, so that no lost job or crashed worker's lock can hold money back. */
+export const reconcilePayments: Job = {
+  name: 'reconcile-payments',
+  schedule: '* * * * *',
+  async run(services) {
+    const { db, clock, log } = services;
+    const leaveForNextSweep = (id: string) => (error: unknown) =>
+      log.warn({ err: error, id }, 'Could not reconcile a payment or refund');
+
+    const payments = await query<PaymentRow>(
+      db,
+      sql`select * from payments where state = 'pending' or "recheckAt" <= ${clock.now()}
+        order by state = 'pending' desc, sequence`,
+    );
+    for (const payment of payments) {
+      const reconcile = payment.state === 'pending' ? reconcilePending : recheckFailed;
+      await reconcile(services, payment).catch(leaveForNextSweep(payment.id));
+    }
+
+    const refunds = await query<{ id: string }>(
+      db,
+      sql`select id from refunds where state = 'pending' order by sequence`,
+    );
+    for (const { id } of refunds) {
+      await sendRefund.run(services, { id }).catch(leaveForNextSweep(id));
+    }
+  },
+};

@@ -1,0 +1,27 @@
+import { refundPayment } from '@bike-repair/core/contract/payments';
+import { refuse } from '@bike-repair/core/problem';
+import { refundableOre } from '@bike-repair/core/rules/payments';
+import { lockOrder, refreshScreens } from '#features/orders/index.ts';
+import { stagedRoute } from '#platform/http/route.ts';
+import { paymentProblems } from './messages.ts';
+import { callersPayment, paymentIn } from './payment-row.ts';
+import { findRefund, openRefund, sendRefund } from './refunds.ts';
+
+export const refundRoute = stagedRoute(refundPayment, async (context, commit) => {
+  const refund = await commit(async (inside) => {
+    const { id, orderId } = await callersPayment(inside, inside.params.id);
+    const order = await lockOrder(inside, orderId);
+    const payment = paymentIn(order, id);
+    const left = refundableOre(payment);
+    const { amountOre = left, reason } = inside.body;
+    if (left === 0) refuse(paymentProblems.nothingToRefund);
+    if (amountOre > left) refuse(paymentProblems.refundTooHigh(left), 'amountOre');
+    await refreshScreens(inside, order);
+    return openRefund(inside, payment, { amountOre, reason, automatic: false });
+  });
+
+  await sendRefund.run(context, refund).catch((error: unknown) => {
+    context.log.warn({ err: error, refundId: refund.id }, 'The refund is left to reconciliation');
+  });
+  return { ...refund, state: (await findRefund(context, refund.id))?.state ?? refund.state };
+});

@@ -1,0 +1,124 @@
+import type { Payment, Refund } from '@bike-repair/core/contract/payments';
+import { inEveryLanguage } from '@bike-repair/core/language';
+import { refundableOre } from '@bike-repair/core/rules/payments';
+import type { Account, RefundResult } from '#adapters/payments/payment-provider.ts';
+import { notify } from '#features/notifications/index.ts';
+import { loadOrder, recordStep, refreshScreens, type StoredOrder } from '#features/orders/index.ts';
+import { only, query, sql } from '#platform/database/query.ts';
+import { enqueue, type Job } from '#platform/jobs.ts';
+import type { Services } from '#platform/services.ts';
+import { changeAsSystem } from './as-system.ts';
+import { refundFailed } from './messages.ts';
+import { paymentIn } from './payment-row.ts';
+
+/** After that many failures the provider will not change its mind, and staff take over. */
+const automaticTries = 5;
+
+interface RefundRow extends Refund {
+  orderId: string;
+  chargeId: string;
+  account: Account;
+}
+
+export async function findRefund({ db }: Services, id: string): Promise<RefundRow | undefined> {
+  const [row] = await query<RefundRow>(
+    db,
+    sql`select r.*, p."providerRef" as "chargeId", p.account
+      from refunds r join payments p on p.id = r."paymentId" where r.id = ${id}`,
+  );
+  return row;
+}
+
+/** Records that money is to go back. The order must be locked. */
+export async function openRefund(
+  { db, clock }: Services,
+  payment: Payment,
+  { amountOre, reason, automatic }: Pick<Refund, 'amountOre' | 'reason' | 'automatic'>,
+): Promise<Refund> {
+  return only(
+    await query<Refund>(
+      db,
+      sql`insert into refunds ("orderId", "paymentId", "amountOre", reason, automatic, "createdAt")
+        values (${payment.orderId}, ${payment.id}, ${amountOre}, ${reason}, ${automatic}, ${clock.now()})
+        returning id, "paymentId", "amountOre", reason, automatic, state, "createdAt"`,
+    ),
+  );
+}
+
+const openRefundOfRest = (services: Services, payment: Payment) =>
+  openRefund(services, payment, {
+    amountOre: refundableOre(payment),
+    reason: null,
+    automatic: true,
+  });
+
+/** Gives back all that is left of a payment, once this transaction has committed. */
+export async function refundInFull(services: Services, order: StoredOrder, paymentId: string) {
+  await services.db('payments').where({ id: paymentId }).update({ owedBack: true });
+  const payment = paymentIn(order, paymentId);
+  if (refundableOre(payment) === 0) return;
+  const { id } = await openRefundOfRest(services, payment);
+  await enqueue(services, sendRefund, { id });
+}
+
+export async function refundReturnFee(services: Services, order: StoredOrder): Promise<void> {
+  if (order.returnFee !== 'paid') return;
+  const fee = order.payments.findLast(({ kind, applied }) => kind === 'return_fee' && applied);
+  if (fee) await refundInFull(services, order, fee.id);
+}
+
+/** Asks the provider for a pending refund, or how it stands. The sweep repeats it as needed. */
+export const sendRefund: Job<{ id: string }> = {
+  name: 'send-refund',
+  maxAttempts: 1,
+  async run(services, { id }) {
+    const refund = await findRefund(services, id);
+    if (refund?.state !== 'pending') return;
+    const { chargeId, amountOre, account } = refund;
+    const request = { chargeId, amountOre, account, idempotencyKey: id };
+    await settleRefund(services, refund, await services.paymentProvider.refund(request));
+  },
+};
+
+export const settleRefund = (services: Services, refund: RefundRow, result: RefundResult) =>
+  changeAsSystem(services, refund.orderId, async (system) => {
+    const changed = await system
+      .db('refunds')
+      .where({ id: refund.id, state: 'pending' })
+      .update({ state: result.status, providerRef: result.id });
+    if (changed === 0) return;
+    if (result.status === 'succeeded') await completeRefund(system, refund);
+    if (result.status === 'failed') await handleFailure(system, refund);
+  });
+
+async function completeRefund(system: Services, refund: RefundRow): Promise<void> {
+  const { amountOre, paymentId, orderId, reason } = refund;
+  await query(
+    system.db,
+    sql`update payments set "refundedOre" = "refundedOre" + ${amountOre},
+        state = case when "refundedOre" + ${amountOre} = "amountOre" then 'refunded' else state end
+      where id = ${paymentId}`,
+  );
+  const order = await loadOrder(system, orderId);
+  await recordStep(system, order, { step: 'refund', note: reason, details: { amountOre } });
+}
+
+async function handleFailure(system: Services, refund: RefundRow): Promise<void> {
+  const order = await loadOrder(system, refund.orderId);
+  const payment = paymentIn(order, refund.paymentId);
+  const failures = payment.refunds.filter(({ state }) => state === 'failed').length;
+  const owed = await system.db('payments').where({ id: payment.id, owedBack: true }).first('id');
+  await refreshScreens(system, order);
+
+  // The new try waits for the next sweep.
+  if (owed && failures < automaticTries) await openRefundOfRest(system, payment);
+  else {
+    await notify(system, {
+      orderId: order.id,
+      status: order.status,
+      staffOf: order.workshopId,
+      title: refundFailed.title,
+      body: inEveryLanguage((language) => `#${order.number} · ${refundFailed.advice[language]}`),
+    });
+  }
+}
