@@ -17,7 +17,17 @@ export function servicesFor(databaseUrl, { clock = systemClock, config } = {}) {
     db,
     clock,
     log: pino({ level: process.env.LOG_LEVEL ?? 'error' }),
-    config: { demo: false, databaseUrl, secret, publicUrl: 'http://127.0.0.1', ...config },
+    config: {
+      demo: false,
+      databaseUrl,
+      secret,
+      publicUrl: 'http://127.0.0.1',
+      trustedProxies: [],
+      mapTiles: null,
+      monitoringUrl: null,
+      legal: null,
+      ...config,
+    },
     ...localAdapters({ db, clock }),
   };
 }

@@ -1,10 +1,17 @@
 import type { KeyObject } from 'node:crypto';
+import type { ServiceSettings } from '@bike-repair/core/contract/service';
 
-export interface Config {
-  demo: boolean;
+export interface Config extends ServiceSettings {
   databaseUrl: string;
   /** Signs access tokens and keys the hash of sign-in codes. */
   secret: KeyObject;
   /** Where people reach this server, for links in e-mails and on tags. No trailing slash. */
   publicUrl: string;
+  /** The addresses or ranges whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
 }
+
+export const openStreetMap = {
+  url: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+  attribution: '© OpenStreetMap contributors',
+};

@@ -1,0 +1,25 @@
+import { createSecretKey, randomBytes } from 'node:crypto';
+import { pino } from 'pino';
+import { localAdapters } from '#adapters/local.ts';
+import { systemClock } from '#platform/clock.ts';
+import { openStreetMap, type Config } from '#platform/config.ts';
+import { connect } from '#platform/database/connect.ts';
+import type { Services } from '#platform/services.ts';
+
+/** Services that reach nothing but PostgreSQL. */
+export function localServices(databaseUrl: string, settings?: Partial<Config>): Services {
+  const db = connect(databaseUrl);
+  const config: Config = {
+    demo: false,
+    databaseUrl,
+    secret: createSecretKey(randomBytes(32)),
+    publicUrl: 'http://127.0.0.1',
+    trustedProxies: [],
+    mapTiles: openStreetMap,
+    monitoringUrl: null,
+    legal: null,
+    ...settings,
+  };
+  const foundation = { db, clock: systemClock, config, log: pino({ level: 'warn' }) };
+  return { ...foundation, ...localAdapters(foundation) };
+}

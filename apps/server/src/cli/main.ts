@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+import { OperatorError } from '#platform/operator-error.ts';
+import { demo } from './demo.ts';
+
+const program = new Command('bike-repair')
+  .description('Runs and looks after Bicycle Repair Booking.')
+  .addCommand(demo);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // What the system refuses, such as a missing file, already names its cause and its path.
+  const explained = error instanceof OperatorError || (error instanceof Error && 'path' in error);
+  console.error(explained ? error.message : error);
+  process.exitCode = 1;
+}
