@@ -6,10 +6,28 @@ create table documents (
   kind text not null,
   "subjectId" uuid,
   number integer,
+  -- Both are positive, also on a credit note.
   "totalOre" integer,
+  "vatOre" integer,
   content jsonb not null, -- all that the PDF shows, frozen when it is issued
   "createdAt" timestamptz not null,
-  unique (kind, "subjectId")
+  unique (kind, "subjectId"),
+  unique ("workshopId", kind, number)
 );
 create index on documents ("orderId");
 create index on documents ("workshopId", "createdAt");
+
+-- Receipts and credit notes each have a series. A sequence would skip numbers on a rollback.
+create table document_series (
+  "workshopId" uuid not null references workshops,
+  kind text not null,
+  "lastNumber" integer not null,
+  primary key ("workshopId", kind)
+);
+
+-- Photos and PDFs, unless S3 holds them. Both are compressed already.
+create table files (
+  key text primary key,
+  bytes bytea not null
+);
+alter table files alter bytes set storage external;

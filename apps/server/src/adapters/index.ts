@@ -1,10 +1,12 @@
 import type { DistanceService } from './distance/distance-service.ts';
+import type { FileStore } from './files/file-store.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PaymentProvider } from './payments/payment-provider.ts';
 
 /** The outside world, each part behind an interface of our own. */
 export interface Adapters {
   distance: DistanceService;
+  files: FileStore;
 
   mailer: Mailer;
 

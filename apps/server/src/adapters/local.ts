@@ -1,5 +1,6 @@
 import type { Services } from '#platform/services.ts';
 import { straightLineDistance } from './distance/straight-line.ts';
+import { postgresFiles } from './files/postgres-files.ts';
 import type { Adapters } from './index.ts';
 import { localMailer } from './mail/local-mailer.ts';
 import { localPaymentProvider } from './payments/local-provider.ts';
@@ -8,6 +9,7 @@ import { localPaymentProvider } from './payments/local-provider.ts';
 export function localAdapters({ db }: Pick<Services, 'db' | 'clock'>): Adapters {
   return {
     distance: straightLineDistance,
+    files: postgresFiles(db),
 
     mailer: localMailer,
 

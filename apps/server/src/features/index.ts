@@ -5,6 +5,7 @@ import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
+import { photos } from './photos/index.ts';
 import { places } from './places/index.ts';
 import { priceList } from './price-list/index.ts';
 import { quotes } from './quotes/index.ts';
@@ -19,6 +20,7 @@ export const features: readonly Feature[] = [
   booking,
   orders,
   payments,
+  photos,
   places,
   priceList,
   quotes,

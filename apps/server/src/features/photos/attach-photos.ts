@@ -2,7 +2,7 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import type { CallerContext } from '#platform/http/route.ts';
 
-type Audience = 'everyone' | 'customer_and_staff' | 'staff';
+export type Audience = 'everyone' | 'customer_and_staff' | 'staff';
 
 export async function requireOwnPhotos(
   { db, caller }: CallerContext,

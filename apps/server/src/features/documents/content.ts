@@ -1,0 +1,88 @@
+import type { Insurance } from '@bike-repair/core/contract/workshops';
+import type { Country } from '@bike-repair/core/countries';
+import type { Language } from '@bike-repair/core/language';
+
+/** What every document says about the parties. */
+export interface Letterhead {
+  language: Language;
+  issuedAt: string;
+  orderNumber: number;
+  seller: {
+    name: string;
+    address: string;
+    postalCode: string;
+    city: string;
+    country: Country;
+    phone: string;
+    vatNumber: string | null;
+  };
+  customer: { name: string | null; address: string | null };
+  bike: string;
+}
+
+export interface Line {
+  text: string;
+  amountOre: number;
+}
+
+export interface Amounts {
+  lines: Line[];
+  totalOre: number;
+  vatPercent: number;
+  vatOre: number;
+}
+
+export interface QuoteContent extends Amounts {
+  kind: 'quote';
+  quoteNumber: number;
+  replacesNumber: number | null;
+  alternativeToNumbers: number[];
+  photoIds: string[];
+}
+
+export interface ReceiptContent extends Amounts {
+  kind: 'receipt';
+  number: number;
+  quoteNumber: number | null;
+}
+
+export interface CreditNoteContent extends Amounts {
+  kind: 'credit_note';
+  number: number;
+  receiptNumber: number;
+}
+
+export interface ReportContent {
+  kind: 'report';
+  author: string | null;
+  text: string;
+  photoIds: string[];
+}
+
+export const handoverSteps = ['pick-up', 'receive', 'dispatch', 'deliver', 'fail-attempt'] as const;
+
+export interface Handover {
+  step: (typeof handoverSteps)[number];
+  confirmedBy: string | null;
+  occurredAt: string;
+  reportedAt: string;
+  note: string | null;
+  photoId: string | null;
+}
+
+export interface TransportContent {
+  kind: 'transport_record';
+  legKind: 'pickup' | 'return';
+  driver: string | null;
+  from: string;
+  to: string;
+  window: { start: string; end: string };
+  handovers: Handover[];
+  insurance: Insurance | null;
+}
+
+export type Body =
+  QuoteContent | ReceiptContent | CreditNoteContent | ReportContent | TransportContent;
+
+/** All that a PDF shows. It is frozen when the document is issued. */
+export type Content = Letterhead & Body;

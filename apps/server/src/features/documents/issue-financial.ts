@@ -1,0 +1,110 @@
+import type { Payment } from '@bike-repair/core/contract/payments';
+import { photoIdIn } from '@bike-repair/core/contract/photos';
+import type { Quote } from '@bike-repair/core/contract/quotes';
+import type { Language } from '@bike-repair/core/language';
+import { vatIncludedIn } from '@bike-repair/core/rules/money';
+import type { StoredOrder } from '#features/orders/index.ts';
+import { query, sql } from '#platform/database/query.ts';
+import type { Services } from '#platform/services.ts';
+import type { Amounts, Line } from './content.ts';
+import { issue, nextNumber, termsOf } from './issue.ts';
+import { lineTexts } from './messages.ts';
+
+function linesOf({ items, deliveryIncludedOre }: Quote, language: Language): Line[] {
+  const work = items.map(({ text, translations, amountOre }) => ({
+    text: translations?.[language] ?? text,
+    amountOre,
+  }));
+  const transport = { text: lineTexts.transport[language], amountOre: deliveryIncludedOre };
+  return deliveryIncludedOre > 0 ? [...work, transport] : work;
+}
+
+const amountsOf = (lines: Line[], totalOre: number, vatPercent: number): Amounts => ({
+  lines,
+  totalOre,
+  vatPercent,
+  vatOre: vatIncludedIn(totalOre, vatPercent),
+});
+
+export async function issueQuoteDocument(services: Services, order: StoredOrder, quote: Quote) {
+  const terms = await termsOf(services, order);
+  const earlier = order.quotes.filter(({ id }) => id !== quote.id);
+  const alternatives = earlier.filter(
+    ({ id, groupId, state }) =>
+      groupId === quote.groupId && state === 'sent' && id !== quote.replaces,
+  );
+  return issue(services, order, {
+    terms,
+    subjectId: quote.id,
+    body: {
+      kind: 'quote',
+      quoteNumber: quote.number,
+      replacesNumber: earlier.find(({ id }) => id === quote.replaces)?.number ?? null,
+      alternativeToNumbers: alternatives.map(({ number }) => number),
+      photoIds: quote.photos.map(photoIdIn),
+      ...amountsOf(linesOf(quote, terms.language), quote.totalOre, terms.vatPercent),
+    },
+  });
+}
+
+export async function issueReceipt(
+  services: Services,
+  order: StoredOrder,
+  { id, quoteId, amountOre }: Pick<Payment, 'id' | 'quoteId' | 'amountOre'>,
+) {
+  const terms = await termsOf(services, order);
+  const quote = order.quotes.find((each) => each.id === quoteId);
+  const lines = quote
+    ? linesOf(quote, terms.language)
+    : [{ text: lineTexts.returnFee[terms.language], amountOre }];
+  return issue(services, order, {
+    terms,
+    subjectId: id,
+    body: {
+      kind: 'receipt',
+      number: await nextNumber(services, order, 'receipt'),
+      quoteNumber: quote?.number ?? null,
+      ...amountsOf(lines, amountOre, terms.vatPercent),
+    },
+  });
+}
+
+interface Refund {
+  id: string;
+  paymentId: string;
+  amountOre: number;
+  reason: string | null;
+}
+
+/** A payment that was never applied has no receipt, so its refund gets no credit note. */
+export async function issueCreditNote(services: Services, order: StoredOrder, refund: Refund) {
+  const [receipt] = await query<{ number: number; vatPercent: number; creditedOre: number }>(
+    services.db,
+    sql`select number, content -> 'vatPercent' as "vatPercent",
+        (select coalesce(sum("totalOre"), 0) from documents note
+          where note."orderId" = receipt."orderId" and note.kind = 'credit_note'
+            and (note.content ->> 'receiptNumber')::int = receipt.number) as "creditedOre"
+      from documents receipt where kind = 'receipt' and "subjectId" = ${refund.paymentId}`,
+  );
+  if (!receipt) return undefined;
+
+  const terms = await termsOf(services, order);
+  const { vatPercent, creditedOre } = receipt;
+  const { amountOre, reason } = refund;
+  const text = [lineTexts.refund[terms.language], reason].filter(Boolean).join(': ');
+  return issue(services, order, {
+    terms,
+    subjectId: refund.id,
+    body: {
+      kind: 'credit_note',
+      number: await nextNumber(services, order, 'credit_note'),
+      receiptNumber: receipt.number,
+      lines: [{ text, amountOre }],
+      totalOre: amountOre,
+      vatPercent,
+      // Rounded on the running sum, so that refunds in parts give back exactly the receipt's VAT.
+      vatOre:
+        vatIncludedIn(creditedOre + amountOre, vatPercent) - vatIncludedIn(creditedOre, vatPercent),
+    },
+  });
+}

@@ -1,0 +1,29 @@
+import { getPhoto } from '@bike-repair/core/contract/photos';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import type { Role } from '@bike-repair/core/rules/roles';
+import { orderScope } from '#platform/auth/scope.ts';
+import { query, sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
+import type { Audience } from './attach-photos.ts';
+import { photoKey } from './photo-files.ts';
+
+const audiencesOf: Record<Role, Audience[]> = {
+  driver: ['everyone'],
+  customer: ['everyone', 'customer_and_staff'],
+  staff: ['everyone', 'customer_and_staff', 'staff'],
+  manager: ['everyone', 'customer_and_staff', 'staff'],
+};
+
+export const getPhotoRoute = route(getPhoto, async (context) => {
+  const { db, files, caller, params } = context;
+  const [photo] = await query(
+    db,
+    sql`select from photos p where p.id = ${params.id} and (p."ownerId" = ${caller.id} or exists (
+      select from order_photos shown join orders o on o.id = shown."orderId"
+      where shown."photoId" = p.id and shown.audience = any(${audiencesOf[caller.role]})
+        and ${orderScope(caller)}))`,
+  );
+  const bytes = photo && (await files.get(photoKey(params.id, context.query.size)));
+  return { bytes: bytes ?? refuse(problems.notFound), fileName: `${params.id}.jpg` };
+});

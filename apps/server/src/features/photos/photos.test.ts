@@ -1,0 +1,115 @@
+import * as action from '@bike-repair/core/contract/order-actions';
+import { getPhoto, uploadPhoto } from '@bike-repair/core/contract/photos';
+import { sendQuote } from '@bike-repair/core/contract/quotes';
+import { limits } from '@bike-repair/core/limits';
+import sharp from 'sharp';
+import { anOrder, quoteOf550 } from '#test/orders.js';
+import { aCustomer, aWorkshop } from '#test/people.js';
+import { aPhoto, aPicture } from '#test/photos.js';
+import { useServer } from '#test/use-server.js';
+
+const server = useServer();
+
+const statusFor = async (user, { id }) => (await user.send(getPhoto, { params: { id } })).status;
+const storedFiles = async () => (await server.db('files').count())[0].count;
+
+test('a sideways JPEG comes back upright, smaller, and without its position', async () => {
+  const customer = await aCustomer(server);
+  const body = await aPicture({ width: 4000, height: 3000 })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '56/1 9/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  expect(await sharp(body).metadata()).toMatchObject({ orientation: 6, exif: expect.anything() });
+
+  const params = await customer.call(uploadPhoto, { body });
+
+  const full = await sharp(await customer.call(getPhoto, { params })).metadata();
+  expect(full).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
+  expect(full.exif).toBeUndefined();
+  const thumbnail = await customer.call(getPhoto, { params, query: { size: 'thumbnail' } });
+  expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 300, height: 400 });
+});
+
+test.each(['png', 'webp'])('a %s becomes a JPEG, and is not enlarged', async (format) => {
+  const customer = await aCustomer(server);
+  const body = await aPicture().toFormat(format).toBuffer();
+  const photo = await customer.on(await customer.call(uploadPhoto, { body }), getPhoto);
+  expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 64 });
+});
+
+const halfOf = (bytes) => bytes.subarray(0, bytes.length / 2);
+const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+
+test.each([
+  [
+    'HEIC bytes sent as a JPEG',
+    /HEIC.*JPEG/,
+    () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),
+  ],
+  ['an empty body', /JPEG, PNG or WebP/, () => Buffer.of()],
+  ['a drawing in SVG', /JPEG, PNG or WebP/, () => Buffer.from('<svg width="9" height="9"/>')],
+  ['a JPEG’s first bytes alone', /damaged/, () => Buffer.of(0xff, 0xd8, 0xff, 0xe0)],
+  [
+    'half a JPEG',
+    /damaged/,
+    () =>
+      sharp({ create: { width: 400, height: 400, channels: 3, noise } })
+        .jpeg()
+        .toBuffer()
+        .then(halfOf),
+  ],
+  [
+    'over 50 megapixels',
+    /50 megapixels/,
+    () => aPicture({ width: 10_000, height: 5001 }).jpeg({ optimiseCoding: false }).toBuffer(),
+  ],
+])('%s is refused with the cause, and nothing is kept', async (_, cause, makeBody) => {
+  const customer = await aCustomer(server);
+  const before = await storedFiles();
+  const headers = { 'content-type': 'image/jpeg' };
+  const { detail } = await customer.refused(uploadPhoto, { body: await makeBody(), headers });
+  expect(detail).toMatch(cause);
+  expect(await storedFiles()).toBe(before);
+});
+
+test('a file over 15 MB is refused by its stated length, before it is read', async () => {
+  const customer = await aCustomer(server);
+  const headers = { 'content-length': limits.photoBytes + 1 };
+  const refusal = await customer.refused(uploadPhoto, { body: Buffer.of(0), headers });
+  expect(refusal).toMatchObject({ status: 413, detail: expect.stringContaining('15 MB') });
+});
+
+test('an upload that is sent again gives the same photo, stored once', async () => {
+  const customer = await aCustomer(server);
+  const upload = { body: await aPicture().jpeg().toBuffer(), key: 'stop-a' };
+  const first = await customer.call(uploadPhoto, upload);
+  const stored = await storedFiles();
+
+  expect(await customer.call(uploadPhoto, upload)).toEqual(first);
+  expect(await storedFiles()).toBe(stored);
+  expect(await statusFor(customer, first)).toBe(200);
+});
+
+test('a photo is its owner’s alone until it is put on an order', async () => {
+  const { order, customer, staff, driver } = await anOrder(server, 'pickup_scheduled');
+  const photo = await aPhoto(driver);
+  expect(await statusFor(customer, photo)).toBe(404);
+  expect(await statusFor(staff, photo)).toBe(404);
+
+  await driver.on(order, action.pickUp, { photoId: photo.id });
+
+  expect(await statusFor(customer, photo)).toBe(200);
+  expect(await statusFor(staff, photo)).toBe(200);
+  expect(await statusFor(await aCustomer(server), photo)).toBe(404);
+  expect(await statusFor((await aWorkshop(server)).manager, photo)).toBe(404);
+  expect(await statusFor(server.stranger, photo)).toBe(401);
+});
+
+test('a quote’s photo reaches the customer, but not the driver', async () => {
+  const { order, customer, staff, driver } = await anOrder(server, 'at_workshop');
+  const photo = await aPhoto(staff);
+  await staff.on(order, sendQuote, { ...quoteOf550, photos: [photo.id] });
+  expect(await statusFor(customer, photo)).toBe(200);
+  expect(await statusFor(driver, photo)).toBe(404);
+});
