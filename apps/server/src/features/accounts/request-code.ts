@@ -51,8 +51,7 @@ export const requestCodeRoute = route(requestCode, async (context) => {
       code,
     });
   } catch (error) {
-    // The error's own text may quote the address.
-    log.error({ reason: (error as NodeJS.ErrnoException).code }, 'A sign-in code was not sent');
+    log.error({ err: error }, 'A sign-in code was not sent');
     await db('sign_in_codes').where({ id }).update({ code: null });
     refuse(problems.unavailable);
   }

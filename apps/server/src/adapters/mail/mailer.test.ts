@@ -1,0 +1,90 @@
+import { jest } from '@jest/globals';
+import { startSmtpServer } from '#test/smtp.js';
+import { localMailer } from './local-mailer.ts';
+import { smtpMailer } from './smtp-mailer.ts';
+
+const from = 'Bicycle Repair <booking@example.com>';
+const mail = { to: 'kunde@example.com', language: 'da', subject: 'Nyt tilbud', paragraphs: [] };
+
+let smtp;
+beforeAll(async () => (smtp = await startSmtpServer()));
+afterAll(() => smtp.stop());
+afterEach(() => jest.restoreAllMocks());
+
+/** Each sends one mail, and returns all that came out at the other end. */
+const versions = {
+  async local(sent) {
+    const log = jest.spyOn(console, 'log').mockImplementation(() => {});
+    await localMailer.send(sent);
+    return log.mock.calls
+      .flatMap(([text]) => text.split('\n'))
+      .map((line) => ({
+        recipients: [/^Mail to (\S+):/.exec(line)?.[1]],
+        subject: line,
+        code: /code (\d{6})$/.exec(line)?.[1],
+      }));
+  },
+  async smtp(sent) {
+    const before = smtp.mails.length;
+    await smtpMailer({ url: smtp.url, from }).send(sent);
+    return smtp.mails.slice(before).map((each) => ({ ...each, code: smtp.codeFor(sent.to) }));
+  },
+};
+
+describe.each(Object.entries(versions))('the %s mailer', (_, deliver) => {
+  test('brings a code, with its leading zeros, to one address', async () => {
+    expect(await deliver({ ...mail, code: '004217' })).toMatchObject([
+      { recipients: [mail.to], code: '004217' },
+    ]);
+  });
+
+  test('keeps Danish, German and Polish letters', async () => {
+    const [{ subject }] = await deliver({ ...mail, subject: 'Ærø, Straße, Łódź' });
+    expect(subject).toContain('Ærø, Straße, Łódź');
+  });
+
+  test('makes no second mail or recipient of a line break in a subject', async () => {
+    const subject = 'My bicycle\r\nBcc: other@example.com';
+    expect(await deliver({ ...mail, subject })).toMatchObject([{ recipients: [mail.to] }]);
+  });
+});
+
+describe('over SMTP', () => {
+  test.each([
+    ['da', 'Sendt automatisk'],
+    ['en', 'Sent automatically'],
+    ['de', 'Automatisch gesendet'],
+  ])('a mail in %s has a plain and an HTML part', async (language, footer) => {
+    const link = { label: 'Open', url: 'https://example.com/orders/1' };
+    const [{ text, html }] = await versions.smtp({ ...mail, language, paragraphs: ['Hej'], link });
+    for (const part of ['Hej', link.url, footer]) {
+      expect(text).toContain(part);
+      expect(html).toContain(part);
+    }
+    expect(html).toContain(`<html lang="${language}">`);
+  });
+
+  test('what users wrote stays text', async () => {
+    const written = '<img src=x> & "more"';
+    const [{ text, html, headers }] = await versions.smtp({
+      ...mail,
+      subject: `${written}\nX-Added: 1`,
+      paragraphs: [written],
+    });
+    expect(text).toContain(written);
+    expect(html).toContain('<p>&#60;img src=x&#62; &#38; &#34;more&#34;</p>');
+    expect(html).not.toContain('<img');
+    expect(headers.map(({ key }) => key)).not.toContain('x-added');
+  });
+
+  test('a refusal fails the send without quoting the address', async () => {
+    await expect(versions.smtp({ ...mail, to: 'unknown@example.com' })).rejects.toThrow(
+      /^The mail was not sent: EENVELOPE 550$/,
+    );
+  });
+
+  test('a wrong password fails the send', async () => {
+    const url = smtp.url.replace(/sender:[^@]+/, 'sender:wrong');
+    await expect(smtpMailer({ url, from }).send(mail)).rejects.toThrow('EAUTH');
+  });
+});
