@@ -32,6 +32,7 @@ create table orders (
   "updatedAt" timestamptz not null
 );
 create index on orders ("customerId", number);
+create index on orders ("bikeId", number);
 create index on orders ("workshopId", number);
 create index on orders ("workshopId", number) where "waitingFor" <> 'nothing';
 

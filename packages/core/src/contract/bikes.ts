@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import { staffRoles } from '../rules/roles.ts';
 import { endpoint } from './endpoint.ts';
-import { id, optionalText, pageOf, paging, text } from './fields.ts';
+import { byId, id, optionalText, pageOf, paging, text, timestamp } from './fields.ts';
+import { quoteItem } from './quotes.ts';
 
 export const bikeTypes = ['city', 'road', 'mtb', 'e_bike', 'cargo', 'child', 'other'] as const;
 export type BikeType = (typeof bikeTypes)[number];
@@ -40,4 +42,45 @@ export const addBike = endpoint({
   body: bikeInput,
   response: bike,
   creates: true,
+});
+
+export const updateBike = endpoint({
+  method: 'PUT',
+  path: '/api/bikes/:id',
+  summary: 'Change a saved bicycle. Its photo stays unless `photoId` is given',
+  access: ['customer'],
+  params: byId,
+  body: bikeInput,
+  response: bike,
+});
+
+export const deleteBike = endpoint({
+  method: 'DELETE',
+  path: '/api/bikes/:id',
+  summary: 'Delete a saved bicycle. Its orders keep their copy',
+  access: ['customer'],
+  params: byId,
+});
+
+const serviceVisit = v.object({
+  orderId: v.string(),
+  number: v.number(),
+  workshopId: v.string(),
+  workshopName: v.string(),
+  fault: v.string(),
+  /** The lines of the accepted quotes. Empty if nothing was repaired. */
+  work: v.array(quoteItem),
+  totalOre: v.number(),
+  finishedAt: timestamp,
+});
+export type ServiceVisit = v.InferOutput<typeof serviceVisit>;
+
+export const getServiceHistory = endpoint({
+  method: 'GET',
+  path: '/api/bikes/:id/history',
+  summary: 'A bicycle’s finished visits, newest first. A workshop sees only its own',
+  access: ['customer', ...staffRoles],
+  params: byId,
+  query: v.object(paging),
+  response: pageOf(serviceVisit),
 });

@@ -1,4 +1,10 @@
-import { addBike, listBikes, type Bike } from '@bike-repair/core/contract/bikes';
+import {
+  addBike,
+  deleteBike,
+  listBikes,
+  updateBike,
+  type Bike,
+} from '@bike-repair/core/contract/bikes';
 import { photoUrlOf } from '@bike-repair/core/contract/photos';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
@@ -37,5 +43,18 @@ export const savedBikeRoutes = [
           values (${context.caller.id}, ${label}, ${type}, ${brand}, ${photoId}) returning ${columns}`,
       ),
     );
+  }),
+
+  route(updateBike, async (context) => {
+    const { db, caller, params, body } = context;
+    if (body.photoId) await requireOwnPhotos(context, [body.photoId], 'photoId');
+    await db('bikes').where({ id: params.id, ownerId: caller.id }).update(body);
+    const { photoId, ...bike } = await findOwnBike(context, params.id);
+    return bike;
+  }),
+
+  route(deleteBike, async ({ db, caller, params }) => {
+    const deleted = await db('bikes').where({ id: params.id, ownerId: caller.id }).delete();
+    if (deleted === 0) refuse(problems.notFound);
   }),
 ];
