@@ -17,6 +17,8 @@ create unique index one_accepted_alternative on quotes ("groupId") where state =
 create unique index delivery_charged_once on quotes ("orderId")
   where state = 'accepted' and "deliveryIncludedOre" > 0;
 
+create unique index on workshops ("paymentAccountId");
+
 create table payments (
   id uuid primary key default gen_random_uuid(),
   sequence bigint generated always as identity,

@@ -35,5 +35,5 @@ export function refundableOre({ state, amountOre, refunds }: RefundablePayment):
   if (state !== 'succeeded') return 0;
   return refunds
     .filter((refund) => refund.state !== 'failed')
-    .reduce((left, refund) => left - refund.amountOre, amountOre);
+    .reduce((left, refund) => Math.max(0, left - refund.amountOre), amountOre);
 }

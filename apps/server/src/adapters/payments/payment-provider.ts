@@ -1,3 +1,4 @@
+import type { AccountState } from '@bike-repair/core/contract/checkout';
 import type { Payment, PaymentMethod, Refund } from '@bike-repair/core/contract/payments';
 import type { FailureCode } from '@bike-repair/core/rules/payments';
 
@@ -40,14 +41,32 @@ export interface RefundResult {
 
 export type ProviderEvent =
   | { type: 'charge'; account: Account; charge: Charge }
-  | { type: 'refund'; account: Account; refundId: string; result: RefundResult };
+  | { type: 'refund'; account: Account; refundId: string; result: RefundResult }
+  /** The workshop has refunded a charge in the provider's own dashboard. */
+  | { type: 'outside-refund'; account: Account; id: string; chargeId: string; amountOre: number }
+  | { type: 'account-changed' | 'account-removed'; account: string };
 
 export type EventListener = (event: ProviderEvent) => Promise<void>;
 
 /** The provider said no and made no charge. Any other error leaves the outcome unknown. */
 export class ChargeRefused extends Error {}
 
+/** What a provider adds that pays into each workshop's own account, through fields of its own. */
+export interface Connect {
+  publishableKey: string;
+  openAccount(workshop: { id: string; name: string; country: string }): Promise<string>;
+  onboardingLink(account: string, returnUrl: string): Promise<string>;
+  accountState(account: string): Promise<AccountState>;
+  /** Wallets show only on a domain that is registered for the workshop's account. */
+  registerDomain(account: string, domain: string): Promise<void>;
+  /** Lets the customer's device finish a charge. It is never stored. */
+  clientSecretOf(chargeId: string, account: Account): Promise<string | null>;
+  /** Passes the event on to the listener. False, and nothing done, if the signature is wrong. */
+  receiveWebhook(body: Buffer, signature: string): Promise<boolean>;
+}
+
 export interface PaymentProvider {
+  connect?: Connect;
   minimumOre: number;
   methods: readonly PaymentMethod['type'][];
   createCharge(request: ChargeRequest): Promise<Charge>;

@@ -1,18 +1,23 @@
 import type { Feature } from '#platform/feature.ts';
+import { accountRoutes } from './accounts.ts';
+import { checkoutRoutes } from './checkout.ts';
 import { giveUpRoute } from './give-up.ts';
 import { payRoute } from './pay.ts';
 import { handleProviderEvent } from './provider-events.ts';
 import { checkPayment, reconcilePayments } from './reconcile.ts';
 import { refundRoute } from './refund-payment.ts';
 import { sendRefund } from './refunds.ts';
+import { serveWebhook } from './webhook.ts';
 
 export { reconcilePayments } from './reconcile.ts';
 export { refundReturnFee } from './refunds.ts';
 
 export const payments: Feature = {
-  routes: [payRoute, giveUpRoute, refundRoute],
+  routes: [payRoute, giveUpRoute, refundRoute, ...checkoutRoutes, ...accountRoutes],
   jobs: [checkPayment, reconcilePayments, sendRefund],
-  plugin(_, services) {
-    services.paymentProvider.onEvent((event) => handleProviderEvent(services, event));
+  plugin(app, services) {
+    const { paymentProvider } = services;
+    paymentProvider.onEvent((event) => handleProviderEvent(services, event));
+    if (paymentProvider.connect) serveWebhook(app, paymentProvider.connect);
   },
 };

@@ -8,6 +8,16 @@ export const paymentProblems = {
     da: 'Den betalingsmåde tilbydes ikke her.',
     de: 'Diese Zahlungsart wird hier nicht angeboten.',
   }),
+  accountNotReady: problem(409, 'workshop_cannot_take_payments', {
+    en: 'The workshop cannot take payments right now. Give them a call.',
+    da: 'Værkstedet kan ikke modtage betaling lige nu. Ring til dem.',
+    de: 'Die Werkstatt kann gerade keine Zahlungen annehmen. Ruf dort an.',
+  }),
+  badSignature: problem(400, 'bad_signature', {
+    en: 'The signature is wrong or too old.',
+    da: 'Signaturen er forkert eller for gammel.',
+    de: 'Die Signatur ist falsch oder zu alt.',
+  }),
   feeHasNoQuote: problem(422, 'invalid_input', {
     en: 'The return fee belongs to no quote. Leave this out.',
     da: 'Returgebyret hører ikke til et tilbud. Udelad feltet.',

@@ -16,6 +16,7 @@ import { only, query, sql } from '#platform/database/query.ts';
 import { stagedRoute, type Context } from '#platform/http/route.ts';
 import { enqueue } from '#platform/jobs.ts';
 import type { Services } from '#platform/services.ts';
+import { accountToPayInto } from './accounts.ts';
 import { paymentProblems } from './messages.ts';
 import { callersPayment, findPayment, showPayment, type PaymentRow } from './payment-row.ts';
 import { checkPayment } from './reconcile.ts';
@@ -48,6 +49,7 @@ async function openPayment(context: Paying): Promise<PaymentRow> {
   if (!paymentProvider.methods.includes(body.method.type)) {
     refuse(paymentProblems.methodNotOffered, 'method');
   }
+  const account = await accountToPayInto(context, order.workshopId);
   await refreshScreens(context, order);
   return only(
     await query<PaymentRow>(
@@ -55,8 +57,7 @@ async function openPayment(context: Paying): Promise<PaymentRow> {
       sql`insert into payments
           ("orderId", "quoteId", kind, "amountOre", "declineAlternatives", "createdAt", account)
         values (${order.id}, ${body.quoteId ?? null}, ${body.kind}, ${amountOre},
-          ${body.declineAlternatives}, ${clock.now()},
-          (select "paymentAccountId" from workshops where id = ${order.workshopId}))
+          ${body.declineAlternatives}, ${clock.now()}, ${account})
         returning *`,
     ),
   );

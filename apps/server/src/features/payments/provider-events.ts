@@ -2,6 +2,8 @@ import { id } from '@bike-repair/core/contract/fields';
 import * as v from 'valibot';
 import type { Account, Charge, ProviderEvent } from '#adapters/payments/payment-provider.ts';
 import type { Services } from '#platform/services.ts';
+import { forgetAccount, syncAccount } from './accounts.ts';
+import { recordOutsideRefund } from './outside-refund.ts';
 import { findPayment, type PaymentRow } from './payment-row.ts';
 import { findRefund, settleRefund } from './refunds.ts';
 import { settlePayment } from './settle-payment.ts';
@@ -30,5 +32,11 @@ export async function handleProviderEvent(services: Services, event: ProviderEve
       }
       return;
     }
+    case 'outside-refund':
+      return recordOutsideRefund(services, event);
+    case 'account-changed':
+      return syncAccount(services, event.account);
+    case 'account-removed':
+      return forgetAccount(services, event.account);
   }
 }

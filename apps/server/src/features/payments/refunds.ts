@@ -81,18 +81,23 @@ export const sendRefund: Job<{ id: string }> = {
 };
 
 export const settleRefund = (services: Services, refund: RefundRow, result: RefundResult) =>
-  changeAsSystem(services, refund.orderId, async (system) => {
-    const changed = await system
+  changeAsSystem(services, refund.orderId, async (system, order) => {
+    const { refunds } = paymentIn(order, refund.paymentId);
+    const { state } = only(refunds.filter(({ id }) => id === refund.id));
+    // A bank can send a refund back days later. Its credit note stands, so staff must pay by hand.
+    if (state === 'succeeded' && result.status === 'failed') await tellOfFailure(system, order);
+    if (state !== 'pending') return;
+
+    await system
       .db('refunds')
-      .where({ id: refund.id, state: 'pending' })
+      .where({ id: refund.id })
       .update({ state: result.status, providerRef: result.id });
-    if (changed === 0) return;
-    if (result.status === 'succeeded') await completeRefund(system, refund);
-    if (result.status === 'failed') await handleFailure(system, refund);
+    if (result.status === 'succeeded') await completeRefund(system, order.id, refund);
+    if (result.status === 'failed') await retryOrTell(system, refund);
   });
 
-async function completeRefund(system: Services, refund: RefundRow): Promise<void> {
-  const { amountOre, paymentId, orderId, reason } = refund;
+export async function completeRefund(system: Services, orderId: string, refund: Refund) {
+  const { amountOre, paymentId, reason } = refund;
   await query(
     system.db,
     sql`update payments set "refundedOre" = "refundedOre" + ${amountOre},
@@ -103,22 +108,24 @@ async function completeRefund(system: Services, refund: RefundRow): Promise<void
   await recordStep(system, order, { step: 'refund', note: reason, details: { amountOre } });
 }
 
-async function handleFailure(system: Services, refund: RefundRow): Promise<void> {
+async function retryOrTell(system: Services, refund: RefundRow): Promise<void> {
   const order = await loadOrder(system, refund.orderId);
   const payment = paymentIn(order, refund.paymentId);
+  await refreshScreens(system, order);
+  if (refundableOre(payment) === 0) return;
+
   const failures = payment.refunds.filter(({ state }) => state === 'failed').length;
   const owed = await system.db('payments').where({ id: payment.id, owedBack: true }).first('id');
-  await refreshScreens(system, order);
-
   // The new try waits for the next sweep.
   if (owed && failures < automaticTries) await openRefundOfRest(system, payment);
-  else {
-    await notify(system, {
-      orderId: order.id,
-      status: order.status,
-      staffOf: order.workshopId,
-      title: refundFailed.title,
-      body: inEveryLanguage((language) => `#${order.number} · ${refundFailed.advice[language]}`),
-    });
-  }
+  else await tellOfFailure(system, order);
 }
+
+const tellOfFailure = (system: Services, order: StoredOrder) =>
+  notify(system, {
+    orderId: order.id,
+    status: order.status,
+    staffOf: order.workshopId,
+    title: refundFailed.title,
+    body: inEveryLanguage((language) => `#${order.number} · ${refundFailed.advice[language]}`),
+  });

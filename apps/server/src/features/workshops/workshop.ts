@@ -20,7 +20,9 @@ export interface WorkshopRow extends WorkshopCard {
 }
 
 /** Which workshops take bookings, as a condition on `workshops w`. */
-export const isBookable = (_: Services): Sql => sql`w.active and w."vatNumber" is not null`;
+export const isBookable = ({ paymentProvider }: Services): Sql =>
+  sql`w.active and w."vatNumber" is not null
+    and ${paymentProvider.connect ? sql`w."paymentAccountReady"` : sql`true`}`;
 
 export const offersPickup = (workshop: WorkshopRow): boolean =>
   workshop.insurance !== null && workshop.pickupRadiusKm > 0 && !workshop.pickupsPaused;

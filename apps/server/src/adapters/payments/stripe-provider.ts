@@ -1,0 +1,144 @@
+import Stripe from 'stripe';
+import {
+  ChargeRefused,
+  type Account,
+  type ChargeRequest,
+  type EventListener,
+  type PaymentProvider,
+  type RefundRequest,
+  type RefundResult,
+} from './payment-provider.ts';
+import { stripeAccounts } from './stripe-connect.ts';
+import { chargeFrom, eventFrom, inAccount, refundFrom } from './stripe-objects.ts';
+
+export interface StripeSettings {
+  secretKey: string;
+  publishableKey: string;
+  /** Of a Connect webhook endpoint that points at `/api/webhooks/stripe`. */
+  webhookSecret: string;
+  /** In place of Stripe's own address, for a stand-in. */
+  apiUrl?: string | undefined;
+}
+
+const { StripeError, StripeInvalidRequestError, StripeSignatureVerificationError } = Stripe.errors;
+const clockDriftSeconds = 3600;
+
+function clientFor({ secretKey, apiUrl }: StripeSettings): Stripe {
+  const url = apiUrl ? new URL(apiUrl) : undefined;
+  const protocol = url?.protocol === 'http:' ? 'http' : 'https';
+  return new Stripe(secretKey, {
+    timeout: 10_000,
+    maxNetworkRetries: 1,
+    telemetry: false,
+    ...(url && { host: url.hostname, protocol, ...(url.port && { port: url.port }) }),
+  });
+}
+
+async function createCharge(stripe: Stripe, request: ChargeRequest) {
+  const { amountOre, currency, orderId, quoteId, kind, idempotencyKey, method } = request;
+  if (method.type !== 'stripe') throw new ChargeRefused('Only Stripe’s own fields take cards');
+  try {
+    const intent = await stripe.paymentIntents.create(
+      {
+        amount: amountOre,
+        currency: currency.toLowerCase(),
+        confirm: true,
+        confirmation_token: method.token,
+        automatic_payment_methods: { enabled: true },
+        metadata: { orderId, ...(quoteId && { quoteId }), kind, paymentId: idempotencyKey },
+      },
+      { ...inAccount(request.account), idempotencyKey },
+    );
+    return chargeFrom(intent);
+  } catch (error) {
+    if (!(error instanceof StripeError)) throw error;
+    if (error.payment_intent) return chargeFrom(error.payment_intent);
+    const refused = [400, 401, 402, 403, 404].includes(error.statusCode ?? 0);
+    throw refused ? new ChargeRefused(error.message) : error;
+  }
+}
+
+async function refund(stripe: Stripe, request: RefundRequest): Promise<RefundResult> {
+  const { chargeId, amountOre, idempotencyKey, account } = request;
+  // Stripe forgets a key after 24 hours and would then refund again, so look before asking.
+  const ofCharge = { payment_intent: chargeId };
+  for await (const made of stripe.refunds.list({ ...ofCharge, limit: 100 }, inAccount(account))) {
+    if (made.metadata?.refundId === idempotencyKey) return refundFrom(made);
+  }
+  try {
+    return refundFrom(
+      await stripe.refunds.create(
+        { ...ofCharge, amount: amountOre, metadata: { refundId: idempotencyKey } },
+        { ...inAccount(account), idempotencyKey },
+      ),
+    );
+  } catch (error) {
+    if (error instanceof StripeInvalidRequestError) return { id: null, status: 'failed' };
+    throw error;
+  }
+}
+
+/** Stripe with Connect direct charges. A charge of ours is one PaymentIntent, tried once. */
+export function stripePaymentProvider(settings: StripeSettings): PaymentProvider {
+  const stripe = clientFor(settings);
+  const isLive = settings.secretKey.includes('_live_');
+  let listener: EventListener | undefined;
+  const retrieve = (id: string, account: Account) =>
+    stripe.paymentIntents.retrieve(id, {}, inAccount(account));
+
+  function verified(body: Buffer, signature: string): Stripe.Event | undefined {
+    try {
+      return stripe.webhooks.constructEvent(body, signature, settings.webhookSecret);
+    } catch (error) {
+      if (error instanceof StripeSignatureVerificationError) return undefined;
+      throw error;
+    }
+  }
+
+  return {
+    // Stripe takes 2.50 kr, but for an account that is paid out in euros 0.50 €: about 3.75 kr.
+    minimumOre: 400,
+    methods: ['stripe'],
+    createCharge: (request) => createCharge(stripe, request),
+    getCharge: async (id, account) => chargeFrom(await retrieve(id, account)),
+
+    // A list is up to date at once. Stripe's search can be an hour behind.
+    async findCharge({ id, createdAt }, account) {
+      const at = Math.floor(Date.parse(createdAt) / 1000);
+      const created = { gte: at - clockDriftSeconds, lte: at + clockDriftSeconds };
+      const around = stripe.paymentIntents.list({ created, limit: 100 }, inAccount(account));
+      for await (const intent of around) {
+        if (intent.metadata.paymentId === id) return chargeFrom(intent);
+      }
+      return undefined;
+    },
+
+    async cancelCharge(id, account) {
+      try {
+        return chargeFrom(await stripe.paymentIntents.cancel(id, {}, inAccount(account)));
+      } catch (error) {
+        if (!(error instanceof StripeInvalidRequestError)) throw error;
+        return chargeFrom(await retrieve(id, account));
+      }
+    },
+
+    refund: (request) => refund(stripe, request),
+
+    onEvent(given) {
+      listener = given;
+    },
+
+    connect: {
+      ...stripeAccounts(stripe),
+      publishableKey: settings.publishableKey,
+      clientSecretOf: async (id, account) => (await retrieve(id, account)).client_secret,
+      async receiveWebhook(body, signature) {
+        const received = verified(body, signature);
+        // A live endpoint also gets the connected accounts' test events, where no money moved.
+        const event = received?.livemode === isLive && eventFrom(received);
+        if (event) await listener?.(event);
+        return received !== undefined;
+      },
+    },
+  };
+}
