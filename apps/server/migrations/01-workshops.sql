@@ -4,6 +4,14 @@
 create function iso(instant timestamptz) returns text language sql stable
 return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
+-- A stereographic projection about 52.5° N, 10.5° E. It keeps circles round, so an index on it
+-- gives the nearest first; in plain degrees, a kilometre east would count for 1.8 north.
+create function on_map(lat float8, lng float8) returns point language sql immutable
+return point(
+  cosd(lat) * sind(lng - 10.5),
+  cosd(52.5) * sind(lat) - sind(52.5) * cosd(lat) * cosd(lng - 10.5)
+) / point(1.000001 + sind(52.5) * sind(lat) + cosd(52.5) * cosd(lat) * cosd(lng - 10.5), 0);
+
 create table postcodes (
   country text not null,
   code text not null,
@@ -12,6 +20,7 @@ create table postcodes (
   lng float8 not null,
   primary key (country, code)
 );
+create index on postcodes using gist (on_map(lat, lng));
 
 create table workshops (
   id uuid primary key default gen_random_uuid(),
@@ -38,4 +47,4 @@ create table workshops (
   "paymentAccountReady" boolean not null default false,
   active boolean not null default true
 );
-create index on workshops using gist (point(lng, lat));
+create index on workshops using gist (on_map(lat, lng));

@@ -35,6 +35,7 @@ create index on orders ("customerId", number);
 create index on orders ("bikeId", number);
 create index on orders ("workshopId", number);
 create index on orders ("workshopId", number) where "waitingFor" <> 'nothing';
+create index on orders ("workshopId", "pickupWindowEnd") where "pickupWindowEnd" is not null;
 
 create table status_events (
   id uuid not null,

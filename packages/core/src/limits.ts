@@ -16,4 +16,6 @@ export const limits = {
   codesPerAddress: 10,
   codesPerNetwork: 300,
   pickupNoticeHours: 2,
+  pickupDaysAhead: 14,
+  pinFromPostalCodeKm: 30,
 } as const;

@@ -1,5 +1,6 @@
 import type { DistanceService } from './distance/distance-service.ts';
 import type { FileStore } from './files/file-store.ts';
+import type { Geocoder } from './geocoder/geocoder.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PaymentProvider } from './payments/payment-provider.ts';
 
@@ -7,6 +8,7 @@ import type { PaymentProvider } from './payments/payment-provider.ts';
 export interface Adapters {
   distance: DistanceService;
   files: FileStore;
+  geocoder: Geocoder;
 
   mailer: Mailer;
 

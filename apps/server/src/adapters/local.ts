@@ -1,6 +1,7 @@
 import type { Services } from '#platform/services.ts';
 import { straightLineDistance } from './distance/straight-line.ts';
 import { postgresFiles } from './files/postgres-files.ts';
+import { noGeocoder } from './geocoder/geocoder.ts';
 import type { Adapters } from './index.ts';
 import { localMailer } from './mail/local-mailer.ts';
 import { localPaymentProvider } from './payments/local-provider.ts';
@@ -10,6 +11,7 @@ export function localAdapters({ db }: Pick<Services, 'db' | 'clock'>): Adapters 
   return {
     distance: straightLineDistance,
     files: postgresFiles(db),
+    geocoder: noGeocoder,
 
     mailer: localMailer,
 

@@ -12,6 +12,7 @@ import { quotes } from './quotes/index.ts';
 import { service } from './service/index.ts';
 import { team } from './team/index.ts';
 import { transport } from './transport/index.ts';
+import { workshops } from './workshops/index.ts';
 
 export const features: readonly Feature[] = [
   accounts,
@@ -27,6 +28,7 @@ export const features: readonly Feature[] = [
   service,
   team,
   transport,
+  workshops,
 ];
 
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);

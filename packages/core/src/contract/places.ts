@@ -1,12 +1,31 @@
 import * as v from 'valibot';
 import { countries } from '../countries.ts';
+import { roles } from '../rules/roles.ts';
 import { endpoint } from './endpoint.ts';
-import { country, latitude, longitude, optionalText, pageOf, paging, text } from './fields.ts';
+import {
+  byId,
+  country,
+  latitude,
+  longitude,
+  numeric,
+  optionalText,
+  pageOf,
+  paging,
+  text,
+} from './fields.ts';
 
 export const position = v.object({ lat: v.number(), lng: v.number() });
 export type Position = v.InferOutput<typeof position>;
 
 export const typedPostalCode = text(1, 20);
+
+const coordinates = v.object({ lat: numeric(latitude), lng: numeric(longitude) });
+
+/** A place in a query: `lat` and `lng`, or `country` and `postalCode`. */
+export const whereabouts = v.partial(
+  v.object({ ...coordinates.entries, country, postalCode: typedPostalCode }),
+);
+export type Whereabouts = v.InferOutput<typeof whereabouts>;
 
 export const getPostcode = endpoint({
   method: 'GET',
@@ -59,4 +78,46 @@ export const addAddress = endpoint({
   body: addressInput,
   response: address,
   creates: true,
+});
+
+export const replaceAddress = endpoint({
+  method: 'PUT',
+  path: '/api/addresses/:id',
+  summary: 'Change a saved address. Orders keep their own copy',
+  access: ['customer'],
+  params: byId,
+  body: addressInput,
+  response: address,
+});
+
+export const deleteAddress = endpoint({
+  method: 'DELETE',
+  path: '/api/addresses/:id',
+  summary: 'Delete a saved address. Orders keep their own copy',
+  access: ['customer'],
+  params: byId,
+});
+
+const suggestion = v.pick(addressDetails, ['line', 'postalCode', 'city', 'country', 'lat', 'lng']);
+export type Suggestion = v.InferOutput<typeof suggestion>;
+
+export const suggestAddresses = endpoint({
+  method: 'GET',
+  path: '/api/places/suggestions',
+  summary: 'Addresses that match what is typed so far. None without a geocoder',
+  access: roles,
+  query: v.object({ text: text(3, 200), country, ...v.partial(coordinates).entries }),
+  response: v.object({ items: v.array(suggestion) }),
+});
+
+export const getNearestAddress = endpoint({
+  method: 'GET',
+  path: '/api/places/nearest',
+  summary: 'The postal code nearest to a position and, with a geocoder, the street',
+  access: roles,
+  query: coordinates,
+  response: v.object({
+    ...v.pick(addressDetails, ['postalCode', 'city', 'country']).entries,
+    line: v.nullable(v.string()),
+  }),
 });

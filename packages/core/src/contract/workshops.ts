@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { countries } from '../countries.ts';
-import { position } from './places.ts';
+import { endpoint } from './endpoint.ts';
+import { byId, pageOf, paging, repeatable, timestamp } from './fields.ts';
+import { position, whereabouts } from './places.ts';
 
 export const skills = [
   'e_bike',
@@ -38,3 +40,84 @@ export const workshopCard = v.object({
   insurance: v.nullable(insurance),
 });
 export type WorkshopCard = v.InferOutput<typeof workshopCard>;
+
+const timeSpan = v.object({ start: timestamp, end: timestamp });
+
+const opening = v.object({
+  openNow: v.boolean(),
+  /** Null while it is open, and when it has no fixed hours in the coming year. */
+  opensAt: v.nullable(timestamp),
+  /** Null while it is closed, and when it stays open round the clock. */
+  closesAt: v.nullable(timestamp),
+});
+export type Opening = v.InferOutput<typeof opening>;
+
+const openingDay = v.object({
+  date: v.string(),
+  spans: v.array(timeSpan),
+  /** The workshop's own remark, such as "by appointment". */
+  note: v.nullable(v.string()),
+});
+export type OpeningDay = v.InferOutput<typeof openingDay>;
+
+/** `offersPickup` holds for the place that was asked about. */
+const reach = v.object({ distanceKm: v.number(), offersPickup: v.boolean() });
+
+const listing = {
+  ...v.omit(workshopCard, ['insurance']).entries,
+  skills: v.array(v.picklist(skills)),
+  ...opening.entries,
+};
+
+const foundWorkshop = v.object({ ...listing, ...reach.entries });
+export type FoundWorkshop = v.InferOutput<typeof foundWorkshop>;
+
+const workshopDetail = v.object({
+  ...listing,
+  insurance: v.nullable(insurance),
+  returnFeeOre: v.number(),
+  openingHours: v.string(),
+  /** Today and the next six days, with holidays and closed dates applied. */
+  week: v.array(openingDay),
+  offersPickup: v.boolean(),
+  active: v.boolean(),
+  bookable: v.boolean(),
+});
+export type WorkshopDetail = v.InferOutput<typeof workshopDetail>;
+
+export const searchWorkshops = endpoint({
+  method: 'GET',
+  path: '/api/workshops',
+  summary: 'The listed workshops that have every skill asked for, nearest first',
+  access: 'public',
+  query: v.object({ ...whereabouts.entries, skill: repeatable(v.picklist(skills)), ...paging }),
+  response: pageOf(foundWorkshop),
+});
+
+export const getWorkshop = endpoint({
+  method: 'GET',
+  path: '/api/workshops/:id',
+  summary: 'One workshop, with its coming week',
+  access: 'public',
+  params: byId,
+  response: workshopDetail,
+});
+
+export const getPickupReach = endpoint({
+  method: 'GET',
+  path: '/api/workshops/:id/pickup-reach',
+  summary: 'How far a place is from the workshop, and whether it picks up there',
+  access: 'public',
+  params: byId,
+  query: whereabouts,
+  response: reach,
+});
+
+export const listPickupWindows = endpoint({
+  method: 'GET',
+  path: '/api/workshops/:id/pickup-windows',
+  summary: 'The valid pickup windows with room in the next 14 days, earliest first',
+  access: 'public',
+  params: byId,
+  response: v.object({ items: v.array(timeSpan) }),
+});

@@ -8,10 +8,17 @@ import { findOwnBike } from '#features/bikes/index.ts';
 import { fieldRequired, loadOrder, recordStep, viewOrder } from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
 import { findSavedAddress, withDistance } from '#features/places/index.ts';
-import { findWorkshop, offersPickup, type WorkshopRow } from '#features/workshops/index.ts';
+import {
+  findWorkshop,
+  offersPickup,
+  openingAt,
+  picksUpAt,
+  type WorkshopRow,
+} from '#features/workshops/index.ts';
 import { only, query, sql } from '#platform/database/query.ts';
 import { route, type CallerContext, type Context } from '#platform/http/route.ts';
-import { bookingProblems } from './messages.ts';
+import { bookingProblems, bookingWarnings } from './messages.ts';
+import { claimWindow } from './pickup-windows.ts';
 
 type Booking = Context<typeof bookOrder>;
 
@@ -39,15 +46,14 @@ async function copyAddress(context: Booking, workshop: WorkshopRow, id: string, 
 }
 
 async function pickupOf(context: Booking, workshop: WorkshopRow) {
-  const { handover, pickupWindowStart, pickupWindowEnd } = context.body;
-  if (handover !== 'pickup') return {};
+  if (context.body.handover !== 'pickup') return {};
   if (!offersPickup(workshop)) refuse(bookingProblems.noPickup, 'handover');
   const pickupAddressId = context.body.pickupAddressId ?? refuse(fieldRequired, 'pickupAddressId');
   const pickupAddress = await copyAddress(context, workshop, pickupAddressId, 'pickupAddressId');
-  if (pickupAddress.distanceKm > workshop.pickupRadiusKm) {
+  if (!picksUpAt(workshop, pickupAddress.distanceKm)) {
     refuse(bookingProblems.outsideRadius(workshop.pickupRadiusKm), 'pickupAddressId');
   }
-  return { pickupAddressId, pickupAddress, pickupWindowStart, pickupWindowEnd };
+  return { pickupAddressId, pickupAddress };
 }
 
 async function returnOf(context: Booking, workshop: WorkshopRow) {
@@ -58,6 +64,11 @@ async function returnOf(context: Booking, workshop: WorkshopRow) {
     body.returnAddressId ?? body.pickupAddressId ?? refuse(fieldRequired, 'returnAddressId');
   const returnAddress = await copyAddress(context, workshop, returnAddressId, 'returnAddressId');
   return { returnAddressId, returnAddress };
+}
+
+function closedWarning(workshop: WorkshopRow, now: Date) {
+  const { openNow, opensAt } = openingAt(now)(workshop);
+  return openNow ? undefined : bookingWarnings.closed(opensAt);
 }
 
 export const bookOrderRoute = route(bookOrder, async (context) => {
@@ -71,6 +82,12 @@ export const bookOrderRoute = route(bookOrder, async (context) => {
     'bikeId',
   );
 
+  const transport = {
+    ...(await pickupOf(context, workshop)),
+    ...(await returnOf(context, workshop)),
+  };
+  const { window, warning } = await claimWindow(context, workshop);
+
   const now = clock.now();
   const { id: orderId } = only(
     await db('orders')
@@ -83,9 +100,10 @@ export const bookOrderRoute = route(bookOrder, async (context) => {
         bike: { label, type, brand, photoUrl },
         fault: body.fault,
         handover: body.handover,
-        ...(await pickupOf(context, workshop)),
         returnMethod: body.returnMethod,
-        ...(await returnOf(context, workshop)),
+        ...transport,
+        pickupWindowStart: window?.start ?? null,
+        pickupWindowEnd: window?.end ?? null,
         collectionCode: String(randomInt(1000, 10_000)),
         waitingSince: now,
         createdAt: now,
@@ -97,5 +115,8 @@ export const bookOrderRoute = route(bookOrder, async (context) => {
   await attachPhotos(context, { orderId, photoIds, audience: 'everyone', field: 'bikeId' });
 
   const order = await recordStep(context, await loadOrder(context, orderId), { step: 'book' });
-  return { ...viewOrder(order, caller), warnings: [] };
+  const warnings = [warning, closedWarning(workshop, now)].flatMap((each) =>
+    each ? { code: each.code, message: each.text[context.language] } : [],
+  );
+  return { ...viewOrder(order, caller), warnings };
 });

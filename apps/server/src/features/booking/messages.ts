@@ -1,4 +1,5 @@
 import { formatsFor } from '@bike-repair/core/format';
+import type { Localized } from '@bike-repair/core/language';
 import { limits } from '@bike-repair/core/limits';
 import { problem } from '@bike-repair/core/problem';
 
@@ -24,4 +25,40 @@ export const bookingProblems = {
     da: `Du kan højst have ${limits.activeOrdersPerCustomer} aktive ordrer.`,
     de: `Du kannst höchstens ${limits.activeOrdersPerCustomer} laufende Aufträge haben.`,
   }),
+};
+
+/** Something that the customer should know about an order that went through. */
+export interface Warning {
+  code: string;
+  text: Localized;
+}
+
+const warning = (code: string, text: Localized): Warning => ({ code, text });
+
+export const bookingWarnings = {
+  windowInvalid: warning('pickup_window_invalid', {
+    en: `That pickup time is less than ${limits.pickupNoticeHours} hours away or outside the opening hours. The workshop will suggest another.`,
+    da: `Afhentningstiden ligger mindre end ${limits.pickupNoticeHours} timer fremme eller uden for åbningstiden. Værkstedet foreslår en anden.`,
+    de: `Die Abholzeit beginnt in weniger als ${limits.pickupNoticeHours} Stunden oder liegt außerhalb der Öffnungszeiten. Die Werkstatt schlägt eine andere vor.`,
+  }),
+  windowFull: warning('pickup_window_full', {
+    en: 'That pickup time has just been taken. The workshop will suggest another.',
+    da: 'Afhentningstiden er lige blevet optaget. Værkstedet foreslår en anden.',
+    de: 'Diese Abholzeit wurde gerade vergeben. Die Werkstatt schlägt eine andere vor.',
+  }),
+  closed: (opensAt: string | null) =>
+    warning(
+      'workshop_closed',
+      opensAt === null
+        ? {
+            en: 'The workshop has your order. It keeps no fixed hours at the moment.',
+            da: 'Værkstedet har modtaget din ordre. Det har ingen faste åbningstider for tiden.',
+            de: 'Die Werkstatt hat deinen Auftrag. Sie hat zurzeit keine festen Öffnungszeiten.',
+          }
+        : {
+            en: `The workshop has your order, but is closed now. It opens ${formatsFor('en').dayAndTime(opensAt)}.`,
+            da: `Værkstedet har modtaget din ordre, men har lukket nu. Det åbner ${formatsFor('da').dayAndTime(opensAt)}.`,
+            de: `Die Werkstatt hat deinen Auftrag, ist aber gerade geschlossen. Sie öffnet ${formatsFor('de').dayAndTime(opensAt)} Uhr.`,
+          },
+    ),
 };

@@ -3,13 +3,13 @@ import { join } from 'node:path';
 import { getPostcode, type Position } from '@bike-repair/core/contract/places';
 import type { Country } from '@bike-repair/core/countries';
 import { refuse } from '@bike-repair/core/problem';
-import { query, sql } from '#platform/database/query.ts';
+import { only, query, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import { paths } from '#platform/paths.ts';
 import type { Services } from '#platform/services.ts';
 import { placeProblems } from './messages.ts';
 
-interface Postcode extends Position {
+export interface Postcode extends Position {
   code: string;
   place: string;
 }
@@ -22,6 +22,16 @@ export async function findPostcode({ db }: Services, country: Country, typed: st
     sql`select code, place, lat, lng from postcodes where country = ${country} and code = ${code}`,
   );
   return postcode;
+}
+
+export async function nearestPostcode({ db }: Services, { lat, lng }: Position) {
+  return only(
+    await query<Postcode & { country: Country }>(
+      db,
+      sql`select country, code, place, lat, lng from postcodes
+        order by on_map(lat, lng) <-> on_map(${lat}, ${lng}) limit 1`,
+    ),
+  );
 }
 
 /** Fills in the countries that have no rows, so that an operator's import is kept. */

@@ -2,7 +2,9 @@ import {
   addAddress,
   address,
   addressDetails,
+  deleteAddress,
   listAddresses,
+  replaceAddress,
   type Address,
   type AddressDetails,
 } from '@bike-repair/core/contract/places';
@@ -10,7 +12,7 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { newestFirst, toPageBySequence } from '#platform/database/paging.ts';
 import { columnsOf, only, query, sql } from '#platform/database/query.ts';
-import { route } from '#platform/http/route.ts';
+import { route, stagedRoute } from '#platform/http/route.ts';
 import type { Services } from '#platform/services.ts';
 import { placeAddress } from './place-address.ts';
 
@@ -37,13 +39,30 @@ export const savedAddressRoutes = [
     return toPageBySequence(rows, paging);
   }),
 
-  route(addAddress, async (context) => {
+  stagedRoute(addAddress, async (context, commit) => {
     const placed = await placeAddress(context, context.body);
-    return only(
-      await context
-        .db('addresses')
-        .insert({ ...placed, ownerId: context.caller.id })
-        .returning<Address[]>(Object.keys(address.entries)),
+    return commit(async ({ db, caller }) =>
+      only(
+        await db('addresses')
+          .insert({ ...placed, ownerId: caller.id })
+          .returning<Address[]>(Object.keys(address.entries)),
+      ),
     );
+  }),
+
+  stagedRoute(replaceAddress, async (context, commit) => {
+    const placed = await placeAddress(context, context.body);
+    return commit(async ({ db, caller, params }) => {
+      const [changed] = await db('addresses')
+        .where({ id: params.id, ownerId: caller.id })
+        .update(placed)
+        .returning<Address[]>(Object.keys(address.entries));
+      return changed ?? refuse(problems.notFound);
+    });
+  }),
+
+  route(deleteAddress, async ({ db, caller, params }) => {
+    const deleted = await db('addresses').where({ id: params.id, ownerId: caller.id }).delete();
+    if (deleted === 0) refuse(problems.notFound);
   }),
 ];

@@ -1,4 +1,5 @@
 import { chooseReturn } from '@bike-repair/core/contract/order-actions';
+import type { AddressDetails } from '@bike-repair/core/contract/places';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { refuse } from '@bike-repair/core/problem';
 import { activeLeg } from '@bike-repair/core/rules/order';
@@ -10,22 +11,22 @@ import {
 } from '#features/orders/index.ts';
 import { refundReturnFee } from '#features/payments/index.ts';
 import { findSavedAddress, placeAddress, withDistance } from '#features/places/index.ts';
-import { route, type Context } from '#platform/http/route.ts';
+import { stagedRoute, type Context } from '#platform/http/route.ts';
 import { callOffLeg } from './legs.ts';
 import { transportProblems } from './messages.ts';
 
-type Choice = Context<typeof chooseReturn>;
+type Choice = Context<typeof chooseReturn> & { typed: AddressDetails | undefined };
 
 /** The address that was given, else the one that the order already knows. */
 async function destinationOf(context: Choice, order: StoredOrder) {
-  const { returnAddressId: id, returnAddress: typed } = context.body;
+  const id = context.body.returnAddressId;
   if (id) {
     return {
       id,
       address: await findSavedAddress(context, order.customerId, id, 'returnAddressId'),
     };
   }
-  if (typed) return { id: null, address: await placeAddress(context, typed) };
+  if (context.typed) return { id: null, address: context.typed };
   if (order.returnAddress) return { id: order.returnAddressId, address: order.returnAddress };
   const address = order.pickupAddress ?? refuse(fieldRequired, 'returnAddressId');
   return { id: order.pickupAddressId, address };
@@ -75,12 +76,15 @@ function chooseCollection(context: Choice, order: StoredOrder): Effects {
   };
 }
 
-export const chooseReturnRoute = route(chooseReturn, (context) => {
-  const { returnMethod } = context.body;
+export const chooseReturnRoute = stagedRoute(chooseReturn, async (outside, commit) => {
+  const { returnMethod, returnAddress } = outside.body;
+  const typed = returnAddress ? await placeAddress(outside, returnAddress) : undefined;
   const choose = returnMethod === 'delivery' ? chooseDelivery : chooseCollection;
   const command = { action: 'choose-return', choice: returnMethod } as const;
-  return changeOrder(context, context.params.id, command, async (order) => ({
-    ...(await choose(context, order)),
-    details: { returnMethod },
-  }));
+  return commit((context) =>
+    changeOrder(context, context.params.id, command, async (order) => ({
+      ...(await choose({ ...context, typed }, order)),
+      details: { returnMethod },
+    })),
+  );
 });

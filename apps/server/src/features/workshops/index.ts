@@ -1,1 +1,11 @@
-export { findWorkshop, offersPickup, type WorkshopRow } from './workshop.ts';
+import type { Feature } from '#platform/feature.ts';
+import { searchWorkshopsRoute } from './search-workshops.ts';
+import { getWorkshopRoute, pickupReachRoute } from './show-workshop.ts';
+
+export { openingHoursFault } from './opening-hours.ts';
+export { openingAt, scheduleFrom, type Schedule } from './schedule.ts';
+export { findWorkshop, offersPickup, picksUpAt, type WorkshopRow } from './workshop.ts';
+
+export const workshops: Feature = {
+  routes: [searchWorkshopsRoute, getWorkshopRoute, pickupReachRoute],
+};

@@ -24,8 +24,13 @@ export const isBookable = ({ paymentProvider }: Services): Sql =>
   sql`w.active and w."vatNumber" is not null
     and ${paymentProvider.connect ? sql`w."paymentAccountReady"` : sql`true`}`;
 
-export const offersPickup = (workshop: WorkshopRow): boolean =>
+export type PickupTerms = Pick<WorkshopRow, 'insurance' | 'pickupRadiusKm' | 'pickupsPaused'>;
+
+export const offersPickup = (workshop: PickupTerms): boolean =>
   workshop.insurance !== null && workshop.pickupRadiusKm > 0 && !workshop.pickupsPaused;
+
+export const picksUpAt = (workshop: PickupTerms, distanceKm: number): boolean =>
+  offersPickup(workshop) && distanceKm <= workshop.pickupRadiusKm;
 
 export async function findWorkshop(services: Services, id: string, field?: string) {
   const [workshop] = await query<WorkshopRow & { bookable: boolean }>(

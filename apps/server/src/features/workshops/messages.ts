@@ -1,0 +1,21 @@
+import type { Messages } from '@bike-repair/core/language';
+
+const example = 'Mo-Fr 09:00-12:00,13:00-17:30; Sa 10:00-14:00';
+
+export const hoursFaults = {
+  unreadable: {
+    en: `These opening hours cannot be read. Write them like this: ${example}`,
+    da: `Åbningstiderne kan ikke læses. Skriv dem sådan: ${example}`,
+    de: `Diese Öffnungszeiten sind nicht lesbar. Schreibe sie so: ${example}`,
+  },
+  unreadableAt: (part: string) => ({
+    en: `The opening hours go wrong at the end of “${part}”. Write them like this: ${example}`,
+    da: `Der er en fejl i åbningstiderne sidst i »${part}«. Skriv dem sådan: ${example}`,
+    de: `Die Öffnungszeiten haben am Ende von „${part}“ einen Fehler. Schreibe sie so: ${example}`,
+  }),
+  unsupported: (word: string) => ({
+    en: `“${word}” cannot be used, since pickups need fixed dates and times. Write them like this: ${example}`,
+    da: `»${word}« kan ikke bruges, for afhentninger kræver faste datoer og tider. Skriv dem sådan: ${example}`,
+    de: `„${word}“ ist nicht möglich, denn Abholungen brauchen feste Tage und Zeiten. Schreibe sie so: ${example}`,
+  }),
+} satisfies Messages;

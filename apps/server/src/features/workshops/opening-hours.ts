@@ -1,0 +1,71 @@
+import type { OpeningDay } from '@bike-repair/core/contract/workshops';
+import type { Country } from '@bike-repair/core/countries';
+import type { Localized } from '@bike-repair/core/language';
+import { addDays, fromWorkshopTime } from '@bike-repair/core/rules/calendar';
+import dayjs from 'dayjs';
+import OpeningHours from 'opening_hours';
+import { hoursFaults } from './messages.ts';
+
+// The library reckons in the process's own zone. So it is only ever asked about wall-clock times,
+// and what it answers is read as the workshop's wall clock.
+const startOf = (date: string) => dayjs(date).toDate();
+
+const parse = (text: string, country: Country) =>
+  new OpeningHours(text, { lat: 0, lon: 0, address: { country_code: country, state: '' } });
+
+const anyMonday = '2027-02-01';
+
+const withoutRemarks = (text: string) => text.replace(/"[^"]*"/g, '');
+
+/** Few who write `Mo-Fr 09:00-17:00` mean Good Friday too, so holidays are closed unless opened. */
+function worksOnHolidays(hours: OpeningHours): boolean {
+  const rules = withoutRemarks(hours.prettifyValue()).split(';');
+  const [monday, nextMonday] = [startOf(anyMonday), startOf(addDays(anyMonday, 7))];
+  const neverCloses = hours.getOpenDuration(monday, nextMonday)[0] === +nextMonday - +monday;
+  return (
+    neverCloses || rules.some((rule) => /\bPH\b/.test(rule) && !/\b(off|closed)\s*$/.test(rule))
+  );
+}
+
+/** Reads hours in OpenStreetMap's notation. Gives the function that says what they mean on a date. */
+export function readHours(text: string, country: Country): (date: string) => OpeningDay {
+  const written = parse(text, country);
+  const hours = worksOnHolidays(written)
+    ? written
+    : parse(`${written.prettifyValue()}; PH off`, country);
+
+  return (date) => {
+    const tomorrow = addDays(date, 1);
+    const [from, to] = [startOf(date), startOf(tomorrow)];
+    const instantOf = (shown: Date) =>
+      (shown >= to
+        ? fromWorkshopTime(tomorrow)
+        : fromWorkshopTime(date, shown <= from ? '00:00' : dayjs(shown).format('HH:mm'))
+      ).toISOString();
+    const intervals = hours.getOpenIntervals(from, to);
+    return {
+      date,
+      spans: intervals.flatMap(([start, end, uncertain]) =>
+        uncertain ? [] : { start: instantOf(start), end: instantOf(end) },
+      ),
+      note: intervals.find(([, , uncertain]) => uncertain)?.[3] ?? null,
+    };
+  };
+}
+
+/** What is wrong with opening hours as someone wrote them, or nothing if they can be used. */
+export function openingHoursFault(text: string, country: Country): Localized | undefined {
+  const unsupported = /\b(SH|sunrise|sunset|dawn|dusk)\b|:\d\d\+/i.exec(withoutRemarks(text));
+  if (unsupported) return hoursFaults.unsupported(unsupported[1] ?? '+');
+  try {
+    // Some faults show only once a date is looked up.
+    readHours(text, country)(anyMonday);
+    return undefined;
+  } catch (fault) {
+    // The library throws the text as far as it could read, then an arrow and its own words.
+    const [read, reason] = String(fault).split(' <--- ');
+    return reason && read
+      ? hoursFaults.unreadableAt(read.trim().slice(-40))
+      : hoursFaults.unreadable;
+  }
+}

@@ -1,0 +1,63 @@
+import {
+  searchWorkshops,
+  type FoundWorkshop,
+  type Opening,
+} from '@bike-repair/core/contract/workshops';
+import { distancesTo, positionOf } from '#features/places/index.ts';
+import { empty, query, sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
+import { openingAt } from './schedule.ts';
+import { isBookable, picksUpAt, type WorkshopRow } from './workshop.ts';
+
+type Listing = Omit<FoundWorkshop, 'distanceKm' | 'offersPickup'>;
+
+/** What anyone may know of a workshop, in the list and on its own page. */
+export function listingOf(workshop: WorkshopRow, { openNow, opensAt, closesAt }: Opening): Listing {
+  const { id, name, phone, address, postalCode, city, country, lat, lng, skills, pickupRadiusKm } =
+    workshop;
+  return {
+    id,
+    name,
+    phone,
+    address,
+    postalCode,
+    city,
+    country,
+    lat,
+    lng,
+    skills,
+    pickupRadiusKm,
+    openNow,
+    opensAt,
+    closesAt,
+  };
+}
+
+export const searchWorkshopsRoute = route(searchWorkshops, async (context) => {
+  const { skill, cursor: skipped = 0, limit } = context.query;
+  const origin = await positionOf(context, context.query);
+  const rows = await query<WorkshopRow>(
+    context.db,
+    sql`select id, name, phone, address, "postalCode", city, country, lat, lng,
+        to_json(skills) as skills, "pickupRadiusKm", insurance, "pickupsPaused", "openingHours",
+        to_json("closedDates") as "closedDates"
+      from workshops w
+      where ${isBookable(context)} and not "searchPaused"
+        ${skill.length > 0 ? sql`and skills @> ${skill}` : empty}
+      order by on_map(lat, lng) <-> on_map(${origin.lat}, ${origin.lng})
+      limit ${limit + 1} offset ${skipped}`,
+  );
+
+  const page = rows.slice(0, limit);
+  const distances = await distancesTo(context, origin, page);
+  const openingOf = openingAt(context.clock.now());
+  const items = page.map((workshop, index) => {
+    const distanceKm = distances[index] ?? Infinity;
+    const offersPickup = picksUpAt(workshop, distanceKm);
+    return Object.assign(listingOf(workshop, openingOf(workshop)), { distanceKm, offersPickup });
+  });
+  return {
+    items: items.sort((one, other) => one.distanceKm - other.distanceKm),
+    next: rows.length > limit ? String(skipped + limit) : null,
+  };
+});

@@ -1,0 +1,33 @@
+import { getPickupReach, getWorkshop } from '@bike-repair/core/contract/workshops';
+import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { positionOf, withDistance } from '#features/places/index.ts';
+import { route } from '#platform/http/route.ts';
+import { openingAt, scheduleFrom } from './schedule.ts';
+import { listingOf } from './search-workshops.ts';
+import { findWorkshop, offersPickup, picksUpAt } from './workshop.ts';
+
+export const getWorkshopRoute = route(getWorkshop, async (context) => {
+  const workshop = await findWorkshop(context, context.params.id);
+  const { insurance, returnFeeOre, openingHours, active, bookable } = workshop;
+  const now = context.clock.now();
+  return {
+    ...listingOf(workshop, openingAt(now)(workshop)),
+    insurance,
+    returnFeeOre,
+    openingHours,
+    week: scheduleFrom(toWorkshopTime(now).date, workshop).days.slice(0, 7),
+    offersPickup: offersPickup(workshop),
+    active,
+    bookable,
+  };
+});
+
+export const pickupReachRoute = route(getPickupReach, async (context) => {
+  const workshop = await findWorkshop(context, context.params.id);
+  const { distanceKm } = await withDistance(
+    context,
+    workshop,
+    await positionOf(context, context.query),
+  );
+  return { distanceKm, offersPickup: picksUpAt(workshop, distanceKm) };
+});
