@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import * as action from '@bike-repair/core/contract/order-actions';
+import { pay } from '@bike-repair/core/contract/payments';
+import { sendQuote } from '@bike-repair/core/contract/quotes';
+import { aCard, anAppointment, quoteOf550 } from './orders.js';
+
+const reason = { reason: 'A good reason.' };
+
+/** Every command as [endpoint, body, id], with input that is right for this order. */
+export function commandsFor(server, order, driver) {
+  const live = order.quotes.filter(({ state }) => state === 'sent' || state === 'accepted');
+  const needsDelivery =
+    order.returnMethod === 'delivery' && !live.some((quote) => quote.deliveryIncludedOre > 0);
+  const quoteId = order.quotes.at(-1)?.id ?? randomUUID();
+  const appointment = anAppointment(server, driver);
+  const payment = order.returnFee ? { kind: 'return_fee' } : { kind: 'quote', quoteId };
+  return {
+    accept: [action.accept],
+    reject: [action.reject, reason],
+    cancel: [action.cancel, reason],
+    'schedule-pickup': [action.schedulePickup, appointment],
+    'switch-to-dropoff': [action.switchToDropoff],
+    'fail-attempt': [action.failAttempt, reason],
+    'pick-up': [action.pickUp],
+    receive: [action.receive],
+    'send-quote': [sendQuote, { ...quoteOf550, ...(!needsDelivery && { deliveryIncludedOre: 0 }) }],
+    'decline-quote': [action.declineQuote, { note: 'By phone.' }, quoteId],
+    pay: [pay, { ...payment, method: aCard() }],
+    'no-repair': [action.noRepair, reason],
+    'start-repair': [action.startRepair],
+    'mark-ready': [action.markReady],
+    'choose-return delivery': [
+      action.chooseReturn,
+      {
+        returnMethod: 'delivery',
+        returnAddress: { line: 'Ny Vej 2', postalCode: '8000', country: 'dk' },
+      },
+    ],
+    'choose-return self_collect': [action.chooseReturn, { returnMethod: 'self_collect' }],
+    'schedule-return': [action.scheduleReturn, appointment],
+    dispatch: [action.dispatch],
+    deliver: [action.deliver],
+    'hand-over': [action.handOver, { note: 'Known customer.' }],
+    note: [action.addNote, { note: 'Waiting for parts.' }],
+    close: [action.close, reason],
+  };
+}
