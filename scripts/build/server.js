@@ -1,0 +1,22 @@
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { root } from '../setup/run.js';
+
+/** Bundles our own code. The package's dependencies stay outside, each under its own licence. */
+export async function bundleServer() {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+  const outdir = join(root, 'apps/server/dist/cli');
+  rmSync(outdir, { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['apps/server/src/cli/main.ts'],
+    outdir,
+    external: Object.keys(dependencies),
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node24',
+  });
+}
