@@ -6,6 +6,8 @@ export const limits = {
   photosPerQuote: 10,
   itemsPerQuote: 50,
   quotesPerOrder: 20,
+  photosPerDamageReport: 10,
+  damageReportsPerOrder: 10,
   activeOrdersPerCustomer: 100,
   amountOre: 10_000_000,
   sessionHours: 20,

@@ -102,9 +102,12 @@ export const pendingPayment = <Payment extends PaymentFacts>(order: {
   payments: readonly Payment[];
 }): Payment | undefined => order.payments.find((payment) => payment.state === 'pending');
 
+export const isActiveLeg = ({ state }: Pick<LegFacts, 'state'>): boolean =>
+  state === 'scheduled' || state === 'under_way';
+
 /** The leg that a driver has yet to finish. An order has at most one. */
 export const activeLeg = <Leg extends LegFacts>(order: { legs: readonly Leg[] }): Leg | undefined =>
-  order.legs.find((leg) => leg.state === 'scheduled' || leg.state === 'under_way');
+  order.legs.find(isActiveLeg);
 
 export const deliveryIsPaid = (order: Pick<OrderFacts, 'quotes'>): boolean =>
   order.quotes.some((quote) => isAccepted(quote) && carriesDelivery(quote));

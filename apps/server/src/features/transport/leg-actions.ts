@@ -11,7 +11,9 @@ import {
 } from '@bike-repair/core/contract/order-actions';
 import { refuse } from '@bike-repair/core/problem';
 import { actionRoute, fieldRequired } from '#features/orders/index.ts';
-import { advanceLeg, callOffLeg, scheduleLeg } from './legs.ts';
+import { route } from '#platform/http/route.ts';
+import { callOffLeg, scheduleLeg } from './legs.ts';
+import { takeRoadStep } from './road-steps.ts';
 
 export const legActionRoutes = [
   actionRoute(schedulePickup, (context, order) =>
@@ -33,25 +35,11 @@ export const legActionRoutes = [
     return { ...callOffLeg(context, order), note: reason, changes: { cancelReason: reason } };
   }),
 
-  actionRoute(failAttempt, (context, order) => {
-    const { reason, ...proof } = context.body;
-    return { ...advanceLeg(context, order, 'failed'), ...proof, note: reason };
-  }),
-
-  actionRoute(pickUp, (context, order) => ({
-    ...advanceLeg(context, order, 'done'),
-    ...context.body,
-  })),
-
   actionRoute(receive, ({ body }) => body),
 
-  actionRoute(dispatch, (context, order) => ({
-    ...advanceLeg(context, order, 'under_way'),
-    ...context.body,
-  })),
-
-  actionRoute(deliver, (context, order) => ({
-    ...advanceLeg(context, order, 'done'),
-    ...context.body,
-  })),
+  ...[pickUp, dispatch, deliver, failAttempt].map((endpoint) =>
+    route(endpoint, (context) =>
+      takeRoadStep(context, context.params.id, endpoint.action, context.body),
+    ),
+  ),
 ];

@@ -1,4 +1,4 @@
-import type { Appointment } from '@bike-repair/core/contract/order-actions';
+import type { Appointment, Proof } from '@bike-repair/core/contract/order-actions';
 import type { Leg } from '@bike-repair/core/contract/orders';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
@@ -11,7 +11,7 @@ import { transportProblems } from './messages.ts';
 export function callOffLeg({ db }: Services, order: StoredOrder): Effects {
   const leg = activeLeg(order);
   return leg
-    ? { write: () => db('legs').where({ id: leg.id }).update({ state: 'cancelled' }) }
+    ? { write: () => db('legs').where({ id: leg.id }).update({ state: 'cancelled', van: null }) }
     : {};
 }
 
@@ -40,16 +40,19 @@ export async function scheduleLeg(
 
 /** Moves the newest leg on. After a failed attempt, that is the leg that failed. */
 export function advanceLeg(
-  { db, clock }: Services,
+  services: Services,
   order: StoredOrder,
   state: 'under_way' | 'done' | 'failed',
+  { photoId, occurredAt }: Proof,
 ): Effects {
   const time = state === 'under_way' ? 'setOutAt' : 'endedAt';
   const id = order.legs.at(-1)?.id;
-  return {
-    write: () =>
-      db('legs')
-        .where({ id })
-        .update({ state, [time]: clock.now() }),
-  };
+  const changes = { state, [time]: notInTheFuture(services, occurredAt), van: null };
+  return { photoId, occurredAt, write: () => services.db('legs').where({ id }).update(changes) };
+}
+
+/** When something happened by a phone's clock, which may run fast. */
+export function notInTheFuture({ clock }: Services, occurredAt: Proof['occurredAt']): string {
+  const now = clock.now().toISOString();
+  return occurredAt && occurredAt < now ? occurredAt : now;
 }

@@ -1,0 +1,73 @@
+import type { Messages } from '@bike-repair/core/language';
+import { limits } from '@bike-repair/core/limits';
+import { problem } from '@bike-repair/core/problem';
+
+export const incidentTitles = {
+  refused: {
+    en: 'The driver missed a change of plan',
+    da: 'Chaufføren nåede ikke at se en ændring',
+    de: 'Eine Planänderung kam zu spät an',
+  },
+  settled: { en: 'Sorted out', da: 'Der er styr på det', de: 'Alles geklärt' },
+  damage: {
+    en: 'Transport damage reported',
+    da: 'Transportskade anmeldt',
+    de: 'Transportschaden gemeldet',
+  },
+  damageAnswered: {
+    en: 'Answer to your damage report',
+    da: 'Svar på din skadeanmeldelse',
+    de: 'Antwort auf deine Schadensmeldung',
+  },
+} satisfies Messages;
+
+export const refusalTexts = {
+  collected: {
+    en: 'The bicycle was collected all the same. The workshop will sort it out, and bringing it back costs you nothing.',
+    da: 'Cyklen blev hentet alligevel. Værkstedet tager sig af det, og det koster dig ikke noget at få den tilbage.',
+    de: 'Das Fahrrad wurde trotzdem abgeholt. Die Werkstatt kümmert sich darum, der Rücktransport kostet dich nichts.',
+  },
+  other: {
+    en: 'The driver followed the old plan. The workshop will sort it out, at no cost to you.',
+    da: 'Chaufføren fulgte den gamle plan. Værkstedet tager sig af det, uden udgift for dig.',
+    de: 'Die Fahrt lief noch nach altem Plan. Die Werkstatt kümmert sich darum, für dich kostenlos.',
+  },
+  team: {
+    en: 'The stop had been called off or moved. It stays on the board until the workshop has sorted it out.',
+    da: 'Stoppet var aflyst eller flyttet. Det bliver på tavlen, til værkstedet har fået styr på det.',
+    de: 'Der Stopp war abgesagt oder verlegt. Er bleibt in der Übersicht, bis die Werkstatt ihn geklärt hat.',
+  },
+  backWithOwner: {
+    en: 'The bicycle is back with you, free of charge.',
+    da: 'Cyklen er hos dig igen, uden beregning.',
+    de: 'Das Fahrrad ist wieder bei dir, ohne Kosten.',
+  },
+  goesOn: {
+    en: 'Your order goes on as planned.',
+    da: 'Din ordre fortsætter som planlagt.',
+    de: 'Dein Auftrag läuft wie geplant weiter.',
+  },
+} satisfies Messages;
+
+export const incidentProblems = {
+  notCarried: problem(409, 'not_carried', {
+    en: 'Damage can be reported once a driver has picked up or delivered the bicycle.',
+    da: 'En skade kan anmeldes, når en chauffør har hentet eller leveret cyklen.',
+    de: 'Ein Schaden lässt sich melden, sobald das Fahrrad abgeholt oder geliefert wurde.',
+  }),
+  tooManyReports: problem(409, 'too_many_damage_reports', {
+    en: `An order can have ${limits.damageReportsPerOrder} damage reports. Call the workshop about more.`,
+    da: `En ordre kan have ${limits.damageReportsPerOrder} skadeanmeldelser. Ring til værkstedet, hvis der er mere.`,
+    de: `Ein Auftrag kann ${limits.damageReportsPerOrder} Schadensmeldungen haben. Für weitere ruf die Werkstatt an.`,
+  }),
+  alreadyHandled: problem(409, 'already_handled', {
+    en: 'This has already been dealt with.',
+    da: 'Det er der allerede taget hånd om.',
+    de: 'Das wurde bereits erledigt.',
+  }),
+  orderEnded: problem(409, 'order_ended', {
+    en: 'The order has ended, so the bicycle must go back to its owner.',
+    da: 'Ordren er afsluttet, så cyklen skal tilbage til sin ejer.',
+    de: 'Der Auftrag ist beendet, das Fahrrad muss also zurückgebracht werden.',
+  }),
+};

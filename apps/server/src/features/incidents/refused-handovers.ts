@@ -1,0 +1,90 @@
+import { settleRefusedHandover } from '@bike-repair/core/contract/incidents';
+import type { Leg } from '@bike-repair/core/contract/orders';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import type { ReportKind } from '@bike-repair/core/rules/driver-reports';
+import { isFinal } from '@bike-repair/core/rules/order';
+import { lockOrder, type StoredOrder } from '#features/orders/index.ts';
+import { takeRoadStep } from '#features/transport/index.ts';
+import { query, sql } from '#platform/database/query.ts';
+import { route, type CallerContext } from '#platform/http/route.ts';
+import type { Services } from '#platform/services.ts';
+import { incidentProblems, incidentTitles, refusalTexts } from './messages.ts';
+import { tell } from './tell.ts';
+
+const isCollection = (legKind: Leg['kind'], kind: ReportKind) =>
+  legKind === 'pickup' && kind === 'handed_over';
+
+/** Puts a refused report on the workshop's board, and tells customer, driver and staff. */
+export async function raiseRefusedHandover(
+  context: CallerContext,
+  order: StoredOrder,
+  leg: Leg,
+  report: { id: string; kind: ReportKind },
+): Promise<void> {
+  // The driver hears of this one in the answer, and nobody else has anything to do about it.
+  if (leg.kind === 'pickup' && report.kind === 'set_out') return;
+
+  await context
+    .db('refused_handovers')
+    .insert({ legId: leg.id, orderId: order.id, reportId: report.id })
+    .onConflict('legId')
+    .merge({ reportId: report.id, settlement: null, settledBy: null, settledAt: null });
+  await tell(context, order, {
+    title: incidentTitles.refused,
+    customer: isCollection(leg.kind, report.kind) ? refusalTexts.collected : refusalTexts.other,
+    team: refusalTexts.team,
+    driverId: context.caller.id,
+  });
+}
+
+interface Handover {
+  orderId: string;
+  legKind: Leg['kind'];
+  kind: ReportKind;
+  reporterId: string;
+  occurredAt: string;
+}
+
+const handovers = sql`select h."orderId", l.kind as "legKind", r.kind, r."reporterId", r."occurredAt"
+  from refused_handovers h join driver_reports r on r.id = h."reportId" join legs l on l.id = h."legId"`;
+
+/** Whether the bicycle is in a van although its order says otherwise. */
+export async function hasRefusedPickup({ db }: Services, order: StoredOrder): Promise<boolean> {
+  const unsettled = await query<Handover>(
+    db,
+    sql`${handovers} where h."orderId" = ${order.id} and h.settlement is null`,
+  );
+  return unsettled.some(({ legKind, kind }) => isCollection(legKind, kind));
+}
+
+/** The pickup counts after all, for the driver who made it, so that no second van goes out. */
+async function confirmPickup(context: CallerContext, order: StoredOrder, handover: Handover) {
+  const leg = { id: order.legs.at(-1)?.id };
+  await context.db('legs').where(leg).update({ driverId: handover.reporterId });
+  await takeRoadStep(context, order.id, 'pick-up', { occurredAt: handover.occurredAt });
+}
+
+export const settleRoute = route(settleRefusedHandover, async (context) => {
+  const { db, clock, caller, params, body } = context;
+  const [found] = await query<Handover>(db, sql`${handovers} where h.id = ${params.id}`);
+  const handover = found ?? refuse(problems.notFound);
+  const order = await lockOrder(context, handover.orderId);
+  const goesOn = body.outcome === 'order_goes_on';
+  if (goesOn && isFinal(order.status)) refuse(incidentProblems.orderEnded, 'outcome');
+
+  const settled = await db('refused_handovers')
+    .where({ id: params.id, settlement: null })
+    .update({ settlement: body.outcome, settledBy: caller.id, settledAt: clock.now() });
+  if (settled === 0) refuse(incidentProblems.alreadyHandled);
+
+  const collected = isCollection(handover.legKind, handover.kind);
+  if (goesOn && collected && order.status === 'pickup_scheduled') {
+    await confirmPickup(context, order, handover);
+    return;
+  }
+  await tell(context, order, {
+    title: incidentTitles.settled,
+    customer: goesOn ? refusalTexts.goesOn : refusalTexts.backWithOwner,
+  });
+});

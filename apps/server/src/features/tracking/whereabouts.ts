@@ -1,0 +1,76 @@
+import type { Stop } from '@bike-repair/core/contract/run';
+import { getWhereabouts, type Whereabouts } from '@bike-repair/core/contract/tracking';
+import { activeLeg, isActiveLeg, type Status } from '@bike-repair/core/rules/order';
+import { estimateArrival, nextStopFirst } from '@bike-repair/core/rules/stops';
+import { hasRefusedPickup } from '#features/incidents/index.ts';
+import { loadOrder, type StoredOrder } from '#features/orders/index.ts';
+import { withDistance } from '#features/places/index.ts';
+import { loadRun } from '#features/run/index.ts';
+import { query, sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
+import type { Services } from '#platform/services.ts';
+import { staleBefore, type Sighting } from './positions.ts';
+
+const inTheVan: readonly Status[] = ['picked_up', 'out_for_delivery'];
+const notFetched: readonly Status[] = ['requested', 'accepted', 'pickup_scheduled'];
+const withOwner: readonly Status[] = ['collected', 'cancelled', 'rejected'];
+
+function placeOf({ status, handover, closeReason }: StoredOrder): Whereabouts['place'] {
+  if (closeReason) return 'unknown';
+  if (inTheVan.includes(status)) return 'van';
+  if (notFetched.includes(status)) return handover === 'pickup' ? 'address' : 'owner';
+  if (status === 'delivered') return 'address';
+  return withOwner.includes(status) ? 'owner' : 'workshop';
+}
+
+const at = (place: Whereabouts['place'], stopsToGo: number | null = null): Whereabouts => ({
+  place,
+  stopsToGo,
+  van: null,
+});
+
+/** The leg that a driver is driving to, if they share their position. */
+async function headingOf(services: Services, driverId: string) {
+  const [heading] = await query<{ legId: string; van: Sighting }>(
+    services.db,
+    sql`select id as "legId", van from legs where "driverId" = ${driverId}
+      and state = 'under_way' and van ->> 'seenAt' >= ${staleBefore(services)}`,
+  );
+  return heading;
+}
+
+async function whereaboutsOf(services: Services, order: StoredOrder): Promise<Whereabouts> {
+  const place = placeOf(order);
+  const leg = order.legs.at(-1);
+  if (!leg) return at(place);
+  if (place !== 'workshop' && (await hasRefusedPickup(services, order))) return at('van');
+
+  const mayStillBeAboard = order.status === 'ready' && leg.state === 'failed';
+  if (!activeLeg(order) && place !== 'van' && !mayStillBeAboard) return at(place);
+  if (place === 'workshop' && !mayStillBeAboard) return at(place);
+
+  const heading = await headingOf(services, leg.driverId);
+  const address = leg.kind === 'pickup' ? order.pickupAddress : order.returnAddress;
+  if (heading?.legId === leg.id && address) {
+    const { distanceKm } = await withDistance(services, heading.van, address);
+    const estimatedArrival = estimateArrival(distanceKm, heading.van.seenAt, services.clock.now());
+    return { place, stopsToGo: 0, van: { ...heading.van, estimatedArrival } };
+  }
+
+  const { items } = await loadRun(services, { ...leg, workshopId: order.workshopId });
+  const ahead = nextStopFirst(items.filter(isActiveLeg), heading?.legId);
+  const isThisLeg = ({ id }: Stop) => id === leg.id;
+  if (mayStillBeAboard) {
+    return items.some(isThisLeg) && ahead.length > 0 ? at('van', ahead.length) : at('workshop');
+  }
+  if (leg.state === 'done') return at(place, ahead.length);
+  const vanIsOut = items.some(({ state }) => state !== 'scheduled');
+  return at(place, vanIsOut && ahead.some(isThisLeg) ? ahead.findIndex(isThisLeg) : null);
+}
+
+export const whereaboutsRoute = route(getWhereabouts, async (context) => {
+  const order = await loadOrder(context, context.params.id);
+  const whereabouts = await whereaboutsOf(context, order);
+  // Drivers agree to be seen by the customer who waits for them, not by their colleagues.
+  return context.caller.role === 'customer' ? whereabouts : { ...whereabouts, van: null };
+});

@@ -1,0 +1,75 @@
+import * as v from 'valibot';
+import { reportKinds, reportOutcomes } from '../rules/driver-reports.ts';
+import { staffRoles, teamRoles } from '../rules/roles.ts';
+import { bikeDetails } from './bikes.ts';
+import { endpoint } from './endpoint.ts';
+import { byId, date, id, instant, optionalText, pageOf, timestamp } from './fields.ts';
+import { leg } from './orders.ts';
+import { addressDetails } from './places.ts';
+
+/** A leg with all that its driver needs at the door. */
+const stop = v.object({
+  ...v.omit(leg, ['driverName']).entries,
+  endedAt: v.nullable(timestamp),
+  orderId: v.string(),
+  orderNumber: v.number(),
+  address: addressDetails,
+  contact: v.object({ name: v.nullable(v.string()), phone: v.nullable(v.string()) }),
+  bike: bikeDetails,
+});
+export type Stop = v.InferOutput<typeof stop>;
+
+const day = v.object({ date: v.optional(date) });
+
+const run = v.object({
+  ...pageOf(stop).entries,
+  date: v.string(),
+  workshopPhone: v.string(),
+  /** A shorter way through the open stops, which only swaps stops whose windows overlap. */
+  suggestion: v.nullable(v.object({ legIds: v.array(v.string()), savesKm: v.number() })),
+});
+export type Run = v.InferOutput<typeof run>;
+
+export const getRun = endpoint({
+  method: 'GET',
+  path: '/api/run',
+  summary: 'The caller’s legs of a day in time order; today’s include all that are overdue',
+  access: teamRoles,
+  query: day,
+  response: run,
+});
+
+const driverDay = v.object({
+  driverId: v.string(),
+  name: v.string(),
+  isDriver: v.boolean(),
+  stops: v.array(stop),
+});
+export type DriverDay = v.InferOutput<typeof driverDay>;
+
+export const listRuns = endpoint({
+  method: 'GET',
+  path: '/api/runs',
+  summary: 'Everyone in the team with their legs of a day',
+  access: staffRoles,
+  query: day,
+  response: v.object({ ...pageOf(driverDay).entries, date: v.string() }),
+});
+
+const driverReport = v.object({
+  kind: v.picklist(reportKinds),
+  occurredAt: instant,
+  photoId: v.nullish(id),
+  note: optionalText(1000),
+});
+export type DriverReport = v.InferOutput<typeof driverReport>;
+
+export const reportLeg = endpoint({
+  method: 'POST',
+  path: '/api/legs/:id/reports',
+  summary: 'Say what happened at a stop, however long ago. One that is refused is kept too',
+  access: teamRoles,
+  params: byId,
+  body: driverReport,
+  response: v.object({ outcome: v.picklist(reportOutcomes) }),
+});

@@ -1,0 +1,51 @@
+import type { Leg } from '../contract/orders.ts';
+import type { Position } from '../contract/places.ts';
+import type { TimeSpan } from '../format.ts';
+
+export const byWindow = (one: TimeSpan, other: TimeSpan): number =>
+  Date.parse(one.start) - Date.parse(other.start) || Date.parse(one.end) - Date.parse(other.end);
+
+/** Splits stops in time order into groups, within which every two belong together. */
+const groupsOf =
+  (belongTogether: (earlier: TimeSpan, later: TimeSpan) => boolean) =>
+  <Stop extends TimeSpan>(stops: readonly Stop[]): Stop[][] => {
+    const groups: Stop[][] = [];
+    for (const stop of stops) {
+      const group = groups.at(-1);
+      if (group?.every((earlier) => belongTogether(earlier, stop))) group.push(stop);
+      else groups.push([stop]);
+    }
+    return groups;
+  };
+
+export const overlappingGroups = groupsOf((earlier, later) => later.start < earlier.end);
+export const sameWindowGroups = groupsOf((earlier, later) => byWindow(earlier, later) === 0);
+
+/** Puts first the stop that the driver chose, else a pickup that they have set out for. */
+export function nextStopFirst<Stop extends Pick<Leg, 'id' | 'kind' | 'state'>>(
+  open: readonly Stop[],
+  chosenId?: string,
+): Stop[] {
+  const next =
+    open.find(({ id }) => id === chosenId) ??
+    open.find(({ kind, state }) => kind === 'pickup' && state === 'under_way');
+  return next ? [next, ...open.filter((stop) => stop !== next)] : [...open];
+}
+
+const privacyRadiusKm = 0.25;
+const kmPerDegree = 111.2;
+
+/** Whether showing the van here would give away a stop. As the crow flies, whatever the roads do. */
+export function givesAway(van: Position, stop: Position): boolean {
+  const north = van.lat - stop.lat;
+  const east = (van.lng - stop.lng) * Math.cos((stop.lat * Math.PI) / 180);
+  return Math.hypot(north, east) * kmPerDegree < privacyRadiusKm;
+}
+
+// A guess at a van's progress through a town, detours and parking included.
+const minutesPerKm = 3;
+
+export function estimateArrival(km: number, seenAt: string, now: Date): string {
+  const arrival = Date.parse(seenAt) + km * minutesPerKm * 60_000;
+  return new Date(Math.max(arrival, now.getTime() + 60_000)).toISOString();
+}
