@@ -3,14 +3,17 @@ import { accounts } from './accounts/index.ts';
 import { bikes } from './bikes/index.ts';
 import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
+import { incidents } from './incidents/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
 import { photos } from './photos/index.ts';
 import { places } from './places/index.ts';
 import { priceList } from './price-list/index.ts';
 import { quotes } from './quotes/index.ts';
+import { run } from './run/index.ts';
 import { service } from './service/index.ts';
 import { team } from './team/index.ts';
+import { tracking } from './tracking/index.ts';
 import { transport } from './transport/index.ts';
 import { workshops } from './workshops/index.ts';
 
@@ -19,14 +22,17 @@ export const features: readonly Feature[] = [
   bikes,
   board,
   booking,
+  incidents,
   orders,
   payments,
   photos,
   places,
   priceList,
   quotes,
+  run,
   service,
   team,
+  tracking,
   transport,
   workshops,
 ];

@@ -8,12 +8,6 @@ export type ReportKind = (typeof reportKinds)[number];
 export const reportOutcomes = ['recorded', 'already_done', 'refused'] as const;
 export type ReportOutcome = (typeof reportOutcomes)[number];
 
-export const legStateAfter = {
-  set_out: 'under_way',
-  handed_over: 'done',
-  nobody_home: 'failed',
-} as const satisfies Record<ReportKind, Leg['state']>;
-
 interface Verdict {
   outcome: ReportOutcome;
   /** The leg that the report counts for: the one it names, or the one that took its place. */

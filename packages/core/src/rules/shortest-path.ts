@@ -55,7 +55,7 @@ function nearestFirst(count: number, km: Kilometres): number[] {
 function untangled(way: number[], km: Kilometres): number[] {
   // Counting both directions makes sure that it ends, even among one-way streets.
   const gap = (from = 0, to?: number) => (to === undefined ? 0 : km(from, to) + km(to, from));
-  for (let shortened = true; shortened; ) {
+  for (let shortened = true; shortened;) {
     shortened = false;
     for (let first = 0; first < way.length; first++) {
       for (let last = first + 1; last < way.length; last++) {

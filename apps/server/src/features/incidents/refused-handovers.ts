@@ -4,8 +4,9 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import type { ReportKind } from '@bike-repair/core/rules/driver-reports';
 import { isFinal } from '@bike-repair/core/rules/order';
-import { lockOrder, type StoredOrder } from '#features/orders/index.ts';
-import { takeRoadStep } from '#features/transport/index.ts';
+import { decide } from '@bike-repair/core/rules/order-flow';
+import { loadOrder, lockOrder, recordStep, type StoredOrder } from '#features/orders/index.ts';
+import { advanceLeg } from '#features/transport/index.ts';
 import { query, sql } from '#platform/database/query.ts';
 import { route, type CallerContext } from '#platform/http/route.ts';
 import type { Services } from '#platform/services.ts';
@@ -43,10 +44,12 @@ interface Handover {
   legKind: Leg['kind'];
   kind: ReportKind;
   reporterId: string;
+  photoId: string | null;
   occurredAt: string;
 }
 
-const handovers = sql`select h."orderId", l.kind as "legKind", r.kind, r."reporterId", r."occurredAt"
+const handovers = sql`select h."orderId", l.kind as "legKind",
+    r.kind, r."reporterId", r."photoId", r."occurredAt"
   from refused_handovers h join driver_reports r on r.id = h."reportId" join legs l on l.id = h."legId"`;
 
 /** Whether the bicycle is in a van although its order says otherwise. */
@@ -60,9 +63,12 @@ export async function hasRefusedPickup({ db }: Services, order: StoredOrder): Pr
 
 /** The pickup counts after all, for the driver who made it, so that no second van goes out. */
 async function confirmPickup(context: CallerContext, order: StoredOrder, handover: Handover) {
-  const leg = { id: order.legs.at(-1)?.id };
-  await context.db('legs').where(leg).update({ driverId: handover.reporterId });
-  await takeRoadStep(context, order.id, 'pick-up', { occurredAt: handover.occurredAt });
+  const { reporterId: driverId, photoId, occurredAt } = handover;
+  const to = decide(order, context.caller, { action: 'pick-up' });
+  const { id } = await advanceLeg(context, order, 'done', handover);
+  await context.db('legs').where({ id }).update({ driverId });
+  const step = { step: 'pick-up', to, changes: { driverId }, photoId, occurredAt } as const;
+  await recordStep(context, await loadOrder(context, order.id), step);
 }
 
 export const settleRoute = route(settleRefusedHandover, async (context) => {

@@ -1,3 +1,4 @@
+import { formatsFor } from '@bike-repair/core/format';
 import type { Localized } from '@bike-repair/core/language';
 
 export const nobodyHome: Localized = {
@@ -13,4 +14,10 @@ export const driverSetOut = (bike: string): { title: Localized; body: Localized 
     da: `${bike} · Hav gerne cyklen klar.`,
     de: `${bike} · Halte das Fahrrad bitte bereit.`,
   },
+});
+
+export const latePhoto = (takenAt: string): Localized => ({
+  en: `The driver’s photo from the stop, taken ${formatsFor('en').dayAndTime(takenAt)}.`,
+  da: `Chaufførens foto fra stoppet, taget ${formatsFor('da').dayAndTime(takenAt)}.`,
+  de: `Foto vom Stopp, aufgenommen am ${formatsFor('de').dayAndTime(takenAt)}.`,
 });

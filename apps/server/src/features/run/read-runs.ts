@@ -1,5 +1,11 @@
 import type { Position } from '@bike-repair/core/contract/places';
-import { getRun, listRuns, type DriverDay, type Run, type Stop } from '@bike-repair/core/contract/run';
+import {
+  getRun,
+  listRuns,
+  type DriverDay,
+  type Run,
+  type Stop,
+} from '@bike-repair/core/contract/run';
 import { workshopIdOf } from '#platform/auth/scope.ts';
 import { only, query, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';

@@ -1,16 +1,14 @@
-import type { Leg } from '@bike-repair/core/contract/orders';
-import { reportLeg, type DriverReport } from '@bike-repair/core/contract/run';
+import { reportLeg } from '@bike-repair/core/contract/run';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { judgeReport, type ReportOutcome } from '@bike-repair/core/rules/driver-reports';
 import { raiseRefusedHandover } from '#features/incidents/index.ts';
-import { notify } from '#features/notifications/index.ts';
-import { lockOrder, refreshScreens, type StoredOrder } from '#features/orders/index.ts';
+import { lockOrder } from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
-import { advanceLeg, notInTheFuture, takeRoadStep } from '#features/transport/index.ts';
+import { notInTheFuture } from '#features/transport/index.ts';
 import { only } from '#platform/database/query.ts';
 import { route, type CallerContext } from '#platform/http/route.ts';
-import { driverSetOut, nobodyHome } from './messages.ts';
+import { applyReport, keepLatePhoto } from './apply-report.ts';
 
 async function lockOrderOfLeg(context: CallerContext, legId: string) {
   const { db, caller } = context;
@@ -20,34 +18,6 @@ async function lockOrderOfLeg(context: CallerContext, legId: string) {
     ({ id, driverId }) => id === legId && (caller.role !== 'driver' || driverId === caller.id),
   );
   return { order, leg: leg ?? refuse(problems.notFound) };
-}
-
-/** No step of the order: the bicycle has not moved yet. */
-async function setOutForPickup(context: CallerContext, order: StoredOrder, report: DriverReport) {
-  await advanceLeg(context, order, 'under_way', report).write?.();
-  await refreshScreens(context, order);
-  // Hours later, from a queue, the news would only mislead.
-  if (context.clock.now().getTime() - Date.parse(report.occurredAt) > 10 * 60_000) return;
-  await notify(context, {
-    ...driverSetOut(order.bike.label),
-    orderId: order.id,
-    status: order.status,
-    userIds: [order.customerId],
-  });
-}
-
-async function apply(context: CallerContext, order: StoredOrder, leg: Leg, report: DriverReport) {
-  const { kind, occurredAt, photoId, note } = report;
-  const step = (action: Parameters<typeof takeRoadStep>[2], reason = note) =>
-    takeRoadStep(context, order.id, action, { occurredAt, photoId, reason });
-
-  if (kind === 'set_out') {
-    return leg.kind === 'pickup' ? setOutForPickup(context, order, report) : step('dispatch');
-  }
-  // A driver who stands at the door has set out, whether they said so or not.
-  if (order.status === 'ready') await takeRoadStep(context, order.id, 'dispatch', { occurredAt });
-  if (kind === 'handed_over') return step(leg.kind === 'pickup' ? 'pick-up' : 'deliver');
-  return step('fail-attempt', note ?? nobodyHome[context.caller.language]);
 }
 
 export const reportLegRoute = route(reportLeg, async (context) => {
@@ -74,7 +44,8 @@ export const reportLegRoute = route(reportLeg, async (context) => {
       .returning<{ id: string }[]>('id'),
   );
 
-  if (outcome === 'recorded') await apply(context, order, leg, report);
+  if (outcome === 'recorded') await applyReport(context, order, leg, report);
+  if (outcome === 'already_done') await keepLatePhoto(context, order, report);
   if (outcome === 'refused') await raiseRefusedHandover(context, order, leg, { ...report, id });
   return { outcome };
 });

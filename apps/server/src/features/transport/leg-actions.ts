@@ -10,6 +10,7 @@ import {
   switchToDropoff,
 } from '@bike-repair/core/contract/order-actions';
 import { refuse } from '@bike-repair/core/problem';
+import { issueTransportRecord } from '#features/documents/index.ts';
 import { actionRoute, fieldRequired } from '#features/orders/index.ts';
 import { route } from '#platform/http/route.ts';
 import { callOffLeg, scheduleLeg } from './legs.ts';
@@ -35,7 +36,12 @@ export const legActionRoutes = [
     return { ...callOffLeg(context, order), note: reason, changes: { cancelReason: reason } };
   }),
 
-  actionRoute(receive, ({ body }) => body),
+  actionRoute(receive, (context, order) => {
+    const leg = order.legs.at(-1);
+    if (leg?.state !== 'done') return context.body;
+    const arrival = { ...context.body, step: 'receive' } as const;
+    return { ...context.body, write: () => issueTransportRecord(context, order, leg, arrival) };
+  }),
 
   ...[pickUp, dispatch, deliver, failAttempt].map((endpoint) =>
     route(endpoint, (context) =>

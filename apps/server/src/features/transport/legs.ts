@@ -2,8 +2,9 @@ import type { Appointment, Proof } from '@bike-repair/core/contract/order-action
 import type { Leg } from '@bike-repair/core/contract/orders';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
-import { activeLeg } from '@bike-repair/core/rules/order';
+import { activeLeg, isActiveLeg } from '@bike-repair/core/rules/order';
 import type { Effects, StoredOrder } from '#features/orders/index.ts';
+import { only } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 import { transportProblems } from './messages.ts';
 
@@ -38,17 +39,24 @@ export async function scheduleLeg(
   };
 }
 
-/** Moves the newest leg on. After a failed attempt, that is the leg that failed. */
-export function advanceLeg(
+/** Moves the newest leg on, and gives it as it now stands. */
+export async function advanceLeg(
   services: Services,
   order: StoredOrder,
   state: 'under_way' | 'done' | 'failed',
-  { photoId, occurredAt }: Proof,
-): Effects {
+  { occurredAt }: Proof,
+): Promise<Leg> {
+  const newest = only(order.legs.slice(-1));
   const time = state === 'under_way' ? 'setOutAt' : 'endedAt';
-  const id = order.legs.at(-1)?.id;
   const changes = { state, [time]: notInTheFuture(services, occurredAt), van: null };
-  return { photoId, occurredAt, write: () => services.db('legs').where({ id }).update(changes) };
+  const { kind, driverId, start, end } = newest;
+
+  // A second try at the same door is a leg of its own, since the first one has its record.
+  const legs = services.db('legs');
+  const write = isActiveLeg(newest)
+    ? legs.where({ id: newest.id }).update(changes)
+    : legs.insert({ orderId: order.id, kind, driverId, start, end, ...changes });
+  return { ...newest, state, ...only(await write.returning<{ id: string }[]>('id')) };
 }
 
 /** When something happened by a phone's clock, which may run fast. */

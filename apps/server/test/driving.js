@@ -1,0 +1,32 @@
+import { schedulePickup } from '@bike-repair/core/contract/order-actions';
+import { getRun, reportLeg } from '@bike-repair/core/contract/run';
+import { fromWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { anAddress, anOrder } from './orders.js';
+import { aCustomer } from './people.js';
+
+/** A time on the day that these tests drive, by the workshop's wall clock. */
+export const at = (time, date = '2027-03-30') => fromWorkshopTime(date, time).toISOString();
+
+/** A place so many kilometres north of the test workshop. */
+export const north = (km) => ({ lat: 56.15 + km / 111.2, lng: 10.21 });
+
+/** A pickup on the workshop's driver's run: all that `anOrder` gives, and its `leg`. */
+export async function aPickup(server, workshop, { km = 1, start, end, driver = workshop.driver }) {
+  const customer = await aCustomer(server);
+  const { id: pickupAddressId } = await anAddress(customer, north(km));
+  const cast = await anOrder(server, 'accepted', { customer, workshop, pickupAddressId });
+  const appointment = { driverId: driver.id, start, end };
+  const { legs } = await workshop.staff.on(cast.order, schedulePickup, appointment);
+  return { ...cast, leg: legs.at(-1) };
+}
+
+/** Sends a driver's report, and gives its outcome. */
+export async function report(server, driver, leg, kind, details) {
+  const body = { kind, occurredAt: server.clock.now(), ...details };
+  return (await driver.on(leg, reportLeg, body)).outcome;
+}
+
+export const runOf = (driver, date) => driver.call(getRun, { query: { date } });
+
+export const titlesFor = (server, user) =>
+  server.db('notifications').where({ userId: user.id }).orderBy('sequence').pluck('title');
