@@ -1,8 +1,9 @@
 /** Kilometres between two places, which are numbered from 0. The way starts at place 0. */
 export type Kilometres = (from: number, to: number) => number;
 
-// Trying every order takes a millisecond for this many places, and doubles with each one more.
+// Trying every order is quick for this many places, and takes twice as long with each one more.
 const mostForExact = 10;
+const firstStopsTried = 8;
 
 export const lengthOf = (way: readonly number[], km: Kilometres): number =>
   way.reduce((sum, place, index) => sum + km(way[index - 1] ?? 0, place), 0);
@@ -39,9 +40,9 @@ function exactWay(count: number, km: Kilometres): number[] {
   return way;
 }
 
-function nearestFirst(count: number, km: Kilometres): number[] {
-  const left = new Set(Array.from({ length: count }, (_, index) => index + 1));
-  const way: number[] = [];
+function alwaysNearest(first: number, places: readonly number[], km: Kilometres): number[] {
+  const left = new Set(places.filter((place) => place !== first));
+  const way = [first];
   while (left.size > 0) {
     const at = way.at(-1) ?? 0;
     const nearest = [...left].reduce((one, other) => (km(at, other) < km(at, one) ? other : one));
@@ -70,6 +71,16 @@ function untangled(way: number[], km: Kilometres): number[] {
   return way;
 }
 
+/** Tries several first stops, since the nearest one may lead away from a stop that is then left over. */
+function shortWay(count: number, km: Kilometres): number[] {
+  const places = Array.from({ length: count }, (_, index) => index + 1);
+  return [...places]
+    .sort((one, other) => km(0, one) - km(0, other))
+    .slice(0, firstStopsTried)
+    .map((first) => untangled(alwaysNearest(first, places, km), km))
+    .reduce((best, way) => (lengthOf(way, km) < lengthOf(best, km) ? way : best));
+}
+
 /** The order in which to visit places 1 to `count`: the shortest for up to ten, a short one beyond. */
 export const shortestPath = (count: number, km: Kilometres): number[] =>
-  count <= mostForExact ? exactWay(count, km) : untangled(nearestFirst(count, km), km);
+  count <= mostForExact ? exactWay(count, km) : shortWay(count, km);
