@@ -1,10 +1,12 @@
 import { Command } from 'commander';
 import { OperatorError } from '#platform/operator-error.ts';
 import { demo } from './demo.ts';
+import { postcodes } from './postcodes.ts';
 
 const program = new Command('bike-repair')
   .description('Runs and looks after Bicycle Repair Booking.')
-  .addCommand(demo);
+  .addCommand(demo)
+  .addCommand(postcodes);
 
 try {
   await program.parseAsync();

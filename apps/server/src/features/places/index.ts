@@ -4,8 +4,10 @@ import { postcodeRoutes } from './postcodes.ts';
 import { savedAddressRoutes } from './saved-addresses.ts';
 
 export { distancesTo, withDistance } from './distance.ts';
+export { importPostcodes } from './import-postcodes.ts';
 export { placeAddress, positionOf } from './place-address.ts';
 export { findPostcode, loadBundledPostcodes } from './postcodes.ts';
+export { readGeoNames } from './read-geonames.ts';
 export { findSavedAddress } from './saved-addresses.ts';
 
 export const places: Feature = {

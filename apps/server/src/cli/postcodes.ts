@@ -1,0 +1,29 @@
+import { readFile, stat } from 'node:fs/promises';
+import { limits } from '@bike-repair/core/limits';
+import { Command } from 'commander';
+import { importPostcodes, readGeoNames } from '#features/places/index.ts';
+import { OperatorError } from '#platform/operator-error.ts';
+import { dataOption, withServices, type DataOption } from './with-services.ts';
+
+async function importFile(file: string, options: DataOption) {
+  const found = await stat(file);
+  if (found.isDirectory()) throw new OperatorError(`${file} is a folder. Name a file in it.`);
+  if (found.size > limits.importFileBytes) {
+    throw new OperatorError(`${file} is over the limit of ${limits.importFileBytes / 2 ** 20} MB.`);
+  }
+  const { codes, skipped } = readGeoNames(await readFile(file));
+  await withServices(options, (services) => importPostcodes(services, codes));
+  console.log(`Postal codes imported: ${codes.length}`);
+  if (skipped.companies > 0)
+    console.log(`Rows of companies’ own codes left out: ${skipped.companies}`);
+  if (skipped.abroad > 0) console.log(`Rows of other countries left out: ${skipped.abroad}`);
+}
+
+export const postcodes = new Command('postcodes').description('Looks after the postal codes.');
+
+postcodes
+  .command('import')
+  .description('Adds and updates postal codes from a GeoNames file.')
+  .argument('<file>', 'DK.txt or DE.txt from download.geonames.org/export/zip')
+  .addOption(dataOption())
+  .action(importFile);

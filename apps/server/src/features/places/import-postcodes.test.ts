@@ -1,0 +1,69 @@
+import { getPostcode } from '@bike-repair/core/contract/places';
+import { useServer } from '#test/use-server.js';
+import { importPostcodes, loadBundledPostcodes, readGeoNames } from './index.ts';
+
+const server = useServer();
+const row = (country, code, place, lat, lng, state = 'SN') => [
+  country,
+  code,
+  place,
+  '',
+  state,
+  '',
+  '',
+  '',
+  '',
+  lat,
+  lng,
+  '4',
+];
+const file = (rows, delimiter = '\t') =>
+  Buffer.from(rows.map((cells) => cells.join(delimiter)).join('\r\n'));
+const lookUp = (country, code) => server.stranger.call(getPostcode, { params: { country, code } });
+
+test('an import moves a code to the middle of its places, and outlasts a restart', async () => {
+  const { codes, skipped } = readGeoNames(
+    file([
+      row('DE', '01067', 'Altdorf', 51, 13.6),
+      row('DE', '01067', 'Dresden', 51.1, 13.8),
+      row('DE', '01001', 'Neudorf', 51.2, 13.9),
+      row('DE', '01002', 'Beispiel GmbH', '', '', '13'),
+      row('SE', '211 20', 'Malmö', 55.6, 13),
+    ]),
+  );
+  expect(skipped).toEqual({ companies: 1, abroad: 1 });
+  await importPostcodes(server.services, codes);
+  await loadBundledPostcodes(server.services);
+
+  expect(await lookUp('de', '01067')).toEqual({
+    code: '01067',
+    place: 'Dresden',
+    lat: 51.05,
+    lng: 13.7,
+  });
+  expect(await lookUp('de', '01001')).toMatchObject({ place: 'Neudorf' });
+  expect(await lookUp('de', '10115')).toMatchObject({ place: 'Berlin' });
+});
+
+test('a file that went through a spreadsheet reads the same', () => {
+  const saved = file(
+    [['\ufeffPostleitzahlen'], ['Land', 'PLZ'], [], row('de', '1067', 'Dresden', '51,05', '13,7')],
+    ';',
+  );
+  expect(readGeoNames(saved)).toEqual(
+    readGeoNames(file([row('DE', '01067', 'Dresden', 51.05, 13.7)])),
+  );
+});
+
+test.each([
+  [
+    file([row('DK', '8000', 'Aarhus C', 10.2, 56.1)]),
+    'Line 1, column 10: "10.2" is not a number from',
+  ],
+  [file([row('DK', '8000', 'Aarhus C', 56.1, 10.2), ['DK', '8200']]), 'Line 2, has 2 columns'],
+  [file([row('DK', '80000', 'Aarhus C', 56.1, 10.2)]), 'is not a postal code of 4 digits'],
+  [Buffer.from('DK\t2791\tDragør', 'latin1'), 'not UTF-8'],
+  [Buffer.from(''), 'No Danish or German postal codes'],
+])('a faulty file is refused with its cause (%#)', (bytes, cause) => {
+  expect(() => readGeoNames(bytes)).toThrow(cause);
+});
