@@ -62,9 +62,23 @@ export function whyNotSendable(order: OrderFacts, draft: QuoteDraft): Problem | 
   return (replaces && whyNotAnswerable(order, replaces)) ?? whyDeliveryIsWrong(order, draft);
 }
 
+/**
+ * The quotes that a new one takes the place of. Alternatives that the return no longer fits go
+ * together, since a group cannot be mended one at a time without being mixed.
+ */
+export function withdrawnBy(order: OrderFacts, draft: QuoteDraft): QuoteFacts[] {
+  const { replaces } = draft;
+  if (!replaces) return [];
+  const mendsMisfit =
+    misfitQuotes(order).some(({ id }) => id === replaces.id) &&
+    carriesDelivery(draft) !== carriesDelivery(replaces);
+  return mendsMisfit ? [replaces, ...openAlternativesTo(replaces, order)] : [replaces];
+}
+
 function whyDeliveryIsWrong(order: OrderFacts, draft: QuoteDraft): Problem | undefined {
   const groupId = groupIdOf(draft);
-  const open = order.quotes.filter((quote) => isOpen(quote) && quote.id !== draft.replaces?.id);
+  const withdrawn = withdrawnBy(order, draft).map(({ id }) => id);
+  const open = order.quotes.filter((quote) => isOpen(quote) && !withdrawn.includes(quote.id));
   const group = open.filter((quote) => quote.groupId === groupId);
   if (group.some((quote) => carriesDelivery(quote) !== carriesDelivery(draft))) {
     return quoteProblems.mixedGroup;

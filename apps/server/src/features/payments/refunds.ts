@@ -2,6 +2,7 @@ import type { Payment, Refund } from '@bike-repair/core/contract/payments';
 import { inEveryLanguage } from '@bike-repair/core/language';
 import { refundableOre } from '@bike-repair/core/rules/payments';
 import type { Account, RefundResult } from '#adapters/payments/payment-provider.ts';
+import { issueCreditNote } from '#features/documents/index.ts';
 import { notify } from '#features/notifications/index.ts';
 import { loadOrder, recordStep, refreshScreens, type StoredOrder } from '#features/orders/index.ts';
 import { only, query, sql } from '#platform/database/query.ts';
@@ -105,6 +106,7 @@ export async function completeRefund(system: Services, orderId: string, refund: 
       where id = ${paymentId}`,
   );
   const order = await loadOrder(system, orderId);
+  await issueCreditNote(system, order, refund);
   await recordStep(system, order, { step: 'refund', note: reason, details: { amountOre } });
 }
 

@@ -1,5 +1,6 @@
 import { isPayable } from '@bike-repair/core/rules/payments';
 import type { Charge } from '#adapters/payments/payment-provider.ts';
+import { issueReceipt } from '#features/documents/index.ts';
 import { loadOrder, recordStep, refreshScreens, type StoredOrder } from '#features/orders/index.ts';
 import { query, sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
@@ -28,7 +29,7 @@ export const settlePayment = (services: Services, payment: PaymentRow, outcome: 
     if (outcome.status === 'succeeded') {
       const applied = canStillBeApplied(order, payment);
       await update({ state: 'succeeded', applied, failureCode: null, recheckAt: null });
-      if (applied) return applyPayment(system, payment);
+      if (applied) return applyPayment(system, order, payment);
       await refundInFull(system, await loadOrder(system, order.id), payment.id);
     } else if (state === 'failed') {
       await update({});
@@ -46,8 +47,9 @@ function canStillBeApplied(order: StoredOrder, { id, quoteId }: PaymentRow): boo
   return isPayable({ ...order, payments: others }, quoteId);
 }
 
-async function applyPayment(system: Services, payment: PaymentRow): Promise<void> {
+async function applyPayment(system: Services, order: StoredOrder, payment: PaymentRow) {
   if (payment.quoteId) await acceptQuote(system, payment);
+  await issueReceipt(system, order, payment);
   await recordStep(system, await loadOrder(system, payment.orderId), {
     step: 'pay',
     changes: payment.kind === 'return_fee' ? { returnFee: 'paid' } : {},

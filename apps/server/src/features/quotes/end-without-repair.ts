@@ -1,9 +1,13 @@
 import { close, noRepair } from '@bike-repair/core/contract/order-actions';
+import { issueReport } from '#features/documents/index.ts';
 import { actionRoute } from '#features/orders/index.ts';
 import { callOffLeg } from '#features/transport/index.ts';
 
 export const endWithoutRepairRoutes = [
-  actionRoute(noRepair, ({ body }) => ({ note: body.reason })),
+  actionRoute(noRepair, (context, order) => ({
+    note: context.body.reason,
+    write: () => issueReport(context, order, { text: context.body.reason }),
+  })),
 
   actionRoute(close, (context, order) => ({
     note: context.body.reason,

@@ -4,8 +4,9 @@ import { sendQuote, type Quote } from '@bike-repair/core/contract/quotes';
 import { limits } from '@bike-repair/core/limits';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
-import { groupIdOf, quoteTotal, whyNotSendable } from '@bike-repair/core/rules/quotes';
-import { changeOrder, type StoredOrder } from '#features/orders/index.ts';
+import { groupIdOf, quoteTotal, whyNotSendable, withdrawnBy } from '@bike-repair/core/rules/quotes';
+import { issueQuoteDocument } from '#features/documents/index.ts';
+import { changeOrder, loadOrder, type StoredOrder } from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
 import { only } from '#platform/database/query.ts';
 import { route, type Context } from '#platform/http/route.ts';
@@ -48,7 +49,7 @@ function draftQuote({ body, clock, paymentProvider }: Sending, order: StoredOrde
   };
 }
 
-async function saveQuote(context: Sending, quote: Quote): Promise<void> {
+async function saveQuote(context: Sending, order: StoredOrder, quote: Quote): Promise<void> {
   const { db, body } = context;
   await attachPhotos(context, {
     orderId: quote.orderId,
@@ -56,9 +57,11 @@ async function saveQuote(context: Sending, quote: Quote): Promise<void> {
     audience: 'customer_and_staff',
     field: 'photos',
   });
-  if (quote.replaces)
-    await db('quotes').where({ id: quote.replaces }).update({ state: 'withdrawn' });
+  const replaces = order.quotes.find(({ id }) => id === quote.replaces);
+  const withdrawn = withdrawnBy(order, { ...quote, replaces }).map(({ id }) => id);
+  if (replaces) await db('quotes').whereIn('id', withdrawn).update({ state: 'withdrawn' });
   await db('quotes').insert({ ...quote, items: JSON.stringify(quote.items) });
+  await issueQuoteDocument(context, replaces ? await loadOrder(context, order.id) : order, quote);
 }
 
 export const sendQuoteRoute = route(sendQuote, async (context) => {
@@ -69,7 +72,7 @@ export const sendQuoteRoute = route(sendQuote, async (context) => {
     (order) => {
       const quote = draftQuote(context, order);
       return {
-        write: () => saveQuote(context, quote),
+        write: () => saveQuote(context, order, quote),
         changes: { returnFee: null },
         details: { amountOre: quote.totalOre },
       };

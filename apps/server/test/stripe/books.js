@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+
+const newId = (prefix) => `${prefix}_${randomUUID().replaceAll('-', '')}`;
+
+export class StripeFault extends Error {
+  constructor(status, details) {
+    super(details.code);
+    this.status = status;
+    this.details = { type: 'invalid_request_error', message: details.code, ...details };
+  }
+}
+
+function invalid(code, status = 400) {
+  throw new StripeFault(status, { code });
+}
+
+const declines = {
+  declined: { code: 'card_declined', decline_code: 'generic_decline' },
+  poor: { code: 'card_declined', decline_code: 'insufficient_funds' },
+};
+
+/** A ConfirmationToken for a customer who is `approved`, `declined`, `poor` or `challenged`. */
+export const aStripeMethod = (outcome = 'approved') => ({
+  type: 'stripe',
+  token: newId(`ctoken_${outcome}`),
+});
+
+/** The part of Stripe that we use, written from its library's types. Each change emits its event. */
+export function stripeBooks(emit) {
+  const [accounts, intents, refunds, domains] = [[], [], [], []];
+  const add = (list, entry) => list[list.unshift(entry) - list.length];
+  const find = (list, id, account) =>
+    list.find((each) => each.id === id && each.account === account) ??
+    invalid('resource_missing', 404);
+
+  function moveIntent(intent, status, error = null) {
+    Object.assign(intent, { status, last_payment_error: error });
+    emit(`payment_intent.${error ? 'payment_failed' : status}`, intent.account, intent);
+    return intent;
+  }
+
+  function createIntent(account, { amount, currency, metadata = {}, confirmation_token: token }) {
+    if (!find(accounts, account).charges_enabled) invalid('account_invalid');
+    if (Number(amount) < 250) invalid('amount_too_small');
+    const outcome = /^ctoken_([a-z]+)_/.exec(token)?.[1] ?? invalid('resource_missing');
+    const id = newId('pi');
+    const created = Math.floor(Date.now() / 1000);
+    const intent = add(intents, { id, account, created, currency, metadata });
+    Object.assign(intent, { amount: Number(amount), client_secret: newId(`${id}_secret`) });
+
+    const decline = declines[outcome];
+    if (!decline) {
+      return moveIntent(intent, outcome === 'challenged' ? 'requires_action' : 'succeeded');
+    }
+    moveIntent(intent, 'requires_payment_method', decline);
+    throw new StripeFault(402, { type: 'card_error', ...decline, payment_intent: intent });
+  }
+
+  function cancelIntent(account, id) {
+    const intent = find(intents, id, account);
+    if (!intent.status.startsWith('requires_')) invalid('payment_intent_unexpected_state');
+    return moveIntent(intent, 'canceled');
+  }
+
+  /** The customer's answer at their bank, or in MobilePay. */
+  function authenticate(clientSecret, approves) {
+    const intent = intents.find((each) => each.client_secret === clientSecret);
+    if (intent?.status !== 'requires_action') invalid('payment_intent_unexpected_state');
+    if (approves) return moveIntent(intent, 'succeeded');
+    const error = { code: 'payment_intent_authentication_failure' };
+    return moveIntent(intent, 'requires_payment_method', error);
+  }
+
+  function createRefund(account, { payment_intent: id, amount, metadata = {} }) {
+    const intent = find(intents, id, account);
+    const left = refunds
+      .filter((each) => each.payment_intent === id)
+      .reduce((sum, each) => sum - each.amount, intent.amount);
+    if (intent.status !== 'succeeded' || Number(amount) > left) invalid('amount_too_large');
+    const refund = add(refunds, { id: newId('re'), account, payment_intent: id, metadata });
+    Object.assign(refund, { amount: Number(amount), status: 'succeeded' });
+    emit('refund.created', account, refund);
+    return refund;
+  }
+
+  function setChargesEnabled(id, enabled) {
+    const account = find(accounts, id);
+    Object.assign(account, { details_submitted: true, charges_enabled: enabled });
+    emit('account.updated', id, account);
+  }
+
+  return {
+    ...{ accounts, intents, refunds, domains, find },
+    ...{ createIntent, cancelIntent, authenticate, createRefund, setChargesEnabled },
+    createAccount: (given) =>
+      add(accounts, { ...given, id: newId('acct'), charges_enabled: false }),
+    createDomain: (account, given) => add(domains, { ...given, id: newId('pmd'), account }),
+  };
+}
