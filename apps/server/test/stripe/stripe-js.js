@@ -7,7 +7,6 @@ const outcomes = {
   4000000000003220: 'challenged',
 };
 
-/* global window, document */
 function defineStripe() {
   const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
 

@@ -31,7 +31,10 @@ async function refreshAccount(services: Services, connect: Connect, account: str
 
 export async function syncAccount(services: Services, account: string): Promise<void> {
   const { connect } = services.paymentProvider;
-  const isOurs = await services.db('workshops').where({ paymentAccountId: account }).first('id');
+  const isOurs = await services
+    .db('workshops')
+    .where({ paymentAccountId: account })
+    .first<object | undefined>('id');
   if (connect && isOurs) await refreshAccount(services, connect, account);
 }
 

@@ -1,6 +1,6 @@
 import type { FailureCode } from '@bike-repair/core/rules/payments';
 import type { Charge } from '#adapters/payments/payment-provider.ts';
-import { query, sql } from '#platform/database/query.ts';
+import { query, sql, type Sql } from '#platform/database/query.ts';
 import type { Job } from '#platform/jobs.ts';
 import type { Services } from '#platform/services.ts';
 import { findPayment, type PaymentRow } from './payment-row.ts';
@@ -63,31 +63,37 @@ export const checkPayment: Job<{ id: string }> = {
   },
 };
 
-/** A sweep over the tables, so that no lost job or crashed worker's lock can hold money back. */
+/** What fails or is not reached in time is left for the next sweep, so sweeps never pile up. */
+async function sweep<Row extends { id: string }>(
+  { db, log }: Services,
+  rows: Sql,
+  reconcile: (row: Row) => Promise<void>,
+): Promise<void> {
+  const outOfTime = AbortSignal.timeout(25_000);
+  for (const row of await query<Row>(db, rows)) {
+    if (outOfTime.aborted) return;
+    await reconcile(row).catch((error: unknown) => {
+      log.warn({ err: error, id: row.id }, 'Could not reconcile a payment or refund');
+    });
+  }
+}
+
+/** Works from the tables, so that no lost job or crashed worker's lock can hold money back. */
 export const reconcilePayments: Job = {
   name: 'reconcile-payments',
   schedule: '* * * * *',
   async run(services) {
-    const { db, clock, log } = services;
-    const leaveForNextSweep = (id: string) => (error: unknown) =>
-      log.warn({ err: error, id }, 'Could not reconcile a payment or refund');
-
-    const payments = await query<PaymentRow>(
-      db,
-      sql`select * from payments where state = 'pending' or "recheckAt" <= ${clock.now()}
+    await sweep<PaymentRow>(
+      services,
+      sql`select * from payments where state = 'pending' or "recheckAt" <= ${services.clock.now()}
         order by state = 'pending' desc, sequence`,
+      (payment) =>
+        (payment.state === 'pending' ? reconcilePending : recheckFailed)(services, payment),
     );
-    for (const payment of payments) {
-      const reconcile = payment.state === 'pending' ? reconcilePending : recheckFailed;
-      await reconcile(services, payment).catch(leaveForNextSweep(payment.id));
-    }
-
-    const refunds = await query<{ id: string }>(
-      db,
+    await sweep(
+      services,
       sql`select id from refunds where state = 'pending' order by sequence`,
+      (refund) => sendRefund.run(services, refund),
     );
-    for (const { id } of refunds) {
-      await sendRefund.run(services, { id }).catch(leaveForNextSweep(id));
-    }
   },
 };

@@ -117,7 +117,10 @@ async function retryOrTell(system: Services, refund: RefundRow): Promise<void> {
   if (refundableOre(payment) === 0) return;
 
   const failures = payment.refunds.filter(({ state }) => state === 'failed').length;
-  const owed = await system.db('payments').where({ id: payment.id, owedBack: true }).first('id');
+  const owed = await system
+    .db('payments')
+    .where({ id: payment.id, owedBack: true })
+    .first<object | undefined>('id');
   // The new try waits for the next sweep.
   if (owed && failures < automaticTries) await openRefundOfRest(system, payment);
   else await tellOfFailure(system, order);
