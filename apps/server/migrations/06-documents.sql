@@ -31,3 +31,16 @@ create table files (
   bytes bytea not null
 );
 alter table files alter bytes set storage external;
+
+-- To erase a photo or a document, delete its row. Its files follow by a job that commits with the
+-- deletion, so that neither a cascade nor an outage at S3 leaves one behind.
+create function erase_files() returns trigger language plpgsql as $$
+begin
+  perform graphile_worker.add_job(tg_argv[0], json_build_object('ids', json_agg(id)))
+  from deleted having count(*) > 0;
+  return null;
+end $$;
+create trigger erase_files after delete on photos referencing old table as deleted
+  for each statement execute function erase_files('erase-photo-files');
+create trigger erase_files after delete on documents referencing old table as deleted
+  for each statement execute function erase_files('erase-document-files');

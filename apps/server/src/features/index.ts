@@ -4,6 +4,7 @@ import { bikes } from './bikes/index.ts';
 import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
 import { incidents } from './incidents/index.ts';
+import { documents } from './documents/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
 import { photos } from './photos/index.ts';
@@ -23,6 +24,7 @@ export const features: readonly Feature[] = [
   board,
   booking,
   incidents,
+  documents,
   orders,
   payments,
   photos,

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
-import { timestamp } from './fields.ts';
+import { limits } from '../limits.ts';
+import { roles, staffRoles } from '../rules/roles.ts';
+import { endpoint } from './endpoint.ts';
+import { byId, id, text, timestamp } from './fields.ts';
 
 export const documentKinds = [
   'quote',
@@ -23,3 +26,28 @@ export const orderDocument = v.object({
   createdAt: timestamp,
 });
 export type OrderDocument = v.InferOutput<typeof orderDocument>;
+
+export const getDocument = endpoint({
+  method: 'GET',
+  path: '/api/documents/:id',
+  summary: 'A document as PDF. Drivers get only the transport records of their own legs',
+  access: roles,
+  params: byId,
+  download: 'application/pdf',
+});
+
+export const reportInput = v.object({
+  text: text(1, 4000),
+  photoIds: v.optional(v.pipe(v.array(id), v.maxLength(limits.photosPerReport)), []),
+});
+
+export const addReport = endpoint({
+  method: 'POST',
+  path: '/api/orders/:id/reports',
+  summary: 'Give the customer a written report, with photos',
+  access: staffRoles,
+  params: byId,
+  body: reportInput,
+  response: orderDocument,
+  creates: true,
+});

@@ -1,4 +1,6 @@
 import type { Messages } from '@bike-repair/core/language';
+import { limits } from '@bike-repair/core/limits';
+import { problem } from '@bike-repair/core/problem';
 
 export const lineTexts = {
   transport: {
@@ -13,3 +15,18 @@ export const lineTexts = {
   },
   refund: { en: 'Refund', da: 'Tilbagebetaling', de: 'Erstattung' },
 } satisfies Messages;
+
+export const reportNotice = {
+  title: { en: 'New workshop report', da: 'Ny værkstedsrapport', de: 'Neuer Werkstattbericht' },
+  body: (workshop: string, bike: string) => ({
+    en: `${bike} · ${workshop} has written a report. It is with the order’s documents.`,
+    da: `${bike} · ${workshop} har skrevet en rapport. Den ligger under ordrens dokumenter.`,
+    de: `${bike} · ${workshop} hat einen Bericht verfasst. Er liegt bei den Dokumenten des Auftrags.`,
+  }),
+} satisfies Messages;
+
+export const tooManyReports = problem(409, 'too_many_reports', {
+  en: `An order can have at most ${limits.reportsPerOrder} reports.`,
+  da: `En ordre kan højst have ${limits.reportsPerOrder} rapporter.`,
+  de: `Ein Auftrag kann höchstens ${limits.reportsPerOrder} Berichte haben.`,
+});

@@ -6,7 +6,7 @@ import { orderScope } from '#platform/auth/scope.ts';
 import { query, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import type { Audience } from './attach-photos.ts';
-import { photoKey } from './photo-files.ts';
+import { readPhoto } from './photo-files.ts';
 
 const audiencesOf: Record<Role, Audience[]> = {
   driver: ['everyone'],
@@ -16,7 +16,7 @@ const audiencesOf: Record<Role, Audience[]> = {
 };
 
 export const getPhotoRoute = route(getPhoto, async (context) => {
-  const { db, files, caller, params } = context;
+  const { db, caller, params } = context;
   const [photo] = await query(
     db,
     sql`select from photos p where p.id = ${params.id} and (p."ownerId" = ${caller.id} or exists (
@@ -24,6 +24,6 @@ export const getPhotoRoute = route(getPhoto, async (context) => {
       where shown."photoId" = p.id and shown.audience = any(${audiencesOf[caller.role]})
         and ${orderScope(caller)}))`,
   );
-  const bytes = photo && (await files.get(photoKey(params.id, context.query.size)));
+  const bytes = photo && (await readPhoto(context, params.id, context.query.size));
   return { bytes: bytes ?? refuse(problems.notFound), fileName: `${params.id}.jpg` };
 });

@@ -1,0 +1,101 @@
+import { addressText } from '@bike-repair/core/format';
+import { documentNames, documentNumber } from '@bike-repair/core/messages/documents';
+import { countryNames } from '@bike-repair/core/messages/vocabulary';
+import type { Content, Letterhead } from '../content.ts';
+import { drawFacts } from './blocks.ts';
+import { labels } from './messages.ts';
+import { colours, contentWidth, onOneLine, page, type Sheet } from './sheet.ts';
+
+function numberOf(content: Content): string | null {
+  if (content.kind === 'quote') return `${content.orderNumber}-${content.quoteNumber}`;
+  return 'number' in content ? documentNumber(content.kind, content.number) : null;
+}
+
+export const titleOf = (content: Content): string =>
+  [documentNames[content.kind][content.language], numberOf(content)].filter(Boolean).join(' ');
+
+function vatNumberOf({ say }: Sheet, { country, vatNumber }: Letterhead['seller']) {
+  return vatNumber && `${say(labels.vatNumber(country))} ${vatNumber}`;
+}
+
+function drawLetterhead(sheet: Sheet, { seller }: Letterhead): void {
+  const { pdf, say } = sheet;
+  const address = addressText({ ...seller, line: seller.address });
+  const name = { text: onOneLine(seller.name), style: 'firm' } as const;
+  const details = {
+    style: 'muted',
+    text: [
+      onOneLine(`${address}, ${say(countryNames[seller.country])}`),
+      [`${say(labels.phone)} ${seller.phone}`, vatNumberOf(sheet, seller)]
+        .filter(Boolean)
+        .join('  ·  '),
+    ].join('\n'),
+  } as const;
+
+  const top = 44;
+  const bottom = top + sheet.heightOf(name) + sheet.heightOf(details) + 28;
+  pdf.rect(0, 0, page.width, bottom).fill(colours.paper);
+  pdf.rect(0, 0, page.width, 6).fill(colours.plum);
+  pdf.y = top;
+  sheet.row(name);
+  sheet.skip(2);
+  sheet.row(details);
+  pdf.y = bottom + 28;
+}
+
+/** The first page down to the document's own part: who writes, to whom, and about what. */
+export function drawHead(sheet: Sheet, content: Content): void {
+  const { pdf, say, formats } = sheet;
+  const { name, address } = content.customer;
+  drawLetterhead(sheet, content);
+  sheet.row({ text: say(documentNames[content.kind]), style: 'title' });
+  sheet.skip(12);
+
+  const top = pdf.y;
+  const width = contentWidth / 2 - 24;
+  if (name ?? address) sheet.row({ text: say(labels.customer), style: 'muted', width });
+  sheet.skip(3);
+  if (name) sheet.row({ text: onOneLine(name), style: 'strong', width });
+  if (address) sheet.row({ text: onOneLine(address).replace(/, (?=\d{4,5} )/, '\n'), width });
+  const belowCustomer = pdf.y;
+
+  pdf.y = top;
+  drawFacts(
+    sheet,
+    [
+      [say(labels.number), numberOf(content)],
+      [say(labels.date), formats.date(content.issuedAt)],
+      [say(labels.order), `#${content.orderNumber}`],
+      [say(labels.bike), content.bike],
+    ],
+    contentWidth / 2,
+  );
+  pdf.y = Math.max(pdf.y, belowCustomer) + 8;
+}
+
+/** Drawn last, when the number of pages is known. Any page can then be told from the others. */
+export function drawMargins(sheet: Sheet, content: Content): void {
+  const { pdf, say } = sheet;
+  const { seller, orderNumber } = content;
+  const { count } = pdf.bufferedPageRange();
+  const firm = [onOneLine(seller.name), vatNumberOf(sheet, seller)].filter(Boolean).join('  ·  ');
+  const width = contentWidth - 80;
+
+  for (let index = 0; index < count; index++) {
+    pdf.switchToPage(index);
+    // Or writing below the margin would start a new page.
+    pdf.page.margins.bottom = 0;
+    if (index > 0) {
+      pdf.y = 44;
+      const text = `${titleOf(content)}  ·  ${say(labels.order)} #${orderNumber}`;
+      sheet.row({ text, style: 'small' });
+    }
+    pdf.y = page.bottom + 20;
+    sheet.rule();
+    sheet.skip(8);
+    sheet.row(
+      { text: firm, style: 'small', width },
+      { text: say(labels.page(index + 1, count)), style: 'small', x: width, align: 'right' },
+    );
+  }
+}

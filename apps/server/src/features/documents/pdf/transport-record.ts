@@ -1,0 +1,47 @@
+import type { Handover, TransportContent } from '../content.ts';
+import { drawFacts, drawHeading, drawPhoto, photoBox } from './blocks.ts';
+import { handoverNames, transportLabels as labels } from './messages.ts';
+import { contentWidth, type Sheet } from './sheet.ts';
+
+function drawHandover(sheet: Sheet, handover: Handover, jpeg: Uint8Array | undefined): void {
+  const { pdf, say, formats } = sheet;
+  const moment = (at: string) => `${formats.date(at)}, ${formats.time(at)}`;
+  const width = jpeg ? photoBox.width : contentWidth;
+  drawHeading(sheet, say(handoverNames[handover.step]), jpeg ? photoBox.height : 60);
+
+  const [firstPage, top] = [pdf.page, pdf.y];
+  if (jpeg) drawPhoto(sheet, jpeg, 1);
+  drawFacts(
+    sheet,
+    [
+      [say(labels.occurred), moment(handover.occurredAt)],
+      [say(labels.reported), moment(handover.reportedAt)],
+      [say(labels.confirmedBy), handover.confirmedBy],
+      [say(labels.note), handover.note],
+    ],
+    0,
+    width,
+  );
+  if (jpeg && pdf.page === firstPage) pdf.y = Math.max(pdf.y, top + photoBox.height);
+}
+
+export function drawTransportRecord(
+  sheet: Sheet,
+  { legKind, driver, from, to, window, handovers, insurance }: TransportContent,
+  photos: ReadonlyMap<string, Uint8Array>,
+): void {
+  const { say, formats } = sheet;
+  drawHeading(sheet, say(labels[legKind]));
+  drawFacts(sheet, [
+    [say(labels.from), from],
+    [say(labels.to), to],
+    [say(labels.agreed), `${formats.date(window.start)}, ${formats.hours(window)}`],
+    [say(labels.driver), driver],
+    [say(labels.insurer), insurance?.insurer ?? say(labels.noInsurer)],
+    [say(labels.policy), insurance?.policyNumber ?? null],
+    [say(labels.cover), insurance?.cover ?? null],
+  ]);
+  for (const handover of handovers) {
+    drawHandover(sheet, handover, handover.photoId ? photos.get(handover.photoId) : undefined);
+  }
+}

@@ -1,0 +1,96 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import { freePort } from '#platform/database/private-postgres.ts';
+
+const prefix = fileURLToPath(new URL('../../../.toolchain/seaweedfs', import.meta.url));
+const ownWeed = join(prefix, 'bin', 'weed');
+
+const runs = (program, argument) => spawnSync(program, [argument]).status === 0;
+const installedWeed = () => ['weed', ownWeed].find((program) => runs(program, 'version'));
+
+/** False where there is neither SeaweedFS nor micromamba to install it with. */
+export const canStartS3 = () => Boolean(installedWeed()) || runs('micromamba', '--version');
+
+function installWeed() {
+  const channel = ['--override-channels', '-c', 'conda-forge'];
+  execFileSync('micromamba', ['create', '-qy', '-p', prefix, ...channel, 'seaweedfs']);
+  return ownWeed;
+}
+
+async function freePorts(count) {
+  const ports = new Set();
+  while (ports.size < count) ports.add(await freePort());
+  return [...ports];
+}
+
+async function createBucket({ bucket, endpoint, region, ...credentials }, weed) {
+  const client = new S3Client({ endpoint, region, credentials, forcePathStyle: true });
+  const deadline = Date.now() + 45_000;
+  for (;;) {
+    try {
+      return await client.send(new CreateBucketCommand({ Bucket: bucket }));
+    } catch (error) {
+      if (weed.exitCode !== null || Date.now() > deadline) throw error;
+      await sleep(100);
+    }
+  }
+}
+
+/** A real S3 server (SeaweedFS) on loopback, with one empty bucket. `settings` fit `s3Files`. */
+export async function startS3() {
+  const program = installedWeed() ?? installWeed();
+  const folder = await mkdtemp(join(tmpdir(), 'bike-repair-s3-'));
+  const keys = { accessKey: randomUUID(), secretKey: randomUUID() };
+  const identity = { name: 'test', credentials: [keys], actions: ['Admin', 'Read', 'Write'] };
+  await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
+
+  const listeners = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [
+    `${part}.port`,
+    `${part}.port.grpc`,
+  ]);
+  const ports = await freePorts(listeners.length);
+  const options = {
+    ...Object.fromEntries(listeners.map((name, index) => [name, ports[index]])),
+    dir: folder,
+    ip: '127.0.0.1',
+    'ip.bind': '127.0.0.1',
+    'master.telemetry': false,
+    'master.peers': 'none',
+    'master.volumeSizeLimitMB': 64,
+    'volume.max': 32,
+    'volume.minFreeSpace': '100MiB',
+    'filer.localSocket': join(folder, 'filer.sock'),
+    s3: true,
+    's3.config': join(folder, 's3.json'),
+    's3.localSocket': join(folder, 's3.sock'),
+    's3.port.iceberg': 0,
+  };
+  const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
+  const weed = spawn(program, ['server', ...flags], { cwd: folder, stdio: 'ignore' });
+  const exited = once(weed, 'exit');
+  async function stop() {
+    weed.kill('SIGKILL');
+    await exited;
+    await rm(folder, { recursive: true });
+  }
+
+  const settings = {
+    endpoint: `http://127.0.0.1:${options['s3.port']}`,
+    region: 'us-east-1',
+    bucket: 'bike-repair',
+    accessKeyId: keys.accessKey,
+    secretAccessKey: keys.secretKey,
+  };
+  await createBucket(settings, weed).catch(async (error) => {
+    await stop();
+    throw error;
+  });
+  return { settings, stop };
+}
