@@ -3,8 +3,9 @@ import { accounts } from './accounts/index.ts';
 import { bikes } from './bikes/index.ts';
 import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
-import { incidents } from './incidents/index.ts';
+import { conversation } from './conversation/index.ts';
 import { documents } from './documents/index.ts';
+import { incidents } from './incidents/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
 import { photos } from './photos/index.ts';
@@ -23,8 +24,9 @@ export const features: readonly Feature[] = [
   bikes,
   board,
   booking,
-  incidents,
+  conversation,
   documents,
+  incidents,
   orders,
   payments,
   photos,

@@ -2,6 +2,7 @@ import { photoSides, type PhotoSize } from '@bike-repair/core/contract/photos';
 import { limits } from '@bike-repair/core/limits';
 import { refuse } from '@bike-repair/core/problem';
 import sharp from 'sharp';
+import { oneAtATime } from '#platform/one-at-a-time.ts';
 import { photoProblems } from './messages.ts';
 
 // Each photo is read once, and the other cores belong to requests.
@@ -30,9 +31,13 @@ const shrink = (bytes: Uint8Array, size: PhotoSize) =>
     .jpeg({ quality: 80 })
     .toBuffer();
 
+const inTurn = oneAtATime();
+
 /** An upright JPEG in each size, with none of the original's metadata. */
 export async function cleanPhoto(bytes: Uint8Array): Promise<Record<PhotoSize, Uint8Array>> {
   await checkHeader(bytes);
-  const full = await shrink(bytes, 'full').catch(() => refuse(photoProblems.damaged, 'body'));
-  return { full, thumbnail: await shrink(full, 'thumbnail') };
+  return inTurn(async () => {
+    const full = await shrink(bytes, 'full').catch(() => refuse(photoProblems.damaged, 'body'));
+    return { full, thumbnail: await shrink(full, 'thumbnail') };
+  });
 }

@@ -18,30 +18,39 @@ export function drawFacts(sheet: Sheet, facts: Fact[], x = 0, width = contentWid
 
 /** `keepWith` is the height of what must follow on the same page. */
 export function drawHeading(sheet: Sheet, text: string, keepWith = 48): void {
-  sheet.skip(20);
+  sheet.skip(16);
   sheet.makeRoom(34 + keepWith);
   sheet.row({ text, style: 'heading' });
   sheet.skip(4);
   sheet.rule();
-  sheet.skip(10);
+  sheet.skip(8);
 }
 
-const gap = 12;
-export const photoBox = { width: (contentWidth - gap) / 2, height: 176 };
+interface PhotoBox {
+  x: number;
+  width: number;
+  height: number;
+}
 
-/** Never cropped: a photo is evidence. */
-export function drawPhoto({ pdf }: Sheet, jpeg: Uint8Array, column: number): void {
+/** Never cropped: a photo is evidence. Leaves the writing position where it was. */
+export function drawPhoto({ pdf }: Sheet, jpeg: Uint8Array, { x, width, height }: PhotoBox): void {
   const { y } = pdf;
-  const { width, height } = photoBox;
-  pdf.image(Buffer.from(jpeg), page.margin + column * (width + gap), y, { fit: [width, height] });
+  pdf.image(Buffer.from(jpeg), page.margin + x, y, { fit: [width, height] });
   pdf.y = y;
 }
 
+const [columns, gap, height] = [3, 10, 150];
+const width = (contentWidth - (columns - 1) * gap) / columns;
+
 export function drawPhotoGrid(sheet: Sheet, heading: string, jpegs: Uint8Array[]): void {
-  if (jpegs.length > 0) drawHeading(sheet, heading, photoBox.height);
-  for (let first = 0; first < jpegs.length; first += 2) {
-    sheet.makeRoom(photoBox.height);
-    jpegs.slice(first, first + 2).forEach((jpeg, column) => drawPhoto(sheet, jpeg, column));
-    sheet.skip(photoBox.height + gap);
+  if (jpegs.length > 0) drawHeading(sheet, heading, height);
+  for (let first = 0; first < jpegs.length; first += columns) {
+    sheet.makeRoom(height);
+    jpegs
+      .slice(first, first + columns)
+      .forEach((jpeg, column) =>
+        drawPhoto(sheet, jpeg, { x: column * (width + gap), width, height }),
+      );
+    sheet.skip(height + gap);
   }
 }

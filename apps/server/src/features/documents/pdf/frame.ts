@@ -32,15 +32,15 @@ function drawLetterhead(sheet: Sheet, { seller }: Letterhead): void {
     ].join('\n'),
   } as const;
 
-  const top = 44;
-  const bottom = top + sheet.heightOf(name) + sheet.heightOf(details) + 28;
+  const top = 36;
+  const bottom = top + sheet.heightOf(name) + sheet.heightOf(details) + 22;
   pdf.rect(0, 0, page.width, bottom).fill(colours.paper);
   pdf.rect(0, 0, page.width, 6).fill(colours.plum);
   pdf.y = top;
   sheet.row(name);
   sheet.skip(2);
   sheet.row(details);
-  pdf.y = bottom + 28;
+  pdf.y = bottom + 22;
 }
 
 /** The first page down to the document's own part: who writes, to whom, and about what. */

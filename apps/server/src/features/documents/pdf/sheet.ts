@@ -47,7 +47,11 @@ export interface Cell {
 const serifLetters = /^[ -\u017f–’]*$/;
 
 // Inter would redraw `3x9` as `3×9`. pdfkit hands this to fontkit, which also takes switches.
-const asTyped = { calt: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+const featuresFor = ({ inColumn }: { inColumn: boolean }) =>
+  ({ calt: false, tnum: inColumn }) as unknown as PDFKit.Mixins.OpenTypeFeatures[];
+
+const beyondFont =
+  /\p{Emoji_Presentation}|[^\P{L}\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}]/gu;
 
 /** Tabs have no glyph, and accents stacked without end would cover the page. */
 const printable = (text: string) =>
@@ -55,6 +59,7 @@ const printable = (text: string) =>
     .normalize()
     .replace(/\r\n?/g, '\n')
     .replaceAll('\t', ' ')
+    .replace(beyondFont, '□')
     .replace(/([\p{M}\p{Cf}]{3})[\p{M}\p{Cf}]+/gu, '$1');
 
 /** A cell must fit on a page, however many line breaks were typed into it. */
@@ -90,7 +95,8 @@ export class Sheet {
     const shown = printable(text);
     const face = font === 'serif' && !serifLetters.test(shown) ? 'strong' : font;
     this.pdf.font(face).fontSize(size).fillColor(colour);
-    const options = { width, align, lineGap: font === 'serif' ? 0 : size / 4, features: asTyped };
+    const features = featuresFor({ inColumn: align === 'right' });
+    const options = { width, align, lineGap: font === 'serif' ? 0 : size / 4, features };
     return { shown, left: page.margin + x, options };
   }
 

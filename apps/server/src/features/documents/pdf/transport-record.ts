@@ -1,16 +1,18 @@
 import type { Handover, TransportContent } from '../content.ts';
-import { drawFacts, drawHeading, drawPhoto, photoBox } from './blocks.ts';
+import { drawFacts, drawHeading, drawPhoto } from './blocks.ts';
 import { handoverNames, transportLabels as labels } from './messages.ts';
 import { contentWidth, type Sheet } from './sheet.ts';
+
+const photoBox = { x: contentWidth - 136, width: 136, height: 102 };
 
 function drawHandover(sheet: Sheet, handover: Handover, jpeg: Uint8Array | undefined): void {
   const { pdf, say, formats } = sheet;
   const moment = (at: string) => `${formats.date(at)}, ${formats.time(at)}`;
-  const width = jpeg ? photoBox.width : contentWidth;
+  const width = jpeg ? photoBox.x - 12 : contentWidth;
   drawHeading(sheet, say(handoverNames[handover.step]), jpeg ? photoBox.height : 60);
 
   const [firstPage, top] = [pdf.page, pdf.y];
-  if (jpeg) drawPhoto(sheet, jpeg, 1);
+  if (jpeg) drawPhoto(sheet, jpeg, photoBox);
   drawFacts(
     sheet,
     [

@@ -1,0 +1,49 @@
+import { listMessages, markMessagesRead, type Message } from '@bike-repair/core/contract/messages';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { isStaff } from '@bike-repair/core/rules/roles';
+import { orderScope } from '#platform/auth/scope.ts';
+import type { Caller } from '#platform/auth/sessions.ts';
+import { newestFirst, toPageBySequence } from '#platform/database/paging.ts';
+import { jsonList, query, sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
+
+/** A `Message`'s columns, from `messages m`. */
+export const messageColumns = sql`m.id, m."authorId", m."from", m.internal, m.text, m.photos,
+  iso(m."sentAt") as "sentAt", (select name from users where id = m."authorId") as "authorName"`;
+
+/** The messages of `orders o` that a caller may read. Every read starts here. */
+const readableBy = (caller: Caller) =>
+  sql`messages m where m."orderId" = o.id and (${isStaff(caller.role)} or not m.internal)`;
+
+export const readRoutes = [
+  route(listMessages, async ({ db, caller, params, query: paging }) => {
+    const [found] = await query<{ rows: (Message & { sequence: number })[]; unread: number }>(
+      db,
+      sql`select
+          ${jsonList(sql`select ${messageColumns}, m.sequence from ${readableBy(caller)}
+            and ${newestFirst(sql`m.sequence`, paging)}`)} as rows,
+          (select count(*) from ${readableBy(caller)} and m."authorId" <> ${caller.id}
+            and m.sequence > coalesce(bookmark."readUpTo", 0)) as unread
+        from orders o left join message_bookmarks bookmark
+          on bookmark."orderId" = o.id and bookmark."userId" = ${caller.id}
+        where o.id = ${params.id} and ${orderScope(caller)}`,
+    );
+    if (!found) refuse(problems.notFound);
+    return { ...toPageBySequence(found.rows, paging), unread: found.unread };
+  }),
+
+  route(markMessagesRead, async ({ db, caller, params, body }) => {
+    const moved = await query(
+      db,
+      sql`insert into message_bookmarks as bookmark
+        select o.id, ${caller.id}, seen.sequence from orders o,
+          lateral (select m.sequence from ${readableBy(caller)} and m.id = ${body.messageId}) seen
+        where o.id = ${params.id} and ${orderScope(caller)}
+        on conflict ("orderId", "userId")
+          do update set "readUpTo" = greatest(bookmark."readUpTo", excluded."readUpTo")
+        returning 1`,
+    );
+    if (moved.length === 0) refuse(problems.notFound, 'messageId');
+  }),
+];
