@@ -2,6 +2,7 @@ import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { ping } from '#platform/database/outage.ts';
 import {
   findPrivatePostgres,
   startPrivatePostgres,
@@ -14,7 +15,15 @@ export const defaultDataFolder = '.data';
 const postgresIn = (data: string) => resolve(data, 'postgres');
 
 /** A database that someone else starts and stops. */
-export const borrowed = (url: string): PrivatePostgres => ({ url, stop: () => Promise.resolve() });
+export async function borrow(url: string): Promise<PrivatePostgres> {
+  await ping(url).catch((error: unknown) => {
+    const { message, code = '' } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      `Could not connect to PostgreSQL (${message || code}). Check DATABASE_URL.`,
+    );
+  });
+  return { url, stop: () => Promise.resolve() };
+}
 
 /** For a server, which must be the only one on its folder. */
 export async function ownDatabaseIn(data: string): Promise<PrivatePostgres> {
@@ -34,7 +43,7 @@ export async function ownDatabaseIn(data: string): Promise<PrivatePostgres> {
 /** For a command: the running server's database, or else one started just for now. */
 export async function reachDatabaseIn(data: string): Promise<PrivatePostgres> {
   const url = await findPrivatePostgres(postgresIn(data));
-  return url ? borrowed(url) : ownDatabaseIn(data);
+  return url ? borrow(url) : ownDatabaseIn(data);
 }
 
 export const hasDatabase = (data: string): boolean => existsSync(postgresIn(data));

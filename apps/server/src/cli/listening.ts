@@ -20,7 +20,7 @@ export const hostOption = () =>
   new Option('--host <h>', 'the address to listen on').default('127.0.0.1');
 
 /** Asked before anything is started, so that the answer comes at once. */
-export async function assertFree({ host, port }: Address): Promise<void> {
+export async function assertFree({ host, port }: Address, setting = '--port'): Promise<void> {
   const probe = createServer().listen(port, host);
   try {
     await once(probe, 'listening');
@@ -28,8 +28,8 @@ export async function assertFree({ host, port }: Address): Promise<void> {
     const { code } = error as NodeJS.ErrnoException;
     throw new OperatorError(
       code === 'EADDRINUSE'
-        ? `Port ${port} is already in use. Stop what uses it, or choose another with --port.`
-        : `Cannot listen on ${host}, port ${port} (${code ?? 'unknown cause'}). Check --host and --port.`,
+        ? `Port ${port} is already in use. Stop what uses it, or choose another with ${setting}.`
+        : `Cannot listen on ${host}, port ${port} (${code ?? 'unknown cause'}). Check the host and ${setting}.`,
     );
   }
   await once(probe.close(), 'close');

@@ -1,9 +1,9 @@
 import { createSecretKey, randomBytes } from 'node:crypto';
-import { pino } from 'pino';
 import { localAdapters } from '#adapters/local.ts';
 import { systemClock } from '#platform/clock.ts';
 import { openStreetMap, type Config } from '#platform/config.ts';
 import { connect } from '#platform/database/connect.ts';
+import { createLogger } from '#platform/logging.ts';
 import type { Services } from '#platform/services.ts';
 
 /** Services that reach nothing but PostgreSQL. */
@@ -20,6 +20,6 @@ export function localServices(databaseUrl: string, settings?: Partial<Config>): 
     legal: null,
     ...settings,
   };
-  const foundation = { db, clock: systemClock, config, log: pino({ level: 'warn' }) };
+  const foundation = { db, clock: systemClock, config, log: createLogger('warn') };
   return { ...foundation, ...localAdapters(foundation) };
 }

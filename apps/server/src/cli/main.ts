@@ -1,11 +1,18 @@
 import { Command } from 'commander';
 import { OperatorError } from '#platform/operator-error.ts';
+import { backup, restore } from './backup.ts';
 import { demo } from './demo.ts';
+import { serve } from './serve.ts';
+import { status } from './status.ts';
 import { postcodes } from './postcodes.ts';
 
 const program = new Command('bike-repair')
   .description('Runs and looks after Bicycle Repair Booking.')
   .addCommand(demo)
+  .addCommand(serve)
+  .addCommand(status)
+  .addCommand(backup)
+  .addCommand(restore)
   .addCommand(postcodes);
 
 try {

@@ -3,8 +3,12 @@ const graceSeconds = 25;
 /** Starts the parts of a server, and stops them in reverse order on a signal or a failure. */
 export async function runUntilStopped(start: (parts: AsyncDisposableStack) => Promise<void>) {
   const asked = new Promise<void>((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
+    // `disconnect` comes when the launcher is gone.
+    for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'disconnect'])
+      process.on(event, () => resolve());
+    if (process.send && !process.connected) resolve();
   });
+  process.channel?.unref();
   const parts = new AsyncDisposableStack();
   try {
     await start(parts);

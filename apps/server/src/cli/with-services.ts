@@ -1,7 +1,8 @@
 import { Option } from 'commander';
+import { OperatorError } from '#platform/operator-error.ts';
 import type { Services } from '#platform/services.ts';
 import { prepareDatabase } from '#server.ts';
-import { borrowed, defaultDataFolder, reachDatabaseIn } from './data-folder.ts';
+import { borrow, defaultDataFolder, hasDatabase, reachDatabaseIn } from './data-folder.ts';
 import { localServices } from './local-services.ts';
 
 export interface DataOption {
@@ -14,15 +15,21 @@ export const dataOption = () =>
     `the data folder (default: DATABASE_URL if it is set, else ${defaultDataFolder})`,
   );
 
+const urlFor = ({ data }: DataOption) => (data ? undefined : process.env.DATABASE_URL);
+
+/** For a command that only reads, where a mistyped folder must not pass for an empty one. */
+export function requireData(options: DataOption): void {
+  const { data = defaultDataFolder } = options;
+  if (urlFor(options) || hasDatabase(data)) return;
+  throw new OperatorError(`There is no database in ${data}. Give --data, or set DATABASE_URL.`);
+}
+
 export async function withDatabase<Result>(
-  { data }: DataOption,
+  options: DataOption,
   work: (databaseUrl: string) => Promise<Result>,
 ): Promise<Result> {
-  const { DATABASE_URL } = process.env;
-  const database =
-    !data && DATABASE_URL
-      ? borrowed(DATABASE_URL)
-      : await reachDatabaseIn(data ?? defaultDataFolder);
+  const url = urlFor(options);
+  const database = await (url ? borrow(url) : reachDatabaseIn(options.data ?? defaultDataFolder));
   return work(database.url).finally(() => database.stop());
 }
 

@@ -1,4 +1,12 @@
-import { Logger, parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+} from 'graphile-worker';
 import { query, sql } from './database/query.ts';
 import type { Services } from './services.ts';
 
@@ -35,18 +43,40 @@ function optionsFor(services: Services, jobs: readonly Job<never>[]): RunnerOpti
     logger: workerLogger(services.log),
     concurrency: 4,
     noHandleSignals: true,
+    // Only in batches does it wait for a job's result to be saved, and retry if that fails.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, (payload: unknown) => job.run(services, payload as never)]),
     ),
   };
 }
 
-export function startWorker(services: Services, jobs: readonly Job<never>[]) {
+/** Works until it is stopped, and starts over if an outage makes the runner give up. */
+export async function startWorker(services: Services, jobs: readonly Job<never>[]) {
   const sweeps = jobs.flatMap(({ name, schedule }) =>
     // A failed sweep is not retried: the next one does its work.
     schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1 } }] : [],
   );
-  return run({ ...optionsFor(services, jobs), parsedCronItems: parseCronItems(sweeps) });
+  const start = () =>
+    run({ ...optionsFor(services, jobs), parsedCronItems: parseCronItems(sweeps) });
+  const stopped = Promise.withResolvers<'stopped'>();
+
+  async function keepWorking(runner: Runner | undefined): Promise<void> {
+    const ended = (runner?.promise ?? Promise.resolve()).then(() => sleep(1000));
+    if ((await Promise.race([ended, stopped.promise])) === 'stopped') {
+      return runner?.stop().catch(() => undefined);
+    }
+    services.log.warn('The worker gave up, and starts again');
+    return keepWorking(await start().catch(() => undefined));
+  }
+
+  const working = keepWorking(await start());
+  return {
+    stop() {
+      stopped.resolve('stopped');
+      return working;
+    },
+  };
 }
 
 export const runDueJobs = (services: Services, jobs: readonly Job<never>[]): Promise<void> =>

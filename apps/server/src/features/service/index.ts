@@ -1,17 +1,9 @@
-import { getService } from '@bike-repair/core/contract/service';
+import { getService, serviceSettings } from '@bike-repair/core/contract/service';
+import * as v from 'valibot';
 import type { Feature } from '#platform/feature.ts';
 import { route } from '#platform/http/route.ts';
 
 export const service: Feature = {
-  routes: [
-    route(getService, ({ config: { demo, mapTiles, monitoringUrl, legal } }) => ({
-      demo,
-      mapTiles,
-      monitoringUrl,
-      legal,
-    })),
-  ],
-  plugin(app) {
-    app.get('/healthz', () => ({ status: 'ok' }));
-  },
+  // Parsing leaves out every setting that the contract does not name.
+  routes: [route(getService, ({ config }) => v.parse(serviceSettings, config))],
 };

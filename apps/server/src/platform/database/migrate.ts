@@ -18,6 +18,13 @@ const sqlFiles: Knex.MigrationSource<string> = {
   },
 };
 
+/** Copies that start together take turns. A crash lets go of the lock with its connection. */
+export const oneCopyAtATime = ({ db }: Services, work: () => Promise<void>): Promise<void> =>
+  db.transaction(async (holder) => {
+    await holder.raw("select pg_advisory_xact_lock(hashtext('prepare database'))");
+    await work();
+  });
+
 export async function migrate({ db, config, log }: Services): Promise<void> {
   await runMigrations({ connectionString: config.databaseUrl, logger: workerLogger(log) });
   await db.migrate.latest({ migrationSource: sqlFiles });

@@ -5,7 +5,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync 
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import pg from 'pg';
+import { ping } from './outage.ts';
 import { handToPostgres, spawnIn, succeeded } from './postgres-process.ts';
 import { postgresProgram } from './postgres-programs.ts';
 
@@ -56,12 +56,10 @@ export async function findPrivatePostgres(folder: string): Promise<string | unde
   for (let tries = 0; tries < 20; tries++) {
     const lock = readLock(folder);
     if (!lock) return undefined;
-    const connectionString = urlOf(folder, lock.port);
-    const client = new pg.Client({ connectionString, connectionTimeoutMillis: 2000 });
+    const url = urlOf(folder, lock.port);
     try {
-      await client.on('error', () => undefined).connect();
-      await client.end();
-      return connectionString;
+      await ping(url);
+      return url;
     } catch (error) {
       if (lock.ready && (error as NodeJS.ErrnoException).code === 'ECONNREFUSED') {
         // It was killed. PostgreSQL would trust the file if another process has its id by now.

@@ -9,10 +9,21 @@ import fastify, {
 import { createAuthenticator } from '../auth/sessions.ts';
 import type { Feature } from '../feature.ts';
 import type { Services } from '../services.ts';
+import { drainOnClose } from './drain.ts';
+import { serveHealth } from './health.ts';
 import { serveOpenApi } from './openapi.ts';
 import { problemFor } from './problems.ts';
+import { sendSecurityHeaders } from './security-headers.ts';
 import { languageOf, sendAnswer, serveRoute } from './serve-route.ts';
 import { serveWebApp } from './web-app.ts';
+
+/** All that is told of a request. `route` is the pattern, since a URL can hold an address. */
+export interface Answered {
+  method: string;
+  route: string;
+  status: number;
+  ms: number;
+}
 
 function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const body = problemFor(error, request, languageOf(request));
@@ -32,17 +43,37 @@ function acceptAnyBytes(app: FastifyInstance): void {
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
 }
 
-export async function createApp(services: Services, features: readonly Feature[]) {
+function reportAnswers(app: FastifyInstance, report: (answered: Answered) => void): void {
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const ms = Math.round(elapsedTime * 10) / 10;
+    report({ method, route: routeOptions.url ?? 'none', status: statusCode, ms });
+    done();
+  });
+}
+
+export async function createApp(
+  services: Services,
+  features: readonly Feature[],
+  onAnswered?: (answered: Answered) => void,
+) {
   const loggerInstance: FastifyBaseLogger = services.log;
   const app = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBodyBytes,
     frameworkErrors: sendProblem,
+    trustProxy: services.config.trustedProxies.length > 0 && services.config.trustedProxies,
+    requestTimeout: 120_000,
+    // Its own 503 is no problem+json. Requests on open connections are answered instead.
+    return503OnClosing: false,
   });
   app.decorateRequest('caller');
   app.setErrorHandler(sendProblem);
   acceptEmptyJson(app);
+  drainOnClose(app);
+  if (onAnswered) reportAnswers(app, onAnswered);
+  await sendSecurityHeaders(app, services);
+  serveHealth(app, services.config.databaseUrl);
   await serveOpenApi(app);
   await serveWebApp(app);
 

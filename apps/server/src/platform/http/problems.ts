@@ -4,6 +4,7 @@ import type { Language } from '@bike-repair/core/language';
 import { problems } from '@bike-repair/core/messages/problems';
 import { Refusal, type Problem } from '@bike-repair/core/problem';
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { isOutage } from '../database/outage.ts';
 
 export class InvalidInput extends Error {
   readonly fields: Record<string, string>;
@@ -43,5 +44,5 @@ export function problemFor(
   }
   if (statusCode < 500) return bodyOf(problems.unreadableRequest, language);
   request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-  return bodyOf(problems.serverFault, language);
+  return bodyOf(isOutage(error) ? problems.unavailable : problems.serverFault, language);
 }

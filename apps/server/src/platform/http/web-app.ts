@@ -5,10 +5,22 @@ import type { FastifyInstance } from 'fastify';
 import { paths } from '../paths.ts';
 
 const notAPage = /^\/(api|postcodes|_expo|assets)\//;
+const namedByContent = /[.-][0-9a-f]{32}[.@][^/]+$/;
 
 /** Serves the built app. Any other path is one of its screens, and gets its page. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyStatic, { root: paths.webApp, suppressWarning: true });
+  await app.register(fastifyStatic, {
+    root: paths.webApp,
+    suppressWarning: true,
+    preCompressed: true,
+    // npm gives every packed file one date, so size and date cannot tell two releases apart.
+    etag: false,
+    lastModified: false,
+    setHeaders(reply, path) {
+      const forever = 'public, max-age=31536000, immutable';
+      void reply.header('cache-control', namedByContent.test(path) ? forever : 'no-cache');
+    },
+  });
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
     if (!wantsPage || notAPage.test(request.url)) refuse(problems.notFound);

@@ -1,0 +1,97 @@
+import { isIP } from 'node:net';
+import * as v from 'valibot';
+import { openStreetMap } from '#platform/config.ts';
+import { OperatorError } from '#platform/operator-error.ts';
+
+/** Each setting has one message, which says what it should hold and never repeats a value. */
+const setting = (hint: string, isValid: (text: string) => boolean = () => true) =>
+  v.pipe(v.string(hint), v.check(isValid, hint));
+
+const matching = (pattern: RegExp, hint: string) => setting(hint, (text) => pattern.test(text));
+const isUrl = (scheme: RegExp) => (text: string) => scheme.test(text) && URL.canParse(text);
+const webAddress = (what: string) => setting(`the web address of ${what}`, isUrl(/^https?:\/\//));
+const listed = (text: string) => text.split(/[\s,]+/).filter(Boolean);
+
+function isRange(range: string): boolean {
+  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(range) ?? [];
+  const version = isIP(address);
+  return version > 0 && Number(bits) > 0 && Number(bits) <= (version === 4 ? 32 : 128);
+}
+
+const environment = v.object({
+  DATABASE_URL: v.optional(setting('a postgres:// URL', isUrl(/^postgres(ql)?:\/\//))),
+  PUBLIC_URL: v.pipe(
+    setting(
+      'the https:// address that people use, with no path',
+      isUrl(/^(https:\/\/[^/?#]+|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?)\/?$/),
+    ),
+    v.transform((url) => new URL(url).origin),
+  ),
+  SECRET: matching(/^.{32,}$/, 'at least 32 random characters, as from `openssl rand -hex 32`'),
+  TRUSTED_PROXIES: v.pipe(
+    v.optional(
+      setting('IP addresses or ranges, between commas', (text) => listed(text).every(isRange)),
+      '',
+    ),
+    v.transform(listed),
+  ),
+
+  SMTP_URL: setting('the mail server, as smtps://user:password@host', isUrl(/^smtps?:\/\//)),
+  MAIL_FROM: matching(/\S@\S/, 'the sender, as Name <address@example.com>'),
+
+  STRIPE_SECRET_KEY: matching(/^[sr]k_\S+$/, "the platform's secret key (sk_…)"),
+  STRIPE_PUBLISHABLE_KEY: matching(/^pk_\S+$/, "the platform's publishable key (pk_…)"),
+  STRIPE_WEBHOOK_SECRET: matching(/^whsec_\S+$/, "the Connect webhook's signing secret (whsec_…)"),
+  STRIPE_API_URL: v.optional(webAddress('a stand-in for Stripe')),
+
+  TERMS_URL: webAddress('your terms'),
+  PRIVACY_URL: webAddress('your privacy notice'),
+  WITHDRAWAL_URL: webAddress('your notice on the right of withdrawal'),
+
+  EXPO_ACCESS_TOKEN: v.optional(v.string()),
+  PHOTON_URL: v.optional(webAddress('a Photon server')),
+  S3_BUCKET: v.optional(v.string()),
+  S3_REGION: v.optional(v.string(), 'us-east-1'),
+  S3_ENDPOINT: v.optional(webAddress('the S3 server')),
+
+  MAP_TILES_URL: v.optional(
+    setting(
+      'a web address with {z}, {x} and {y}, or off',
+      (text) => text === 'off' || isUrl(/^(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})https?:\/\//)(text),
+    ),
+    openStreetMap.url,
+  ),
+  MAP_ATTRIBUTION: v.optional(v.string(), openStreetMap.attribution),
+  MONITORING_URL: v.optional(webAddress('what takes crash and screen reports')),
+  METRICS_PORT: v.optional(
+    v.pipe(
+      setting('a port number', (text) => /^\d+$/.test(text) && Number(text) <= 65535),
+      v.transform(Number),
+    ),
+  ),
+  METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
+  LOG_LEVEL: v.optional(
+    matching(/^(debug|info|warn|error)$/, 'debug, info, warn or error'),
+    'info',
+  ),
+});
+export type Environment = v.InferOutput<typeof environment>;
+
+/** Throws one error that lists everything that is missing or wrong. An empty value is no value. */
+export function readEnvironment(variables: NodeJS.ProcessEnv, { hasDataFolder = false }) {
+  const given = Object.fromEntries(
+    Object.keys(environment.entries).map((name) => [name, variables[name]?.trim() || undefined]),
+  );
+  const result = v.safeParse(environment, given);
+  const faults = (result.issues ?? []).map((issue) => {
+    const state = issue.input === undefined ? 'missing' : 'wrong';
+    return `${v.getDotPath(issue) ?? ''} is ${state}: ${issue.message}`;
+  });
+  if (!given.DATABASE_URL && !hasDataFolder) {
+    faults.unshift('DATABASE_URL is missing: a postgres:// URL, or else give --data');
+  }
+  if (result.success && faults.length === 0) return result.output;
+  throw new OperatorError(
+    ['Not started. Set these in the environment (see docs/operating.md):', ...faults].join('\n  '),
+  );
+}

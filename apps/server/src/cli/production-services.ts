@@ -1,0 +1,52 @@
+import { createSecretKey } from 'node:crypto';
+import { straightLineDistance } from '#adapters/distance/straight-line.ts';
+import { postgresFiles } from '#adapters/files/postgres-files.ts';
+import { noGeocoder } from '#adapters/geocoder/geocoder.ts';
+import { photonGeocoder } from '#adapters/geocoder/photon.ts';
+import { smtpMailer } from '#adapters/mail/smtp-mailer.ts';
+import { stripePaymentProvider } from '#adapters/payments/stripe-provider.ts';
+import { systemClock } from '#platform/clock.ts';
+import type { Config } from '#platform/config.ts';
+import { connect } from '#platform/database/connect.ts';
+import { createLogger } from '#platform/logging.ts';
+import type { Services } from '#platform/services.ts';
+import type { Environment } from './environment.ts';
+
+const configFrom = (env: Environment, databaseUrl: string): Config => ({
+  demo: false,
+  databaseUrl,
+  secret: createSecretKey(env.SECRET, 'utf8'),
+  publicUrl: env.PUBLIC_URL,
+  trustedProxies: env.TRUSTED_PROXIES,
+  mapTiles:
+    env.MAP_TILES_URL === 'off'
+      ? null
+      : { url: env.MAP_TILES_URL, attribution: env.MAP_ATTRIBUTION },
+  monitoringUrl: env.MONITORING_URL ?? null,
+  legal: {
+    termsUrl: env.TERMS_URL,
+    privacyUrl: env.PRIVACY_URL,
+    withdrawalUrl: env.WITHDRAWAL_URL,
+  },
+});
+
+/** Names every adapter, so that no local one can reach production by default. */
+export function productionServices(env: Environment, databaseUrl: string): Services {
+  const db = connect(databaseUrl);
+  return {
+    db,
+    clock: systemClock,
+    config: configFrom(env, databaseUrl),
+    log: createLogger(env.LOG_LEVEL),
+    distance: straightLineDistance,
+    files: postgresFiles(db),
+    geocoder: env.PHOTON_URL ? photonGeocoder(env.PHOTON_URL) : noGeocoder,
+    mailer: smtpMailer({ url: env.SMTP_URL, from: env.MAIL_FROM }),
+    paymentProvider: stripePaymentProvider({
+      secretKey: env.STRIPE_SECRET_KEY,
+      publishableKey: env.STRIPE_PUBLISHABLE_KEY,
+      webhookSecret: env.STRIPE_WEBHOOK_SECRET,
+      apiUrl: env.STRIPE_API_URL,
+    }),
+  };
+}

@@ -1,0 +1,57 @@
+import { Command, Option } from 'commander';
+import { countConcerns } from '#features/maintenance/index.ts';
+import { claimDatabase } from '#platform/database/installation.ts';
+import { prepareDatabase, serveHttp, workJobs } from '#server.ts';
+import { borrow, ownDatabaseIn } from './data-folder.ts';
+import { readEnvironment } from './environment.ts';
+import { assertFree, hostOption, portOption, type Address } from './listening.ts';
+import { runUntilStopped } from './run-until-stopped.ts';
+
+interface Options extends Address {
+  data?: string;
+  only?: 'api' | 'worker';
+}
+
+async function startServer(parts: AsyncDisposableStack, { data, only, ...address }: Options) {
+  const env = readEnvironment(process.env, { hasDataFolder: Boolean(data) });
+  const metricsAt =
+    env.METRICS_PORT === undefined ? undefined : { host: env.METRICS_HOST, port: env.METRICS_PORT };
+  if (only !== 'worker') await assertFree(address);
+  if (metricsAt) await assertFree(metricsAt, 'METRICS_PORT');
+  // The providers' libraries take a while to load, and no other command needs them.
+  const { productionServices } = await import('./production-services.ts');
+  const { serveMetrics } = await import('#platform/metrics.ts');
+
+  const postgres = await (env.DATABASE_URL ? borrow(env.DATABASE_URL) : ownDatabaseIn(data ?? ''));
+  parts.defer(() => postgres.stop());
+  const services = productionServices(env, postgres.url);
+  const { db, log } = services;
+  parts.defer(() => db.destroy());
+  await prepareDatabase(services);
+  await claimDatabase(services);
+
+  const metrics =
+    metricsAt && (await serveMetrics(services, metricsAt, () => countConcerns(services)));
+  parts.defer(() => metrics?.stop());
+  const worker = only === 'api' ? undefined : await workJobs(services);
+  parts.defer(() => worker?.stop());
+  const http =
+    only === 'worker'
+      ? undefined
+      : await serveHttp(services, address, (answered) => {
+          metrics?.observe(answered);
+          log.info(answered, 'Answered');
+        });
+  parts.defer(() => http?.stop());
+
+  log.info({ url: http?.url, metricsUrl: metrics?.url, worker: Boolean(worker) }, 'Started');
+  parts.defer(() => log.info('Stopping'));
+}
+
+export const serve = new Command('serve')
+  .description('run in production, configured by the environment')
+  .addOption(portOption().env('PORT'))
+  .addOption(hostOption())
+  .option('--data <dir>', 'the folder of a private PostgreSQL, used if DATABASE_URL is not set')
+  .addOption(new Option('--only <part>', 'run just one part').choices(['api', 'worker']))
+  .action((options: Options) => runUntilStopped((parts) => startServer(parts, options)));

@@ -1,0 +1,1 @@
+export { countConcerns, findConcerns } from './concerns.ts';
