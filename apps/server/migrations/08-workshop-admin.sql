@@ -13,7 +13,7 @@ create table invitations (
   "workshopId" uuid not null references workshops,
   email text not null,
   role text not null check (role in ('driver', 'staff', 'manager')),
-  "createdAt" timestamptz not null,
+  "expiresAt" timestamptz not null,
   unique ("workshopId", email)
 );
 create index on invitations (email);

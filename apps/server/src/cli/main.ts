@@ -4,6 +4,7 @@ import { backup, restore } from './backup.ts';
 import { demo } from './demo.ts';
 import { serve } from './serve.ts';
 import { status } from './status.ts';
+import { workshop } from './workshop.ts';
 import { postcodes } from './postcodes.ts';
 
 const program = new Command('bike-repair')
@@ -13,6 +14,7 @@ const program = new Command('bike-repair')
   .addCommand(status)
   .addCommand(backup)
   .addCommand(restore)
+  .addCommand(workshop)
   .addCommand(postcodes);
 
 try {

@@ -5,6 +5,7 @@ import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
 import { conversation } from './conversation/index.ts';
 import { documents } from './documents/index.ts';
+import { figures } from './figures/index.ts';
 import { incidents } from './incidents/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
@@ -17,6 +18,7 @@ import { service } from './service/index.ts';
 import { team } from './team/index.ts';
 import { tracking } from './tracking/index.ts';
 import { transport } from './transport/index.ts';
+import { workshopSettings } from './workshop-settings/index.ts';
 import { workshops } from './workshops/index.ts';
 
 export const features: readonly Feature[] = [
@@ -26,6 +28,7 @@ export const features: readonly Feature[] = [
   booking,
   conversation,
   documents,
+  figures,
   incidents,
   orders,
   payments,
@@ -39,6 +42,7 @@ export const features: readonly Feature[] = [
   tracking,
   transport,
   workshops,
+  workshopSettings,
 ];
 
 export const jobs = features.flatMap((feature) => feature.jobs ?? []);

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
+import { limits } from '../limits.ts';
+import { settingMessages } from '../messages/workshop-settings.ts';
 import { endpoint } from './endpoint.ts';
-import { byId, pageOf } from './fields.ts';
+import { byId, optionalText, ore, pageOf } from './fields.ts';
+import { say } from './validation.ts';
 
 const price = v.object({
   id: v.string(),
@@ -10,6 +13,23 @@ const price = v.object({
 });
 export type Price = v.InferOutput<typeof price>;
 
+const writtenName = v.nullable(v.string());
+const writtenPrice = v.object({
+  ...price.entries,
+  names: v.object({ da: writtenName, en: writtenName, de: writtenName }),
+});
+export type WrittenPrice = v.InferOutput<typeof writtenPrice>;
+
+export const priceName = optionalText(200);
+
+export const priceInput = v.object({
+  names: v.pipe(
+    v.object({ da: priceName, en: priceName, de: priceName }),
+    v.check((names) => Object.values(names).some(Boolean), say(settingMessages.oneName)),
+  ),
+  amountOre: ore(),
+});
+
 export const listPrices = endpoint({
   method: 'GET',
   path: '/api/workshops/:id/prices',
@@ -17,4 +37,57 @@ export const listPrices = endpoint({
   access: 'public',
   params: byId,
   response: pageOf(price),
+});
+
+export const listOwnPrices = endpoint({
+  method: 'GET',
+  path: '/api/workshop/prices',
+  summary: 'The price list as it was written, with null for a missing name',
+  access: ['manager'],
+  response: pageOf(writtenPrice),
+});
+
+export const addPrice = endpoint({
+  method: 'POST',
+  path: '/api/workshop/prices',
+  summary: 'Add a line to the price list',
+  access: ['manager'],
+  body: priceInput,
+  response: writtenPrice,
+  creates: true,
+});
+
+export const changePrice = endpoint({
+  method: 'PUT',
+  path: '/api/workshop/prices/:id',
+  summary: 'Change a line. Quotes that were sent keep theirs',
+  access: ['manager'],
+  params: byId,
+  body: priceInput,
+  response: writtenPrice,
+});
+
+export const deletePrice = endpoint({
+  method: 'DELETE',
+  path: '/api/workshop/prices/:id',
+  summary: 'Take a line off the price list',
+  access: ['manager'],
+  params: byId,
+});
+
+export const importPrices = endpoint({
+  method: 'POST',
+  path: '/api/workshop/prices/import',
+  summary: 'Add and update lines from CSV. One fault, and nothing changes',
+  access: ['manager'],
+  upload: { maxBytes: limits.importFileBytes },
+  response: v.object({ added: v.number(), updated: v.number(), unchanged: v.number() }),
+});
+
+export const exportPrices = endpoint({
+  method: 'GET',
+  path: '/api/workshop/prices/export',
+  summary: 'The price list as CSV',
+  access: ['manager'],
+  download: 'text/csv; charset=utf-8',
 });

@@ -3,6 +3,7 @@ import { bookOrder } from '@bike-repair/core/contract/booking';
 import type { Order } from '@bike-repair/core/contract/orders';
 import { limits } from '@bike-repair/core/limits';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
+import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { findOwnBike } from '#features/bikes/index.ts';
 import { fieldRequired, loadOrder, recordStep, viewOrder } from '#features/orders/index.ts';
@@ -24,12 +25,12 @@ type Booking = Context<typeof bookOrder>;
 
 /** Locks the customer, so that bookings made at once cannot pass the limit together. */
 async function contactWithinLimit({ db, caller }: CallerContext) {
-  const contact = only(
-    await query<Order['contact']>(
-      db,
-      sql`select name, phone, email from users where id = ${caller.id} for no key update`,
-    ),
+  const [contact] = await query<Order['contact']>(
+    db,
+    sql`select name, phone, email from users where id = ${caller.id} and role = 'customer' for no key update`,
   );
+  // They joined a workshop while this request waited.
+  if (!contact) refuse(problems.forbidden);
   const { count } = only(
     await query<{ count: number }>(
       db,

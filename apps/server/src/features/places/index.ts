@@ -3,10 +3,11 @@ import { lookUpRoutes } from './look-up.ts';
 import { postcodeRoutes } from './postcodes.ts';
 import { savedAddressRoutes } from './saved-addresses.ts';
 
-export { distancesTo, withDistance } from './distance.ts';
+export { distancesTo, liesNear, withDistance } from './distance.ts';
+export { placeProblems } from './messages.ts';
 export { importPostcodes } from './import-postcodes.ts';
 export { placeAddress, positionOf } from './place-address.ts';
-export { findPostcode, loadBundledPostcodes } from './postcodes.ts';
+export { findPostcode, loadBundledPostcodes, readAllPostcodes } from './postcodes.ts';
 export { readGeoNames } from './read-geonames.ts';
 export { findSavedAddress } from './saved-addresses.ts';
 

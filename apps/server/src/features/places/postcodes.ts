@@ -15,8 +15,19 @@ export interface Postcode extends Position {
 }
 
 /** Takes a code as people type it, such as `DK-8000` or `8000 Aarhus C`. */
+const codeIn = (typed: string) =>
+  /^(?:d[ke]?[\s-]*)?(\d{4,5})(?!\d)/i.exec(typed.trim())?.[1] ?? '';
+
+/** For looking up thousands of codes in a file, where a spreadsheet has made `01067` into `1067`. */
+export async function readAllPostcodes({ db }: Services) {
+  const rows = await db('postcodes').select<(Postcode & { country: Country })[]>();
+  const known = new Map<string, Postcode>(rows.map((row) => [row.country + row.code, row]));
+  return (country: Country, typed: string) =>
+    known.get(country + codeIn(typed)) ?? known.get(`${country}0${codeIn(typed)}`);
+}
+
 export async function findPostcode({ db }: Services, country: Country, typed: string) {
-  const code = /^(?:d[ke]?[\s-]*)?(\d{4,5})(?!\d)/i.exec(typed.trim())?.[1] ?? '';
+  const code = codeIn(typed);
   const [postcode] = await query<Postcode>(
     db,
     sql`select code, place, lat, lng from postcodes where country = ${country} and code = ${code}`,

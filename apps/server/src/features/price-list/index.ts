@@ -1,4 +1,6 @@
 import type { Feature } from '#platform/feature.ts';
-import { priceRoutes } from './prices.ts';
+import { editingRoutes } from './edit-prices.ts';
+import { importRoute } from './import-prices.ts';
+import { readingRoutes } from './read-prices.ts';
 
-export const priceList: Feature = { routes: priceRoutes };
+export const priceList: Feature = { routes: [...readingRoutes, ...editingRoutes, importRoute] };

@@ -1,18 +1,48 @@
-import { listPrices } from '@bike-repair/core/contract/price-list';
-import { completeNames, type WrittenNames } from '@bike-repair/core/rules/price-names';
-import { findWorkshop } from '#features/workshops/index.ts';
+import type { WrittenPrice } from '@bike-repair/core/contract/price-list';
+import { languages, type Language } from '@bike-repair/core/language';
+import { limits } from '@bike-repair/core/limits';
+import { refuse } from '@bike-repair/core/problem';
+import type { WrittenNames } from '@bike-repair/core/rules/price-names';
+import { workshopIdOf } from '#platform/auth/scope.ts';
 import { query, sql } from '#platform/database/query.ts';
-import { route } from '#platform/http/route.ts';
+import type { CallerContext } from '#platform/http/route.ts';
+import type { Services } from '#platform/services.ts';
+import { priceProblems } from './messages.ts';
 
-export const priceRoutes = [
-  route(listPrices, async (context) => {
-    const prices = await query<{ id: string; names: WrittenNames; amountOre: number }>(
-      context.db,
-      sql`select id, names, "amountOre" from prices where "workshopId" = ${context.params.id} order by sequence`,
-    );
-    // An unknown workshop is a 404, not an empty list.
-    if (prices.length === 0) await findWorkshop(context, context.params.id);
-    const items = prices.map((price) => ({ ...price, names: completeNames(price.names) }));
-    return { items, next: null };
-  }),
-];
+export const findPrices = ({ db }: Services, workshopId: string) =>
+  query<WrittenPrice>(
+    db,
+    sql`select id, names, "amountOre" from prices where "workshopId" = ${workshopId} order by sequence`,
+  );
+
+/** The caller's price list, which nobody else can change until the transaction ends. */
+export async function lockPrices(context: CallerContext): Promise<WrittenPrice[]> {
+  const id = workshopIdOf(context.caller);
+  await context.db('workshops').where({ id }).forNoKeyUpdate().pluck('id');
+  return findPrices(context, id);
+}
+
+/** Adds or replaces these lines of a locked list. */
+export async function savePrices(
+  { db, caller }: CallerContext,
+  list: readonly WrittenPrice[],
+  changed: readonly WrittenPrice[],
+): Promise<void> {
+  const ids = new Set([...list, ...changed].map(({ id }) => id));
+  if (ids.size > limits.pricesPerWorkshop) refuse(priceProblems.full);
+  if (changed.length === 0) return;
+  await db('prices')
+    .insert(changed.map((price) => ({ ...price, workshopId: workshopIdOf(caller) })))
+    .onConflict('id')
+    .merge(['names', 'amountOre']);
+}
+
+/** A line is known by each of its names, so that an import can tell which line a row means. */
+export const nameKeysOf = (names: WrittenNames): { language: Language; key: string }[] =>
+  languages.flatMap((language) => {
+    const name = names[language]?.normalize().toLowerCase().replace(/\s+/g, ' ');
+    return name ? [{ language, key: `${language} ${name}` }] : [];
+  });
+
+export const byNameKey = (list: readonly WrittenPrice[]): Map<string, WrittenPrice> =>
+  new Map(list.flatMap((price) => nameKeysOf(price.names).map(({ key }) => [key, price] as const)));

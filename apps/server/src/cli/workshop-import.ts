@@ -1,0 +1,69 @@
+import { readFile, stat } from 'node:fs/promises';
+import { limits } from '@bike-repair/core/limits';
+import { Command, Option } from 'commander';
+import {
+  importWorkshops,
+  requiredColumns,
+  saveWorkshops,
+  workshopColumns,
+} from '#features/workshop-import/index.ts';
+import { InvalidInput } from '#platform/http/problems.ts';
+import { OperatorError } from '#platform/operator-error.ts';
+import { Faults } from '#platform/spreadsheet/index.ts';
+import { dataOption, withServices, type DataOption } from './with-services.ts';
+
+function explainFaults(error: unknown): never {
+  if (!(error instanceof InvalidInput)) throw error;
+  const lines = Object.entries(error.fields).map(([place, fault]) => `${place}: ${fault}`);
+  throw new OperatorError([...lines, 'Nothing was changed.'].join('\n'));
+}
+
+function report(outcome: Awaited<ReturnType<typeof saveWorkshops>>) {
+  const { added, updated, unchanged, workshops } = outcome;
+  console.log(`Added ${added}, updated ${updated}, unchanged ${unchanged}.`);
+  const noVat = workshops.filter(({ vatNumber }) => !vatNumber).length;
+  const uninsured = workshops.filter(({ insurance }) => !insurance).length;
+  if (noVat > 0) console.log(`Not listed until the manager enters a VAT number: ${noVat}.`);
+  if (uninsured > 0) console.log(`No pickups until the manager enters insurance: ${uninsured}.`);
+}
+
+export const importFile = new Command('import')
+  .description('add or update workshops from CSV')
+  .argument('<file>', `UTF-8, with the columns ${workshopColumns.join(', ')}`)
+  .addOption(dataOption())
+  .action(async (file: string, options: DataOption) => {
+    const stats = await stat(file);
+    if (stats.isDirectory()) throw new OperatorError(`${file} is a folder. Name a CSV file.`);
+    if (stats.size > limits.importFileBytes) {
+      const limit = `${limits.importFileBytes / 2 ** 20} MB`;
+      throw new OperatorError(`${file} is too large. The limit is ${limit}: split it in parts.`);
+    }
+    const bytes = await readFile(file);
+    const { unknownColumns, ...outcome } = await withServices(options, (services) =>
+      importWorkshops(services, bytes),
+    ).catch(explainFaults);
+    report(outcome);
+    if (unknownColumns.length > 0) console.log(`Columns not read: ${unknownColumns.join(', ')}.`);
+  });
+
+const flagOf = (column: string) => `--${column.replaceAll('_', '-')}`;
+const columnOptions = workshopColumns.map((column) => {
+  const description = requiredColumns.includes(column) ? 'required' : 'optional';
+  return { column, option: new Option(`${flagOf(column)} <value>`, description) };
+});
+
+export const add = new Command('add')
+  .description('add or update one workshop, with an option for each column of import')
+  .addOption(dataOption())
+  .action(async (options: DataOption & Partial<Record<string, string>>) => {
+    const cells = Object.fromEntries(
+      columnOptions.map(({ column, option }) => [column, options[option.attributeName()]]),
+    );
+    const faults = new Faults('en', ({ column = '' }) => flagOf(column));
+    const outcome = await withServices(options, (services) =>
+      saveWorkshops(services, [{ row: 1, cells }], faults),
+    ).catch(explainFaults);
+    report(outcome);
+    for (const { id } of outcome.workshops) console.log(`Id: ${id}`);
+  });
+for (const { option } of columnOptions) add.addOption(option);

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { importPrices, type WrittenPrice } from '@bike-repair/core/contract/price-list';
+import { route } from '#platform/http/route.ts';
+import { Faults, sheetMessages } from '#platform/spreadsheet/index.ts';
+import { priceProblems } from './messages.ts';
+import { readPriceSheet } from './price-sheet.ts';
+import { byNameKey, lockPrices, nameKeysOf, savePrices } from './prices.ts';
+
+/** A row updates the line that shares a name with it, or adds one. Nothing is ever deleted. */
+export const importRoute = route(importPrices, async (context) => {
+  const faults = new Faults(context.language);
+  const rows = readPriceSheet(context.body, faults);
+  const list = await lockPrices(context);
+  const lines = byNameKey(list);
+  const rowOfLine = new Map<string, number>();
+  const changed: WrittenPrice[] = [];
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+
+  for (const { row, names, amountOre, placeOf } of rows) {
+    const keys = nameKeysOf(names);
+    const before = keys.map(({ key }) => lines.get(key)).find(Boolean);
+    for (const { language, key } of keys) {
+      const line = lines.get(key);
+      const earlierRow = line && rowOfLine.get(line.id);
+      if (earlierRow) faults.add(placeOf(language), sheetMessages.sameAsRow(earlierRow));
+      else if (line && line !== before) faults.add(placeOf(language), priceProblems.nameTaken.text);
+    }
+
+    const given = Object.fromEntries(keys.map(({ language }) => [language, names[language]]));
+    const price = {
+      id: before?.id ?? randomUUID(),
+      names: { ...(before?.names ?? names), ...given },
+      amountOre,
+    };
+    rowOfLine.set(price.id, row);
+    for (const { key } of keys) lines.set(key, price);
+
+    const same = isDeepStrictEqual(price, before);
+    counts[same ? 'unchanged' : before ? 'updated' : 'added']++;
+    if (!same) changed.push(price);
+  }
+
+  faults.throwIfAny();
+  await savePrices(context, list, changed);
+  return counts;
+});

@@ -1,0 +1,54 @@
+import { priceName } from '@bike-repair/core/contract/price-list';
+import type { Language } from '@bike-repair/core/language';
+import { limits } from '@bike-repair/core/limits';
+import { fieldMessages } from '@bike-repair/core/messages/fields';
+import { settingMessages } from '@bike-repair/core/messages/workshop-settings';
+import { parseAmount } from '@bike-repair/core/rules/money';
+import { readSheet, type Faults, type SheetRow } from '#platform/spreadsheet/index.ts';
+import { nameTitles, priceTexts } from './messages.ts';
+
+const columns = {
+  name_da: [...Object.values(nameTitles.da), 'da', 'danish', 'dansk', 'dänisch', 'navn'],
+  name_en: [...Object.values(nameTitles.en), 'en', 'english', 'engelsk', 'englisch'],
+  name_de: [...Object.values(nameTitles.de), 'de', 'german', 'tysk', 'deutsch', 'bezeichnung'],
+  /** In the language of whoever imports it. */
+  name: ['service', 'ydelse', 'leistung'],
+  price: [...Object.values(priceTexts.priceTitle), 'pris', 'preis', 'amount', 'beløb', 'betrag'],
+};
+type Column = keyof typeof columns;
+
+/** The rows that have no fault of their own. */
+export function readPriceSheet(bytes: Uint8Array, faults: Faults) {
+  const layout = { columns, required: ['price'] as const, maxRows: limits.pricesPerWorkshop };
+  const { rows, has, titleOf, decimalComma } = readSheet(bytes, layout, faults);
+
+  function amountIn({ row, cells: { price: typed } }: SheetRow<Column>) {
+    const place = { row, column: titleOf('price') };
+    if (!typed) {
+      faults.add(place, fieldMessages.required);
+      return undefined;
+    }
+    const amount = parseAmount(typed, decimalComma ? 'da' : 'en');
+    if (typeof amount === 'number' && amount >= 1 && amount <= limits.amountOre) return amount;
+    faults.add(place, priceTexts[amount === 'ambiguous' ? amount : 'invalid'](typed.slice(0, 30)));
+    return undefined;
+  }
+
+  return rows.flatMap(({ row, cells }) => {
+    const columnOf = (language: Language): Column =>
+      language === faults.language && !cells[`name_${language}`] && has('name')
+        ? 'name'
+        : `name_${language}`;
+    const placeOf = (language: Language) => ({ row, column: titleOf(columnOf(language)) });
+    const nameIn = (language: Language) =>
+      faults.parse(placeOf(language), priceName, cells[columnOf(language)]);
+
+    const [da, en, de] = [nameIn('da'), nameIn('en'), nameIn('de')];
+    const amountOre = amountIn({ row, cells });
+    if (da === null && en === null && de === null) {
+      faults.add(placeOf(faults.language), settingMessages.oneName);
+    }
+    const names = { da: da ?? null, en: en ?? null, de: de ?? null };
+    return amountOre ? [{ row, names, amountOre, placeOf }] : [];
+  });
+}

@@ -1,0 +1,39 @@
+import type { User } from '@bike-repair/core/contract/accounts';
+import type { Language } from '@bike-repair/core/language';
+import { teamRoleNames } from '@bike-repair/core/messages/workshop-settings';
+import { sql } from '#platform/database/query.ts';
+import type { Job } from '#platform/jobs.ts';
+import { findInvitations } from './invitations.ts';
+import { invitationMail } from './messages.ts';
+
+/** `language` is the manager's, for an address that has no account yet. */
+export const mailInvitation: Job<{ id: string; language: Language }> = {
+  name: 'mail-invitation',
+  maxAttempts: 5,
+  async run(services, payload) {
+    const [invitation] = await findInvitations(services, sql`i.id = ${payload.id}`);
+    if (!invitation) return;
+    const { email, workshopName, role } = invitation;
+    const account = await services.db<User>('users').where({ email }).first('language');
+    const { language } = account ?? payload;
+    await services.mailer.send({
+      to: email,
+      language,
+      subject: invitationMail.subject(workshopName)[language],
+      paragraphs: [
+        invitationMail.invited(workshopName, teamRoleNames[role])[language],
+        invitationMail.howTo[language],
+      ],
+      link: { label: invitationMail.open[language], url: services.config.publicUrl },
+    });
+  },
+};
+
+/** They hold the addresses of people who never agreed to anything. */
+export const forgetExpiredInvitations: Job = {
+  name: 'forget-expired-invitations',
+  schedule: '17 3 * * *',
+  async run({ db, clock }) {
+    await db('invitations').where('expiresAt', '<=', clock.now()).delete();
+  },
+};

@@ -1,0 +1,56 @@
+import type { Localized, Messages } from '@bike-repair/core/language';
+import { limits } from '@bike-repair/core/limits';
+import { problem } from '@bike-repair/core/problem';
+
+export const teamProblems = {
+  lastManager: problem(409, 'last_manager', {
+    en: 'A workshop needs a manager. Make someone else manager first.',
+    da: 'Et værksted skal have en leder. Gør først en anden til leder.',
+    de: 'Eine Werkstatt braucht eine Leitung. Übertrage sie zuerst jemand anderem.',
+  }),
+  openLegs: (orders: string) =>
+    problem(409, 'open_legs', {
+      en: `Someone else must first take over the driving for ${orders}.`,
+      da: `En anden skal først overtage kørslen for ${orders}.`,
+      de: `Zuerst muss jemand anderes die Fahrten für ${orders} übernehmen.`,
+    }),
+  alreadyOnTeam: problem(409, 'already_on_team', {
+    en: 'This person is already on the team.',
+    da: 'Personen er allerede med på holdet.',
+    de: 'Diese Person ist schon im Team.',
+  }),
+  tooManyInvitations: problem(409, 'too_many_invitations', {
+    en: `At most ${limits.openInvitations} invitations can be open. Withdraw one first.`,
+    da: `Højst ${limits.openInvitations} invitationer kan være åbne. Træk først en tilbage.`,
+    de: `Höchstens ${limits.openInvitations} Einladungen können offen sein. Ziehe zuerst eine zurück.`,
+  }),
+  worksElsewhere: problem(409, 'works_elsewhere', {
+    en: 'An account can work at one workshop. Leave the present one first.',
+    da: 'En konto kan kun arbejde på ét værksted. Forlad først det nuværende.',
+    de: 'Ein Konto kann nur zu einer Werkstatt gehören. Verlasse zuerst die bisherige.',
+  }),
+  activeOrders: problem(409, 'active_orders', {
+    en: 'You have a repair under way as a customer. Accept when it is finished, or ask to be invited at another address.',
+    da: 'Du har en reparation i gang som kunde. Accepter, når den er afsluttet, eller bed om en invitation til en anden adresse.',
+    de: 'Für dich läuft noch eine Reparatur. Nimm die Einladung danach an oder lass dich unter einer anderen Adresse einladen.',
+  }),
+};
+
+export const invitationMail = {
+  subject: (workshop: string) => ({
+    en: `Join the team at ${workshop}`,
+    da: `Kom med på holdet hos ${workshop}`,
+    de: `Komm ins Team von ${workshop}`,
+  }),
+  invited: (workshop: string, role: Localized) => ({
+    en: `${workshop} has invited you to its team. Your role: ${role.en}.`,
+    da: `${workshop} har inviteret dig med på holdet. Din rolle: ${role.da}.`,
+    de: `${workshop} hat dich ins Team eingeladen. Deine Rolle: ${role.de}.`,
+  }),
+  howTo: {
+    en: `Sign in with this address within ${limits.invitationDays} days to accept or decline. Nothing changes until you accept.`,
+    da: `Log ind med denne adresse inden ${limits.invitationDays} dage for at svare. Intet ændres, før du accepterer.`,
+    de: `Melde dich innerhalb von ${limits.invitationDays} Tagen mit dieser Adresse an, um zu antworten. Bis du annimmst, ändert sich nichts.`,
+  },
+  open: { en: 'Open the invitation', da: 'Åbn invitationen', de: 'Einladung öffnen' },
+} satisfies Messages;

@@ -1,0 +1,43 @@
+import { leaveTeam, removeMember } from '@bike-repair/core/contract/team';
+import { problems } from '@bike-repair/core/messages/problems';
+import { refuse } from '@bike-repair/core/problem';
+import { findUser } from '#features/accounts/index.ts';
+import { query, sql } from '#platform/database/query.ts';
+import { route, type CallerContext } from '#platform/http/route.ts';
+import { lockTeam, requireManager } from './membership.ts';
+import { teamProblems } from './messages.ts';
+import { handOverLegs, ordersDrivenBy } from './open-legs.ts';
+
+async function remove(context: CallerContext, id: string, successorId?: string | null) {
+  const { db } = context;
+  const workshopId = await lockTeam(context);
+  const team = await db('users').where({ workshopId }).pluck<string[]>('id');
+  if (!team.includes(id)) refuse(problems.notFound);
+  if (successorId) {
+    if (!team.includes(successorId)) refuse(problems.notFound, 'successorId');
+    await handOverLegs(context, id, successorId);
+  }
+
+  await db('users')
+    .where({ id })
+    .update({ role: 'customer', workshopId: null, isDriver: false, isManager: false });
+  await requireManager(context, workshopId);
+  // After the update, which waits for anyone who is giving them a leg right now.
+  const stranded = (await ordersDrivenBy(context, id)).map(({ number }) => `#${number}`);
+  if (stranded.length > 0) refuse(teamProblems.openLegs(stranded.join(', ')), 'successorId');
+
+  await query(
+    db,
+    sql`delete from notifications n using orders o
+      where n."userId" = ${id} and o.id = n."orderId" and o."customerId" <> ${id}`,
+  );
+}
+
+export const removalRoutes = [
+  route(removeMember, (context) => remove(context, context.params.id, context.body.successorId)),
+
+  route(leaveTeam, async (context) => {
+    await remove(context, context.caller.id);
+    return findUser(context, context.caller.id);
+  }),
+];

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { changeSettings, getSettings } from '@bike-repair/core/contract/workshop-settings';
+import { anOrder } from '#test/orders.js';
+import { aUser } from '#test/people.js';
+import { useServer } from '#test/use-server.js';
+import { importWorkshops } from './index.ts';
+
+const server = useServer();
+const aRow = (details) => ({
+  name: `Cykler ${randomUUID()}`,
+  address: 'Testvej 1',
+  postal_code: '8000',
+  country: 'dk',
+  phone: '+45 00 00 00 00',
+  skills: 'gears, brakes',
+  opening_hours: 'Mo-Fr 09:00-17:00',
+  pickup_radius_km: '10',
+  manager_email: `${randomUUID()}@example.com`,
+  ...details,
+});
+const importText = (text) => importWorkshops(server.services, Buffer.from(text));
+function importRows(...rows) {
+  const header = Object.keys(Object.assign({}, ...rows));
+  const lines = rows.map((row) => header.map((column) => `"${row[column] ?? ''}"`));
+  return importText([header, ...lines].join('\n'));
+}
+const faultsIn = (...rows) => importRows(...rows).catch(({ fields }) => fields);
+const managerOf = (row) => aUser(server, { email: row.manager_email });
+
+test('a file from a German Excel gives a workshop whose manager can get in', async () => {
+  const { name, manager_email: email } = aRow();
+  const outcome = await importText(
+    [
+      '\ufeffWerkstätten 2027;;;;',
+      ';;;;',
+      'Name;Address;Postal Code;COUNTRY;Phone;Skills;Opening hours;Pickup radius (km);Manager e-mail;Lat;Lng;VAT number;Notiz',
+      `${name};Teststraße 1;1067;Deutschland;'+49 351 000000;"Lastenräder; E-BIKE; Dæk og lapning";"Mo-Fr 10:00-18:00; Sa 10:00-14:00";7,5 km;${email.toUpperCase()};51,05;13,73;de 123 456 789;neu`,
+      ';;;;',
+    ].join('\r\n'),
+  );
+  expect(outcome).toMatchObject({ added: 1, unknownColumns: ['Notiz'] });
+
+  const manager = await aUser(server, { email });
+  expect(manager.user).toMatchObject({ isManager: true, language: 'de' });
+  expect(await manager.call(getSettings)).toMatchObject({
+    postalCode: '01067',
+    city: 'Dresden',
+    phone: '+49 351 000000',
+    skills: ['cargo', 'e_bike', 'tyres'],
+    pickupRadiusKm: 7.5,
+    lat: 51.05,
+    vatNumber: 'DE123456789',
+    vatPercent: 19,
+  });
+});
+
+test('running it again keeps what the manager entered, and updates what the file has', async () => {
+  const row = aRow({ vat_number: '' });
+  await importRows(row);
+  const manager = await managerOf(row);
+  const insurance = { insurer: 'Test Forsikring', policyNumber: '1', cover: '50.000 kr.' };
+  const position = { lat: 56.16, lng: 10.2 };
+  const body = { vatNumber: '12345678', vatPercent: 0, insurance, position, searchPaused: true };
+  const entered = await manager.call(changeSettings, { body });
+
+  expect(await importRows(row)).toMatchObject({ added: 0, updated: 0, unchanged: 1 });
+  const renamed = { ...row, name: `${row.name} II`, pickup_radius_km: '3' };
+  expect(await importRows(renamed)).toMatchObject({ added: 0, updated: 1 });
+  expect(await manager.call(getSettings)).toEqual({
+    ...entered,
+    name: renamed.name,
+    pickupRadiusKm: 3,
+  });
+});
+
+test('two imports of one file at once add its workshop once', async () => {
+  const row = aRow();
+  const outcomes = await Promise.all([importRows(row), importRows(row)]);
+  expect(outcomes.map(({ added }) => added).sort()).toEqual([0, 1]);
+});
+
+test('every fault is named by row and column, and nothing changes', async () => {
+  const { customer, staff } = await anOrder(server);
+  const good = aRow();
+  const faults = await faultsIn(
+    good,
+    aRow({ name: '', postal_code: '0000', skills: 'gears, unicycles', phone: '4,51E+09' }),
+    aRow({ country: 'Sweden', opening_hours: 'whenever', pickup_radius_km: 'far' }),
+    aRow({ lat: '56.1', insurer: 'Test Forsikring', cover: 'All' }),
+    aRow({ lat: '10.2', lng: '56.1' }),
+    aRow({ name: good.name.toUpperCase() }),
+    aRow({ manager_email: good.manager_email }),
+    aRow({ manager_email: staff.email }),
+    aRow({ manager_email: customer.email }),
+  );
+  const saying = (words) => expect.stringContaining(words);
+  expect(faults).toEqual({
+    'Row 3, column name': 'Fill this in.',
+    'Row 3, column postal_code': 'Postal code not found',
+    'Row 3, column skills': saying('“unicycles” is not a skill'),
+    'Row 3, column phone': saying('phone number'),
+    'Row 4, column country': saying('dk or de'),
+    'Row 4, column opening_hours': saying('opening hours'),
+    'Row 4, column pickup_radius_km': saying('Write a number'),
+    'Row 5, column lng': saying('both lat and lng'),
+    'Row 5, column policy_number': saying('Insurance needs all'),
+    'Row 6, column lat': saying('30 km'),
+    'Row 7, column name': saying('Row 2'),
+    'Row 8, column manager_email': saying('Row 2'),
+    'Row 9, column manager_email': saying('works at “Test Cykler”'),
+    'Row 10, column manager_email': saying('active orders'),
+  });
+  expect(await server.db('workshops').where({ name: good.name })).toEqual([]);
+});
+
+test('a missing column is named', async () => {
+  const { phone, ...row } = aRow();
+  expect(await faultsIn(row)).toEqual({ 'Row 1, column phone': 'This column is missing.' });
+});

@@ -1,0 +1,40 @@
+import { query, sql } from '#platform/database/query.ts';
+import { inTransaction, type Services } from '#platform/services.ts';
+import { Faults, readSheet, type SheetRow } from '#platform/spreadsheet/index.ts';
+import { columns, requiredColumns, type Column } from './cells.ts';
+import { checkRows } from './check-rows.ts';
+import { matchRows } from './match-rows.ts';
+import { saveRows } from './save-rows.ts';
+
+const otherNames: Partial<Record<Column, string[]>> = {
+  postal_code: ['postcode', 'zip'],
+  lat: ['latitude'],
+  lng: ['lon', 'longitude'],
+  vat_number: ['cvr'],
+};
+
+const layout = {
+  columns: Object.fromEntries(
+    columns.map((column) => [column, otherNames[column] ?? []]),
+  ) as Record<Column, string[]>,
+  required: requiredColumns,
+  maxRows: 100_000,
+};
+
+/** Adds or updates every row's workshop and gives it its manager, or else changes nothing. */
+export async function saveWorkshops(services: Services, rows: SheetRow<Column>[], faults: Faults) {
+  const checked = await checkRows(services, rows, faults);
+  return inTransaction(services, async (inside) => {
+    // Holds back other imports and managers' changes, but neither searches nor bookings.
+    await query(inside.db, sql`lock table workshops in share row exclusive mode`);
+    const matched = await matchRows(inside, checked, faults);
+    faults.throwIfAny();
+    return saveRows(inside, matched);
+  });
+}
+
+export async function importWorkshops(services: Services, bytes: Uint8Array) {
+  const faults = new Faults('en');
+  const { rows, unknownColumns } = readSheet(bytes, layout, faults);
+  return { ...(await saveWorkshops(services, rows, faults)), unknownColumns };
+}

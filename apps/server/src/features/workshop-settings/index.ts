@@ -1,0 +1,9 @@
+import { getSettings } from '@bike-repair/core/contract/workshop-settings';
+import type { Feature } from '#platform/feature.ts';
+import { route } from '#platform/http/route.ts';
+import { changeSettingsRoute } from './change-settings.ts';
+import { readSettings } from './read-settings.ts';
+
+export const workshopSettings: Feature = {
+  routes: [route(getSettings, readSettings), changeSettingsRoute],
+};

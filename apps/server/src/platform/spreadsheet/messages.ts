@@ -1,0 +1,52 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const sheetMessages = {
+  file: { en: 'File', da: 'Fil', de: 'Datei' },
+  row: (row: number) => ({ en: `Row ${row}`, da: `Række ${row}`, de: `Zeile ${row}` }),
+  column: { en: 'column', da: 'kolonne', de: 'Spalte' },
+  notUtf8: {
+    en: 'This is not UTF-8 text. In the spreadsheet, choose Save As and then “CSV UTF-8”.',
+    da: 'Filen er ikke UTF-8-tekst. Vælg Gem som i regnearket og derefter “CSV UTF-8”.',
+    de: 'Die Datei ist kein UTF-8-Text. Wähle in der Tabelle Speichern unter und dann „CSV UTF-8“.',
+  },
+  noHeader: (names: string) => ({
+    en: `No row names the columns. Put these in the first row: ${names}.`,
+    da: `Ingen række indeholder kolonnenavne. Skriv disse i første række: ${names}.`,
+    de: `Keine Zeile nennt die Spalten. Schreibe diese in die erste Zeile: ${names}.`,
+  }),
+  noRows: {
+    en: 'There are no rows under the column names.',
+    da: 'Der er ingen rækker under kolonnenavnene.',
+    de: 'Unter den Spaltennamen stehen keine Zeilen.',
+  },
+  tooManyRows: (most: number) => ({
+    en: `There are too many rows. The limit is ${most}.`,
+    da: `Der er for mange rækker. Grænsen er ${most}.`,
+    de: `Es sind zu viele Zeilen. Die Grenze liegt bei ${most}.`,
+  }),
+  missingColumn: {
+    en: 'This column is missing.',
+    da: 'Kolonnen mangler.',
+    de: 'Diese Spalte fehlt.',
+  },
+  repeatedColumn: {
+    en: 'This column is there twice. Remove one of them.',
+    da: 'Kolonnen er med to gange. Fjern den ene.',
+    de: 'Diese Spalte kommt doppelt vor. Entferne eine davon.',
+  },
+  brokenQuotes: {
+    en: 'A quotation mark is not closed, or stands alone inside a quoted cell.',
+    da: 'Et anførselstegn er ikke lukket eller står alene inde i en celle.',
+    de: 'Ein Anführungszeichen ist nicht geschlossen oder steht allein in einer Zelle.',
+  },
+  surplusCell: (delimiter: string) => ({
+    en: `This cell has no column name. If a value holds “${delimiter}”, put it in quotation marks.`,
+    da: `Cellen har intet kolonnenavn. Hvis en værdi indeholder “${delimiter}”, skal den i anførselstegn.`,
+    de: `Diese Zelle hat keinen Spaltennamen. Enthält ein Wert „${delimiter}“, setze ihn in Anführungszeichen.`,
+  }),
+  sameAsRow: (row: number) => ({
+    en: `Row ${row} has this too. Keep one of them.`,
+    da: `Det står også i række ${row}. Behold den ene.`,
+    de: `Das steht auch in Zeile ${row}. Behalte nur eine davon.`,
+  }),
+} satisfies Messages;
