@@ -93,6 +93,9 @@ export interface OrderFacts {
 
 export const isFinal = (status: Status): boolean => finalStatuses.some((each) => each === status);
 
+export const isInTheVan = (status: Status): boolean =>
+  status === 'picked_up' || status === 'out_for_delivery';
+
 export const isOpen = (quote: QuoteFacts): boolean => quote.state === 'sent';
 export const isAccepted = (quote: QuoteFacts): boolean => quote.state === 'accepted';
 export const carriesDelivery = (quote: { deliveryIncludedOre: number }): boolean =>

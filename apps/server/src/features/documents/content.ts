@@ -59,7 +59,14 @@ export interface ReportContent {
   photoIds: string[];
 }
 
-export const handoverSteps = ['pick-up', 'receive', 'dispatch', 'deliver', 'fail-attempt'] as const;
+export const handoverSteps = [
+  'pick-up',
+  'receive',
+  'dispatch',
+  'deliver',
+  'fail-attempt',
+  'close',
+] as const;
 
 export interface Handover {
   step: (typeof handoverSteps)[number];

@@ -47,8 +47,8 @@ function handoversOfNewestLeg({ events }: StoredOrder) {
 }
 
 /**
- * Call it once for the order's newest leg, in the step that ends it: `receive`, `deliver` or
- * `fail-attempt`. The leg's earlier handovers are read from the timeline.
+ * Call it once for the order's newest leg, in the step that ends it: `receive`, `deliver`,
+ * `fail-attempt` or `close`. The leg's earlier handovers are read from the timeline.
  */
 export async function issueTransportRecord(
   acting: Acting,

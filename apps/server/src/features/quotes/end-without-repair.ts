@@ -1,7 +1,7 @@
 import { close, noRepair } from '@bike-repair/core/contract/order-actions';
 import { issueReport } from '#features/documents/index.ts';
 import { actionRoute } from '#features/orders/index.ts';
-import { callOffLeg } from '#features/transport/index.ts';
+import { callOffLeg, recordLostLeg } from '#features/transport/index.ts';
 
 export const endWithoutRepairRoutes = [
   actionRoute(noRepair, (context, order) => ({
@@ -13,6 +13,7 @@ export const endWithoutRepairRoutes = [
     note: context.body.reason,
     changes: { closeReason: context.body.reason },
     async write() {
+      await recordLostLeg(context, order, context.body.reason);
       await callOffLeg(context, order).write?.();
       await context
         .db('quotes')

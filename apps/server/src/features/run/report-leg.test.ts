@@ -140,6 +140,15 @@ describe('when staff gave the same driver a new time meanwhile', () => {
   });
 });
 
+test('a bicycle that is lost on the way still has its transport record', async () => {
+  const { order, leg } = await pickup();
+  await say(leg, 'handed_over');
+
+  const closed = await workshop.manager.on(order, action.close, { reason: 'Stolen from the van.' });
+
+  expect(recordsOf(closed)).toMatchObject([{ subjectId: leg.id }]);
+});
+
 test('a phone whose clock runs fast cannot put a handover in the future', async () => {
   const { leg, read } = await pickup();
   await say(leg, 'handed_over', { occurredAt: at('23:00') });

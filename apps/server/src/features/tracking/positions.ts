@@ -67,7 +67,7 @@ export const positionRoutes = [
 ];
 
 export const eraseStalePositions: Job = {
-  name: 'erase_stale_positions',
+  name: 'erase-stale-positions',
   schedule: '*/10 * * * *',
   async run(services) {
     await query(

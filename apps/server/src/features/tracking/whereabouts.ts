@@ -1,6 +1,6 @@
 import type { Stop } from '@bike-repair/core/contract/run';
 import { getWhereabouts, type Whereabouts } from '@bike-repair/core/contract/tracking';
-import { activeLeg, isActiveLeg, type Status } from '@bike-repair/core/rules/order';
+import { isActiveLeg, isInTheVan, type Status } from '@bike-repair/core/rules/order';
 import { estimateArrival, nextStopFirst } from '@bike-repair/core/rules/stops';
 import { hasRefusedPickup } from '#features/incidents/index.ts';
 import { loadOrder, type StoredOrder } from '#features/orders/index.ts';
@@ -11,13 +11,12 @@ import { route } from '#platform/http/route.ts';
 import type { Services } from '#platform/services.ts';
 import { staleBefore, type Sighting } from './positions.ts';
 
-const inTheVan: readonly Status[] = ['picked_up', 'out_for_delivery'];
 const notFetched: readonly Status[] = ['requested', 'accepted', 'pickup_scheduled'];
 const withOwner: readonly Status[] = ['collected', 'cancelled', 'rejected'];
 
 function placeOf({ status, handover, closeReason }: StoredOrder): Whereabouts['place'] {
   if (closeReason) return 'unknown';
-  if (inTheVan.includes(status)) return 'van';
+  if (isInTheVan(status)) return 'van';
   if (notFetched.includes(status)) return handover === 'pickup' ? 'address' : 'owner';
   if (status === 'delivered') return 'address';
   return withOwner.includes(status) ? 'owner' : 'workshop';
@@ -46,8 +45,8 @@ async function whereaboutsOf(services: Services, order: StoredOrder): Promise<Wh
   if (place !== 'workshop' && (await hasRefusedPickup(services, order))) return at('van');
 
   const mayStillBeAboard = order.status === 'ready' && leg.state === 'failed';
-  if (!activeLeg(order) && place !== 'van' && !mayStillBeAboard) return at(place);
-  if (place === 'workshop' && !mayStillBeAboard) return at(place);
+  const awaitsPickup = place === 'address' && isActiveLeg(leg);
+  if (place !== 'van' && !awaitsPickup && !mayStillBeAboard) return at(place);
 
   const heading = await headingOf(services, leg.driverId);
   const address = leg.kind === 'pickup' ? order.pickupAddress : order.returnAddress;

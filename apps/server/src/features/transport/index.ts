@@ -3,6 +3,6 @@ import { chooseReturnRoute } from './choose-return.ts';
 import { legActionRoutes } from './leg-actions.ts';
 
 export { advanceLeg, callOffLeg, notInTheFuture, scheduleLeg } from './legs.ts';
-export { takeRoadStep } from './road-steps.ts';
+export { recordLostLeg, takeRoadStep } from './road-steps.ts';
 
 export const transport: Feature = { routes: [...legActionRoutes, chooseReturnRoute] };

@@ -1,7 +1,8 @@
 import type { Proof } from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
+import { isInTheVan } from '@bike-repair/core/rules/order';
 import { issueTransportRecord } from '#features/documents/index.ts';
-import { changeOrder } from '#features/orders/index.ts';
+import { changeOrder, type StoredOrder } from '#features/orders/index.ts';
 import type { CallerContext } from '#platform/http/route.ts';
 import { advanceLeg } from './legs.ts';
 
@@ -30,4 +31,11 @@ export function takeRoadStep(
       }
     },
   }));
+}
+
+/** A bicycle that is lost on the road never ends its leg, yet the insurer needs the record. */
+export async function recordLostLeg(context: CallerContext, order: StoredOrder, note: string) {
+  const leg = order.legs.at(-1);
+  if (!leg || !isInTheVan(order.status)) return;
+  await issueTransportRecord(context, order, leg, { step: 'close', note });
 }

@@ -101,6 +101,11 @@ export const handoverNames: Record<Handover['step'], Localized> = {
     da: 'Leveret til kunden',
     de: 'Beim Kunden zugestellt',
   },
+  close: {
+    en: 'Closed without a handover',
+    da: 'Lukket uden overdragelse',
+    de: 'Ohne Übergabe geschlossen',
+  },
   'fail-attempt': {
     en: 'No handover took place',
     da: 'Forgæves kørsel',
