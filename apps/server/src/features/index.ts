@@ -12,6 +12,7 @@ import { payments } from './payments/index.ts';
 import { photos } from './photos/index.ts';
 import { places } from './places/index.ts';
 import { priceList } from './price-list/index.ts';
+import { privacy } from './privacy/index.ts';
 import { quotes } from './quotes/index.ts';
 import { run } from './run/index.ts';
 import { service } from './service/index.ts';
@@ -35,6 +36,7 @@ export const features: readonly Feature[] = [
   photos,
   places,
   priceList,
+  privacy,
   quotes,
   run,
   service,

@@ -5,7 +5,7 @@ import {
   listBikes,
   updateBike,
 } from '@bike-repair/core/contract/bikes';
-import { anOrder } from '#test/orders.js';
+import { anOrder, quoteOf550 } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';
 import { useServer } from '#test/use-server.js';
 
@@ -52,4 +52,11 @@ test('the owner sees every finished visit, and a workshop only its own', async (
   const { staff: outsider } = await aWorkshop(server);
   expect(await outsider.refusedOn(bike, getServiceHistory)).toMatchObject({ status: 404 });
   expect(await first.driver.refusedOn(bike, getServiceHistory)).toMatchObject({ status: 403 });
+});
+
+test('a visit lists the work that was paid for', async () => {
+  const { customer, order } = await anOrder(server, 'delivered');
+  expect((await customer.on({ id: order.bikeId }, getServiceHistory)).items).toMatchObject([
+    { workshopName: 'Test Cykler', fault: order.fault, work: quoteOf550.items, totalOre: 55_000 },
+  ]);
 });

@@ -8,7 +8,11 @@ import { lockTeam, requireManager } from './membership.ts';
 import { teamProblems } from './messages.ts';
 import { handOverLegs, ordersDrivenBy } from './open-legs.ts';
 
-async function remove(context: CallerContext, id: string, successorId?: string | null) {
+export async function removeFromTeam(
+  context: CallerContext,
+  id: string,
+  successorId?: string | null,
+) {
   const { db } = context;
   const workshopId = await lockTeam(context);
   const team = await db('users').where({ workshopId }).pluck<string[]>('id');
@@ -34,10 +38,12 @@ async function remove(context: CallerContext, id: string, successorId?: string |
 }
 
 export const removalRoutes = [
-  route(removeMember, (context) => remove(context, context.params.id, context.body.successorId)),
+  route(removeMember, (context) =>
+    removeFromTeam(context, context.params.id, context.body.successorId),
+  ),
 
   route(leaveTeam, async (context) => {
-    await remove(context, context.caller.id);
+    await removeFromTeam(context, context.caller.id);
     return findUser(context, context.caller.id);
   }),
 ];

@@ -1,0 +1,51 @@
+import { deleteMe } from '@bike-repair/core/contract/privacy';
+import { refuse } from '@bike-repair/core/problem';
+import dayjs from 'dayjs';
+import { removeFromTeam } from '#features/team/index.ts';
+import { query, sql } from '#platform/database/query.ts';
+import { route, type CallerContext } from '#platform/http/route.ts';
+import { enqueue, type Job } from '#platform/jobs.ts';
+import { inTransaction } from '#platform/services.ts';
+import { eraseAnswers } from './erase-answers.ts';
+import { eraseFromOrders, eraseOwnRecords } from './erase-records.ts';
+import { eraseSignatures } from './erase-signatures.ts';
+import { privacyProblems } from './messages.ts';
+
+/** Takes the lock that a booking takes, so that none can slip in behind the check. */
+async function requireNoActiveOrder({ db, caller }: CallerContext): Promise<void> {
+  await query(db, sql`select from users where id = ${caller.id} for no key update`);
+  const orders = await query<{ number: number; waitingFor: string }>(
+    db,
+    sql`select number, "waitingFor" from orders where "customerId" = ${caller.id}
+      order by number for no key update`,
+  );
+  const active = orders.filter((order) => order.waitingFor !== 'nothing');
+  if (active.length > 0) {
+    refuse(privacyProblems.activeOrder(active.map(({ number }) => `#${number}`).join(', ')));
+  }
+}
+
+/** A request that was let in just before the deletion may write just after it. */
+export const eraseLateArrivals: Job<{ userId: string }> = {
+  name: 'erase-late-arrivals',
+  run: (services, { userId }) =>
+    inTransaction(services, async (inside) => {
+      await eraseAnswers(inside, userId);
+      await eraseFromOrders(inside, userId);
+      await eraseOwnRecords(inside, userId);
+    }),
+};
+
+export const deleteAccountRoute = route(deleteMe, async (context) => {
+  const { id: userId, workshopId } = context.caller;
+  if (workshopId) await removeFromTeam(context, userId);
+  await requireNoActiveOrder(context);
+
+  // The first two search by what the last two erase.
+  await eraseSignatures(context);
+  await eraseAnswers(context, userId);
+  await eraseFromOrders(context, userId);
+  await eraseOwnRecords(context, userId);
+  const later = dayjs(context.clock.now()).add(5, 'minute').toDate();
+  await enqueue(context, eraseLateArrivals, { userId }, later);
+});

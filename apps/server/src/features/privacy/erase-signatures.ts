@@ -1,0 +1,32 @@
+import { findUser } from '#features/accounts/index.ts';
+import { eraseDocumentFiles } from '#features/documents/index.ts';
+import type { CallerContext } from '#platform/http/route.ts';
+import { query, sql } from '#platform/database/query.ts';
+import { enqueue } from '#platform/jobs.ts';
+
+const signatureFields = ['author', 'driver', 'confirmedBy'];
+
+/**
+ * Takes the caller's name off the reports and transport records of the workshops where they have
+ * worked. The PDFs are made anew when they are next opened.
+ */
+export async function eraseSignatures(context: CallerContext): Promise<void> {
+  const { db, caller } = context;
+  const { name } = await findUser(context, caller.id);
+  if (name === null) return;
+
+  const employers = sql`select o."workshopId" from status_events e join orders o on o.id = e."orderId"
+    where e."actorId" = ${caller.id} and o."customerId" <> ${caller.id}
+    union select ${caller.workshopId}`;
+  const ids = new Set<string>();
+  for (const field of signatureFields) {
+    const signed = `"${field}": ${JSON.stringify(name)}`;
+    const changed = await query<{ id: string }>(
+      db,
+      sql`update documents set content = replace(content::text, ${signed}, ${`"${field}": null`})::jsonb
+        where "workshopId" in (${employers}) and strpos(content::text, ${signed}) > 0 returning id`,
+    );
+    for (const { id } of changed) ids.add(id);
+  }
+  if (ids.size > 0) await enqueue(context, eraseDocumentFiles, { ids: [...ids] });
+}
