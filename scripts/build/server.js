@@ -10,7 +10,10 @@ export async function bundleServer() {
   rmSync(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: ['apps/server/src/cli/main.ts'],
+    entryPoints: {
+      main: 'apps/server/src/cli/main.ts',
+      'pdf-worker': 'apps/server/src/features/documents/pdf/pdf-worker.ts',
+    },
     outdir,
     external: Object.keys(dependencies),
     bundle: true,

@@ -51,10 +51,8 @@ export async function startS3() {
   const identity = { name: 'test', credentials: [keys], actions: ['Admin', 'Read', 'Write'] };
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
 
-  const listeners = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [
-    `${part}.port`,
-    `${part}.port.grpc`,
-  ]);
+  const parts = ['s3', 'master', 'volume', 'filer'];
+  const listeners = parts.flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
   const ports = await freePorts(listeners.length);
   const options = {
     ...Object.fromEntries(listeners.map((name, index) => [name, ports[index]])),
@@ -79,6 +77,10 @@ export async function startS3() {
     weed.kill('SIGKILL');
     await exited;
     await rm(folder, { recursive: true });
+    // SeaweedFS puts these there, whatever it is told.
+    for (const part of parts) {
+      await rm(`/tmp/seaweedfs-${part}-grpc-${options[`${part}.port.grpc`]}.sock`, { force: true });
+    }
   }
 
   const settings = {

@@ -11,8 +11,8 @@ export interface Endpoint {
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;
-  /** Set where the body is a file: its bytes arrive unparsed. */
-  upload?: { maxBytes: number };
+  /** Set where the body is a file: its bytes arrive unparsed, in memory or `onDisk`. */
+  upload?: { maxBytes: number; onDisk?: true };
   /** Left out where the answer is 204. */
   response?: v.GenericSchema;
   /** Set where the answer is a file: its media type. */
@@ -40,7 +40,9 @@ export type Input<E extends Endpoint> = {
 /** What a handler receives, once validated. */
 export type Parsed<E extends Endpoint> = {
   [P in PartsOf<E>]: v.InferOutput<SchemaOf<E, P>>;
-} & (E extends { upload: object } ? { body: Uint8Array } : unknown);
+} & (E extends { upload: infer Upload }
+  ? { body: Upload extends { onDisk: true } ? { path: string } : Uint8Array }
+  : unknown);
 
 export type Answer<E extends Endpoint> = E extends { response: infer S extends v.GenericSchema }
   ? v.InferOutput<S>

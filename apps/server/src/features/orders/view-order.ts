@@ -21,7 +21,9 @@ export function viewOrder(stored: StoredOrder, viewer: Actor): Order {
     ...(viewer.role === 'driver' && {
       quotes: [],
       payments: [],
-      documents: order.documents.filter(({ kind }) => kind === 'transport_record'),
+      documents: order.documents.filter(({ subjectId }) =>
+        order.legs.some((leg) => leg.id === subjectId && leg.driverId === viewer.id),
+      ),
       events: order.events.map(withoutMoney),
     }),
   };

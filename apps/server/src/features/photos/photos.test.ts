@@ -1,3 +1,4 @@
+import { addBike } from '@bike-repair/core/contract/bikes';
 import * as action from '@bike-repair/core/contract/order-actions';
 import { getPhoto, uploadPhoto } from '@bike-repair/core/contract/photos';
 import { sendQuote } from '@bike-repair/core/contract/quotes';
@@ -7,6 +8,8 @@ import { anOrder, quoteOf550 } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';
 import { aPhoto, aPicture } from '#test/photos.js';
 import { useServer } from '#test/use-server.js';
+import { eraseUnusedPhotos } from './erase-photos.ts';
+import { photoKeys } from './photo-files.ts';
 
 const server = useServer();
 
@@ -75,9 +78,21 @@ test.each([
 
 test('a file over 15 MB is refused by its stated length, before it is read', async () => {
   const customer = await aCustomer(server);
-  const headers = { 'content-length': limits.photoBytes + 1 };
+  const headers = { 'content-length': limits.photoBytes + 1, connection: 'close' };
   const refusal = await customer.refused(uploadPhoto, { body: Buffer.of(0), headers });
   expect(refusal).toMatchObject({ status: 413, detail: expect.stringContaining('15 MB') });
+});
+
+test('a file that states no length is refused once it passes 15 MB', async () => {
+  const { token } = await aCustomer(server);
+  const megabytes = Array(16).fill(Buffer.alloc(2 ** 20));
+  const response = await fetch(server.url + uploadPhoto.path, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+    body: ReadableStream.from(megabytes),
+    duplex: 'half',
+  });
+  expect(await response.json()).toMatchObject({ status: 413, code: 'too_large' });
 });
 
 test('an upload that is sent again gives the same photo, stored once', async () => {
@@ -89,6 +104,10 @@ test('an upload that is sent again gives the same photo, stored once', async () 
   expect(await customer.call(uploadPhoto, upload)).toEqual(first);
   expect(await storedFiles()).toBe(stored);
   expect(await statusFor(customer, first)).toBe(200);
+
+  const body = await aPicture({ colour: 'red' }).jpeg().toBuffer();
+  const reused = await customer.refused(uploadPhoto, { ...upload, body });
+  expect(reused.code).toBe('idempotency_key_reused');
 });
 
 test('a photo is its owner’s alone until it is put on an order', async () => {
@@ -112,4 +131,23 @@ test('a quote’s photo reaches the customer, but not the driver', async () => {
   await staff.on(order, sendQuote, { ...quoteOf550, photos: [photo.id] });
   expect(await statusFor(customer, photo)).toBe(200);
   expect(await statusFor(driver, photo)).toBe(404);
+});
+
+test('a photo that nothing uses is erased after 30 days, files and all', async () => {
+  const { order, customer, staff } = await anOrder(server, 'at_workshop');
+  const [unused, ofBike, onOrder] = await Promise.all(
+    [customer, customer, staff].map((user) => aPhoto(user)),
+  );
+  await customer.call(addBike, { body: { label: 'Red', type: 'road', photoId: ofBike.id } });
+  await staff.on(order, action.addNote, { note: 'Worn chain.', photoId: onOrder.id });
+  async function filesAfterDays(days) {
+    server.clock.advanceMinutes(days * 24 * 60);
+    await eraseUnusedPhotos.run(server.services);
+    await server.runJobs();
+    const filesOf = ({ id }) => server.db('files').whereIn('key', photoKeys(id)).pluck('key');
+    return (await Promise.all([unused, ofBike, onOrder].map(filesOf))).map(({ length }) => length);
+  }
+
+  expect(await filesAfterDays(29)).toEqual([2, 2, 2]);
+  expect(await filesAfterDays(2)).toEqual([0, 2, 2]);
 });

@@ -6,7 +6,7 @@ import { photoKey, photoKeys } from './photo-files.ts';
 
 export const uploadPhotoRoute = stagedRoute(uploadPhoto, async ({ body, files }, commit) => {
   const id = randomUUID();
-  const jpegs = await cleanPhoto(body);
+  const jpegs = await cleanPhoto(body.path);
   try {
     // The files come first, so that an id that was handed out always has them.
     for (const size of photoSizes) await files.put(photoKey(id, size), jpegs[size], 'image/jpeg');

@@ -15,6 +15,7 @@ import { serveOpenApi } from './openapi.ts';
 import { problemFor } from './problems.ts';
 import { sendSecurityHeaders } from './security-headers.ts';
 import { languageOf, sendAnswer, serveRoute } from './serve-route.ts';
+import { spoolUploads } from './spool-uploads.ts';
 import { serveWebApp } from './web-app.ts';
 
 /** All that is told of a request. `route` is the pattern, since a URL can hold an address. */
@@ -83,7 +84,9 @@ export async function createApp(
   );
   for (const route of routes) {
     void app.register((scope, _, done) => {
-      if (route.endpoint.upload) acceptAnyBytes(scope);
+      const { upload } = route.endpoint;
+      if (upload?.onDisk) spoolUploads(scope, upload.maxBytes);
+      else if (upload) acceptAnyBytes(scope);
       serveRoute(scope, services, authenticate, route);
       done();
     });
