@@ -6,6 +6,6 @@ import { settingMessages } from '../messages/workshop-settings.ts';
 export const decimalText = v.pipe(
   v.string(),
   v.transform((typed) => typed.trim().replace(',', '.')),
-  v.regex(/^[+-]?(?:\d+\.?\d*|\.\d+)$/, say(settingMessages.number)),
+  v.regex(/^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i, say(settingMessages.number)),
   v.transform(Number),
 );

@@ -19,6 +19,7 @@ test.each([
   'Mo-Fr 10:00-18:00 "ring first"',
   'Mo-Fr 10:00-18:00; PH 10:00-12:00',
   'Fr 20:00-02:00',
+  'Sa 10:00-18:00; 09:00-12:00',
   '24/7; PH off',
 ])('%s says more than a week can', (text) => {
   expect(parseWeek(text)).toBeUndefined();

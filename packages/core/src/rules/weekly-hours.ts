@@ -11,7 +11,7 @@ const wholeDay = '00:00-24:00';
 
 const day = `(?:${weekdays.join('|')})`;
 const days = `(?:${day}(?:-${day})?|PH)`;
-const span = String.raw`\d\d?:\d\d-\d\d?:\d\d`;
+const span = String.raw`\d\d?:[0-5]\d-\d\d?:[0-5]\d`;
 const weeklyRule = new RegExp(`^(?:(${days}(?:,${days})*) )?(off|closed|${span}(?:,${span})*)$`);
 
 /** Reads a time as people type it: `9`, `930`, `9.30` and `09:30`. */
@@ -45,10 +45,14 @@ function spansIn(times: string): Span[] | undefined {
  */
 export function parseWeek(text: string): Week | undefined {
   const week: Week = weekdays.map(() => []);
-  const rules = text.replace('24/7', wholeDay).replace(/\s*([,-])\s*/g, '$1');
-  for (const rule of rules.split(';').map((each) => each.trim())) {
-    if (rule === '') continue;
-    const [, selectors = 'Mo-Su', times] = weeklyRule.exec(rule) ?? [];
+  const rules = text
+    .replace('24/7', wholeDay)
+    .replace(/\s*([,-])\s*/g, '$1')
+    .replace(/;\s*$/, '');
+  for (const [at, rule] of rules.split(';').entries()) {
+    // A later rule that names no days does not simply replace the earlier ones.
+    if (at > 0 && /^\s*\d/.test(rule)) return undefined;
+    const [, selectors = 'Mo-Su', times] = weeklyRule.exec(rule.trim()) ?? [];
     const spans = times === undefined ? undefined : spansIn(times);
     if (!spans || (selectors.includes('PH') && spans.length > 0)) return undefined;
     const named = selectors.split(',').filter((selector) => selector !== 'PH');

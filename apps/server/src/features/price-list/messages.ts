@@ -24,6 +24,11 @@ export const nameTitles: Record<Language, Localized> = {
 export const priceTexts = {
   priceTitle: { en: 'Price (DKK)', da: 'Pris (DKK)', de: 'Preis (DKK)' },
   fileName: { en: 'price-list.csv', da: 'prisliste.csv', de: 'preisliste.csv' },
+  sumRow: {
+    en: 'This looks like a sum of the other rows. Remove the row.',
+    da: 'Det ligner en sum af de andre rækker. Fjern rækken.',
+    de: 'Das sieht nach der Summe der anderen Zeilen aus. Entferne die Zeile.',
+  },
   invalid: (typed: string) => ({
     en: `“${typed}” is not an amount from 0.01 to 100,000 kr. Write it as 450 or 449.95.`,
     da: `“${typed}” er ikke et beløb fra 0,01 til 100.000 kr. Skriv det som 450 eller 449,95.`,

@@ -97,6 +97,7 @@ test.each([
   ['Latin-1', upload('name;price\nDæk;100', 'latin1'), 'CSV UTF-8'],
   ['UTF-16', upload('name;price\nTyre;100', 'utf16le'), 'CSV UTF-8'],
   ['no header', upload('Tyre;100'), 'No row names the columns'],
+  ['a sum', upload('name;price\nTyre;100\nI alt;100'), 'Row 3: This looks like a sum'],
   ['no rows', upload('name;price\n'), 'no rows'],
   ['too many rows', upload(`name;price\n${'Tyre;1\n'.repeat(501)}`), 'The limit is 500'],
 ])('a file with %s gets a message that says so', async (_, file, message) => {

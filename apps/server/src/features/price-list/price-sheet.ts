@@ -17,6 +17,8 @@ const columns = {
 };
 type Column = keyof typeof columns;
 
+const sumName = /^(?:total|sum|summe|gesamt|i alt):?$/i;
+
 /** The rows that have no fault of their own. */
 export function readPriceSheet(bytes: Uint8Array, faults: Faults) {
   const layout = { columns, required: ['price'] as const, maxRows: limits.pricesPerWorkshop };
@@ -48,6 +50,8 @@ export function readPriceSheet(bytes: Uint8Array, faults: Faults) {
     if (da === null && en === null && de === null) {
       faults.add(placeOf(faults.language), settingMessages.oneName);
     }
+    if ([da, en, de].some((name) => name && sumName.test(name)))
+      faults.add({ row }, priceTexts.sumRow);
     const names = { da: da ?? null, en: en ?? null, de: de ?? null };
     return amountOre ? [{ row, names, amountOre, placeOf }] : [];
   });

@@ -55,15 +55,23 @@ const kilometres = v.pipe(
   settingFields.pickupRadiusKm,
 );
 
+/** A cell can hold several lines, where the app shows one. */
+const linesJoinedBy = (separator: string, rule: v.GenericSchema<string>) =>
+  v.pipe(
+    v.string(),
+    v.transform((cell) => cell.replace(/[,; ]*\n\s*/g, separator)),
+    rule,
+  );
+
 /** How each column's text becomes a value. */
 const requiredCells = {
-  name: settingFields.name,
-  address: settingFields.address,
+  name: linesJoinedBy(' ', settingFields.name),
+  address: linesJoinedBy(', ', settingFields.address),
   postal_code: settingFields.postalCode,
   country,
   phone: settingFields.phone,
   skills: skillList,
-  opening_hours: settingFields.openingHours,
+  opening_hours: linesJoinedBy('; ', settingFields.openingHours),
   pickup_radius_km: kilometres,
   manager_email: email,
 };

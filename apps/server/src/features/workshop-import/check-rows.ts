@@ -1,5 +1,6 @@
 import type { Country } from '@bike-repair/core/countries';
 import type { Localized } from '@bike-repair/core/language';
+import { parseWeek } from '@bike-repair/core/rules/weekly-hours';
 import { liesNear, placeProblems, readAllPostcodes } from '#features/places/index.ts';
 import { openingHoursFault } from '#features/workshops/index.ts';
 import type { Services } from '#platform/services.ts';
@@ -9,10 +10,11 @@ import { importFaults } from './messages.ts';
 
 const insuranceColumns = ['insurer', 'policy_number', 'cover'] as const;
 
-/** Reading hours is the slow part of a row, and most shops share theirs with others. */
+/** The full check of hours is the slow part of a row. A plain week needs none, and no text two. */
 function rememberingHoursFault() {
   const seen = new Map<string, Localized | undefined>();
   return (hours: string, country: Country) => {
+    if (parseWeek(hours)) return undefined;
     const key = country + hours;
     if (!seen.has(key)) seen.set(key, openingHoursFault(hours, country));
     return seen.get(key);

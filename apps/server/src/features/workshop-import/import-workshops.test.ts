@@ -34,7 +34,7 @@ test('a file from a German Excel gives a workshop whose manager can get in', asy
       '\ufeffWerkstätten 2027;;;;',
       ';;;;',
       'Name;Address;Postal Code;COUNTRY;Phone;Skills;Opening hours;Pickup radius (km);Manager e-mail;Lat;Lng;VAT number;Notiz',
-      `${name};Teststraße 1;1067;Deutschland;'+49 351 000000;"Lastenräder; E-BIKE; Dæk og lapning";"Mo-Fr 10:00-18:00; Sa 10:00-14:00";7,5 km;${email.toUpperCase()};51,05;13,73;de 123 456 789;neu`,
+      `${name};Teststraße 1;1067;Deutschland;'+49 351 000000;"Lastenräder; E-BIKE; Dæk og lapning";"Mo-Fr 10:00-18:00\nSa 10:00-14:00";7,5 km;${email.toUpperCase()};51,05;13,73;de 123 456 789;neu`,
       ';;;;',
     ].join('\r\n'),
   );
@@ -47,6 +47,7 @@ test('a file from a German Excel gives a workshop whose manager can get in', asy
     city: 'Dresden',
     phone: '+49 351 000000',
     skills: ['cargo', 'e_bike', 'tyres'],
+    openingHours: 'Mo-Fr 10:00-18:00; Sa 10:00-14:00',
     pickupRadiusKm: 7.5,
     lat: 51.05,
     vatNumber: 'DE123456789',

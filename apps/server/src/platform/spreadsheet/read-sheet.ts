@@ -87,7 +87,7 @@ export function readSheet<Column extends string>(
     delimiter,
     newline: '\n',
     step({ data, errors }) {
-      const values = data.map((value) => value.trim());
+      const values = data.map((value) => value.replace(/[^\S\n]+/g, ' ').trim());
       if (++row <= header.row || !values.some(Boolean)) return;
       if (++filledRows > layout.maxRows) faults.stop(sheetMessages.tooManyRows(layout.maxRows));
       if (errors.length > 0) return faults.add({ row }, sheetMessages.brokenQuotes);
