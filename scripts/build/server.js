@@ -12,6 +12,7 @@ export async function bundleServer() {
     absWorkingDir: root,
     entryPoints: {
       main: 'apps/server/src/cli/main.ts',
+      // A thread loads this one by name, from beside the bundle.
       'pdf-worker': 'apps/server/src/features/documents/pdf/pdf-worker.ts',
     },
     outdir,

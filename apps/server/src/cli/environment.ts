@@ -50,9 +50,6 @@ const environment = v.object({
 
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
   PHOTON_URL: v.optional(webAddress('a Photon server')),
-  S3_BUCKET: v.optional(v.string()),
-  S3_REGION: v.optional(v.string(), 'us-east-1'),
-  S3_ENDPOINT: v.optional(webAddress('the S3 server')),
 
   MAP_TILES_URL: v.optional(
     setting(
@@ -75,22 +72,43 @@ const environment = v.object({
     'info',
   ),
 });
-export type Environment = v.InferOutput<typeof environment>;
 
-/** Throws one error that lists everything that is missing or wrong. An empty value is no value. */
-export function readEnvironment(variables: NodeJS.ProcessEnv, { hasDataFolder = false }) {
-  const given = Object.fromEntries(
-    Object.keys(environment.entries).map((name) => [name, variables[name]?.trim() || undefined]),
+const s3 = v.object({
+  S3_BUCKET: setting('the private bucket for photos and PDFs'),
+  S3_ACCESS_KEY_ID: setting('the id of a key that can read, write and delete in the bucket'),
+  S3_SECRET_ACCESS_KEY: setting("that key's secret"),
+  S3_REGION: v.optional(v.string(), 'us-east-1'),
+  S3_ENDPOINT: v.optional(webAddress("a store other than Amazon's")),
+});
+
+export type Environment = v.InferOutput<typeof environment> & {
+  s3: v.InferOutput<typeof s3> | undefined;
+};
+
+/** An empty value is no value. */
+const valuesFor = ({ entries }: { entries: object }, variables: NodeJS.ProcessEnv) =>
+  Object.fromEntries(
+    Object.keys(entries).map((name) => [name, variables[name]?.trim() || undefined]),
   );
+
+/** Throws one error that lists everything that is missing or wrong. */
+export function readEnvironment(
+  variables: NodeJS.ProcessEnv,
+  { hasDataFolder = false },
+): Environment {
+  const [given, givenForS3] = [valuesFor(environment, variables), valuesFor(s3, variables)];
   const result = v.safeParse(environment, given);
-  const faults = (result.issues ?? []).map((issue) => {
+  const bucket = Object.values(givenForS3).some(Boolean) ? v.safeParse(s3, givenForS3) : undefined;
+  const faults = [...(result.issues ?? []), ...(bucket?.issues ?? [])].map((issue) => {
     const state = issue.input === undefined ? 'missing' : 'wrong';
     return `${v.getDotPath(issue) ?? ''} is ${state}: ${issue.message}`;
   });
   if (!given.DATABASE_URL && !hasDataFolder) {
     faults.unshift('DATABASE_URL is missing: a postgres:// URL, or else give --data');
   }
-  if (result.success && faults.length === 0) return result.output;
+  if (result.success && faults.length === 0) {
+    return { ...result.output, s3: bucket?.success ? bucket.output : undefined };
+  }
   throw new OperatorError(
     ['Not started. Set these in the environment (see docs/operating.md):', ...faults].join('\n  '),
   );

@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { straightLineDistance } from '#adapters/distance/straight-line.ts';
 import { postgresFiles } from '#adapters/files/postgres-files.ts';
+import { s3Files } from '#adapters/files/s3-files.ts';
 import { noGeocoder } from '#adapters/geocoder/geocoder.ts';
 import { photonGeocoder } from '#adapters/geocoder/photon.ts';
 import { smtpMailer } from '#adapters/mail/smtp-mailer.ts';
@@ -32,6 +33,7 @@ const configFrom = (env: Environment, databaseUrl: string): Config => ({
 
 /** Names every adapter, so that no local one can reach production by default. */
 export function productionServices(env: Environment, databaseUrl: string): Services {
+  const { s3 } = env;
   const db = connect(databaseUrl);
   return {
     db,
@@ -39,7 +41,15 @@ export function productionServices(env: Environment, databaseUrl: string): Servi
     config: configFrom(env, databaseUrl),
     log: createLogger(env.LOG_LEVEL),
     distance: straightLineDistance,
-    files: postgresFiles(db),
+    files: s3
+      ? s3Files({
+          bucket: s3.S3_BUCKET,
+          region: s3.S3_REGION,
+          endpoint: s3.S3_ENDPOINT,
+          accessKeyId: s3.S3_ACCESS_KEY_ID,
+          secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
+        })
+      : postgresFiles(db),
     geocoder: env.PHOTON_URL ? photonGeocoder(env.PHOTON_URL) : noGeocoder,
     mailer: smtpMailer({ url: env.SMTP_URL, from: env.MAIL_FROM }),
     paymentProvider: stripePaymentProvider({

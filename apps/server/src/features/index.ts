@@ -7,6 +7,7 @@ import { conversation } from './conversation/index.ts';
 import { documents } from './documents/index.ts';
 import { figures } from './figures/index.ts';
 import { incidents } from './incidents/index.ts';
+import { maintenance } from './maintenance/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
 import { photos } from './photos/index.ts';
@@ -31,6 +32,7 @@ export const features: readonly Feature[] = [
   documents,
   figures,
   incidents,
+  maintenance,
   orders,
   payments,
   photos,

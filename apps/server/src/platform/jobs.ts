@@ -43,7 +43,7 @@ function optionsFor(services: Services, jobs: readonly Job<never>[]): RunnerOpti
     logger: workerLogger(services.log),
     concurrency: 4,
     noHandleSignals: true,
-    // Only in batches does it wait for a job's result to be saved, and retry if that fails.
+    // Only in batches does it wait for a job's result to be saved, and survive if that fails.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, (payload: unknown) => job.run(services, payload as never)]),
@@ -57,8 +57,19 @@ export async function startWorker(services: Services, jobs: readonly Job<never>[
     // A failed sweep is not retried: the next one does its work.
     schedule ? [{ task: name, match: schedule, options: { maxAttempts: 1 } }] : [],
   );
-  const start = () =>
-    run({ ...optionsFor(services, jobs), parsedCronItems: parseCronItems(sweeps) });
+  const gaveUp: string[] = [];
+
+  async function start() {
+    // Jobs whose result could not be saved would otherwise stay locked for four hours.
+    await query(services.db, sql`select graphile_worker.force_unlock_workers(${gaveUp})`);
+    const runner = await run({
+      ...optionsFor(services, jobs),
+      parsedCronItems: parseCronItems(sweeps),
+    });
+    runner.events.on('pool:fatalError', ({ workerPool }) => gaveUp.push(workerPool.id));
+    return runner;
+  }
+
   const stopped = Promise.withResolvers<'stopped'>();
 
   async function keepWorking(runner: Runner | undefined): Promise<void> {

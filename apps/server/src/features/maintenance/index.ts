@@ -1,1 +1,6 @@
+import type { Feature } from '#platform/feature.ts';
+import { eraseExpired } from './erase-expired.ts';
+
 export { countConcerns, findConcerns } from './concerns.ts';
+
+export const maintenance: Feature = { jobs: [eraseExpired] };

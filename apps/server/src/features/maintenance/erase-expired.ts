@@ -1,0 +1,48 @@
+import { countries, type Country } from '@bike-repair/core/countries';
+import { fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import dayjs from 'dayjs';
+import { query, sql } from '#platform/database/query.ts';
+import type { Job } from '#platform/jobs.ts';
+import type { Services } from '#platform/services.ts';
+
+/** How long each country's bookkeeping law has us keep records, counted from the year's end. */
+const yearsKept: Record<Country, number> = { dk: 5, de: 8 };
+const daysKept = { idempotencyKeys: 7, failedJobs: 30 };
+const ordersAtOnce = 1000;
+
+/** All that hangs on an order goes with it, and the database queues the erasing of its files. */
+async function eraseOldOrders(services: Services, country: Country): Promise<void> {
+  const thisYear = Number.parseInt(toWorkshopTime(services.clock.now()).date, 10);
+  const cutoff = fromWorkshopTime(`${thisYear - yearsKept[country]}-01-01`);
+  const erased = await query(
+    services.db,
+    sql`delete from orders where id in (
+      select o.id from orders o join workshops w on w.id = o."workshopId"
+      where w.country = ${country} and o."waitingFor" = 'nothing' and o."updatedAt" < ${cutoff}
+        and not exists (select from documents where "orderId" = o.id and "createdAt" >= ${cutoff})
+        and not exists (select from refunds where "orderId" = o.id and state = 'pending')
+      limit ${ordersAtOnce}) returning id`,
+  );
+  if (erased.length === ordersAtOnce) await eraseOldOrders(services, country);
+}
+
+/** Sign-in codes and unused photos are erased by their own features. */
+export const eraseExpired: Job = {
+  name: 'erase-expired',
+  schedule: '41 * * * *',
+  async run(services) {
+    const { db, clock } = services;
+    const daysAgo = (days: number) => dayjs(clock.now()).subtract(days, 'day').toDate();
+    await db('sessions').where('expiresAt', '<', clock.now()).delete();
+    await db('idempotency_keys')
+      .where('createdAt', '<', daysAgo(daysKept.idempotencyKeys))
+      .delete();
+    await query(
+      db,
+      sql`select from graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs
+        where attempts >= max_attempts and updated_at < ${daysAgo(daysKept.failedJobs)}))`,
+    );
+    for (const country of countries) await eraseOldOrders(services, country);
+  },
+};

@@ -1,0 +1,31 @@
+import { createLogger } from './logging.ts';
+
+function lineFor(write) {
+  let line;
+  write(createLogger('info', { write: (text) => (line = text) }));
+  return line;
+}
+
+test.each([
+  'kunde+cykel@eksempel.dk',
+  'eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiIxIn0.c2ln-_',
+  'ExponentPushToken[abc]',
+  'pi_123_secret_456',
+  'sk_live_abc',
+  'user:p%40ss',
+])('%s in a message is hidden', (secret) => {
+  const message = `Failed for smtp://${secret}${secret.includes(':') ? '@host' : ''} again`;
+  const line = lineFor((log) => log.error({ err: new Error(message) }));
+  expect(line).not.toContain(secret);
+  expect(JSON.parse(line).err.message).toMatch(/^Failed for .*\[hidden\].* again$/);
+});
+
+test('an error keeps its code and stack, but not the row that it quotes', () => {
+  const error = Object.assign(new Error('duplicate key'), {
+    code: '23505',
+    detail: 'Key (name)=(Test Customer) already exists.',
+  });
+  const line = lineFor((log) => log.error({ err: error }, 'Request failed'));
+  expect(JSON.parse(line).err).toMatchObject({ code: '23505', stack: expect.any(Array) });
+  expect(line).not.toContain('Test Customer');
+});
