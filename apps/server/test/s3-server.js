@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import { S3 } from '@aws-sdk/client-s3';
 import { freePort } from '#platform/database/private-postgres.ts';
 
 const prefix = fileURLToPath(new URL('../../../.toolchain/seaweedfs', import.meta.url));
@@ -30,17 +30,25 @@ async function freePorts(count) {
   return [...ports];
 }
 
-async function createBucket({ bucket, endpoint, region, ...credentials }, weed) {
-  const client = new S3Client({ endpoint, region, credentials, forcePathStyle: true });
+async function whenListening(weed, request) {
   const deadline = Date.now() + 45_000;
   for (;;) {
     try {
-      return await client.send(new CreateBucketCommand({ Bucket: bucket }));
+      return await request();
     } catch (error) {
       if (weed.exitCode !== null || Date.now() > deadline) throw error;
       await sleep(100);
     }
   }
+}
+
+async function createBucket({ bucket, endpoint, region, ...credentials }, weed) {
+  const s3 = new S3({ endpoint, region, credentials, forcePathStyle: true });
+  await whenListening(weed, () => s3.createBucket({ Bucket: bucket }));
+  // A new SeaweedFS holds its second write for 15 seconds, which is better spent here than in a test.
+  const probe = { Bucket: bucket, Key: 'probe' };
+  for (const Body of ['first', 'second']) await s3.putObject({ ...probe, Body });
+  await s3.deleteObject(probe);
 }
 
 /** A real S3 server (SeaweedFS) on loopback, with one empty bucket. `settings` fit `s3Files`. */
