@@ -78,7 +78,9 @@ export async function startPrivatePostgres(
   settings: Record<string, string> = {},
 ): Promise<PrivatePostgres> {
   if (!existsSync(join(folder, 'cluster'))) await createCluster(folder);
-  const postgres = postgresProgram('postgres');
+  // Data opens only with the major version that made it.
+  const major = readFileSync(join(folder, 'cluster', 'PG_VERSION'), 'utf8').trim();
+  const postgres = postgresProgram('postgres', major);
   const port = await freePort();
   const flags = Object.entries({ port, unix_socket_directories: '', jit: 'off', ...settings }).map(
     ([name, value]) => `--${name}=${value}`,
