@@ -38,7 +38,7 @@ export default defineConfig(
   },
   { files: tests, languageOptions: { globals: { ...globals.jest, ...globals.browser } } },
   {
-    files: ['**/*.cjs', 'apps/mobile/*.js'],
+    files: ['**/*.cjs', 'apps/mobile/*.js', ...tests],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -36,6 +36,16 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/** Tells the service worker which files to keep for opening without a network. */
+function listFilesForOffline(version) {
+  const worker = join(draft, 'service-worker.js');
+  const files = filesIn(draft)
+    .filter((file) => file !== worker && /\.(js|css|html|woff2)$/.test(file))
+    .map((file) => `/${relative(draft, file)}`);
+  const build = `const build = ${JSON.stringify({ version, files })};\n`;
+  writeFileSync(worker, build + readFileSync(worker, 'utf8'));
+}
+
 /** Does nothing while the sources are those of the last build. */
 export async function buildWebApp() {
   const sources = hashOfSources();
@@ -43,6 +53,7 @@ export async function buildWebApp() {
 
   const command = ['expo', 'export', '--platform', 'web', '--output-dir', draft];
   await step('Building the web app (a minute or two)', command, forExport);
+  listFilesForOffline(sources);
   const compressible = filesIn(draft).filter((file) => /\.(js|css|html|svg|ttf)$/.test(file));
   await Promise.all(compressible.map(precompress));
   rmSync(built, { recursive: true, force: true });

@@ -46,7 +46,7 @@ export type Parsed<E extends Endpoint> = {
 
 export type Answer<E extends Endpoint> = E extends { response: infer S extends v.GenericSchema }
   ? v.InferOutput<S>
-  : undefined;
+  : unknown;
 
 type Scalar = string | number | boolean;
 export interface UrlParts {

@@ -63,6 +63,8 @@ const orderHead = {
   returnMethod: v.picklist(returnMethods),
   status: v.picklist(statuses),
   waitingFor: v.picklist(waits),
+  /** Set when a manager closed the order because the bicycle was lost or abandoned. */
+  closeReason: v.nullable(v.string()),
   createdAt: timestamp,
   updatedAt: timestamp,
 };
@@ -96,8 +98,6 @@ export const order = v.object({
   driverId: v.nullable(v.string()),
   repairStartedAt: v.nullable(timestamp),
   cancelReason: v.nullable(v.string()),
-  /** Set when a manager closed the order because the bicycle was lost or abandoned. */
-  closeReason: v.nullable(v.string()),
   /** Only the customer sees it, and shows it when collecting. */
   collectionCode: v.nullable(v.string()),
   events: v.array(statusEvent),

@@ -8,7 +8,7 @@ import { viewOrder } from './view-order.ts';
 
 /** An `OrderSummary`'s columns, from `orders o`. */
 export const summaryColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId",
-  o.handover, o."returnMethod", o.status, o."waitingFor",
+  o.handover, o."returnMethod", o.status, o."waitingFor", o."closeReason",
   iso(o."createdAt") as "createdAt", iso(o."updatedAt") as "updatedAt",
   o.bike ->> 'label' as "bikeLabel", o.bike ->> 'type' as "bikeType",
   (select name from workshops where id = o."workshopId") as "workshopName"`;

@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <link rel="preload" href="/fonts/young-serif.woff2" as="font" type="font/woff2" crossorigin />
+    <style id="expo-reset">
+      @font-face {
+        font-family: YoungSerif;
+        src: url('/fonts/young-serif.woff2') format('woff2');
+        font-display: swap;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f7f2ea, #1a1417);
+      }
+      #root {
+        display: flex;
+      }
+      h1,
+      h2 {
+        hyphens: auto;
+        hyphenate-limit-chars: 14 4 4;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#6b2150, #eba9cd);
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,3 @@
+export { StatusBadge } from './status-badge';
+export { Timeline } from './timeline';
+export { useOrder } from './use-order';

@@ -1,0 +1,71 @@
+import { listOrders, type OrderSummary } from '@bike-repair/core/contract/orders';
+import { isFinal } from '@bike-repair/core/rules/order';
+import { waitsForCustomer } from '@bike-repair/core/rules/waiting-for';
+import { router } from 'expo-router';
+import Bike from 'lucide-react-native/icons/bike';
+import Plus from 'lucide-react-native/icons/plus';
+import { refreshOpenScreens } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Badge, Emblem } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { Row } from '@/ui/list';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { messages } from './messages';
+import { StatusBadge } from './status-badge';
+
+export function OrdersScreen() {
+  const { t } = useLanguage();
+  return (
+    <Screen
+      title={t(messages.orders)}
+      onRefresh={() => refreshOpenScreens()}
+      footer={
+        <Button
+          icon={Plus}
+          label={t(messages.bookService)}
+          onPress={() => router.navigate('/find')}
+        />
+      }
+    >
+      <PagedList
+        endpoint={listOrders}
+        input={{}}
+        row={(order) => <OrderRow order={order} />}
+        empty={
+          <EmptyState
+            icon={Bike}
+            title={t(messages.noBookings)}
+            text={t(messages.noBookingsText)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function OrderRow({ order }: { order: OrderSummary }) {
+  const { t, formats } = useLanguage();
+  const yourTurn = waitsForCustomer(order.waitingFor);
+  const activeTone = yourTurn ? 'attention' : 'accent';
+  return (
+    <Row
+      title={order.bikeLabel}
+      subtitle={order.workshopName}
+      leading={<Emblem icon={Bike} tone={isFinal(order.status) ? 'muted' : activeTone} />}
+      onPress={() => router.push(`/orders/${order.id}`)}
+    >
+      <Inline wrap gap="xs" style={{ marginVertical: space.xs }}>
+        <StatusBadge order={order} />
+        {yourTurn && <Badge tone="attention" label={t(messages.yourTurn)} />}
+      </Inline>
+      <Text variant="small" color="muted">
+        {t(messages.updated(formats.dayAndTime(order.updatedAt)))}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,83 @@
+import type { StatusEvent } from '@bike-repair/core/contract/orders';
+import { describeEvent } from '@bike-repair/core/messages/events';
+import { stepTitles } from '@bike-repair/core/messages/steps';
+import dayjs from 'dayjs';
+import { View } from 'react-native';
+import { useLanguage } from '@/platform/language';
+import { Column, Inline } from '@/ui/layout';
+import { Section } from '@/ui/list';
+import { Text } from '@/ui/text';
+import { themed } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { messages } from './messages';
+
+/** All that has happened to an order, newest first. */
+export function Timeline({ order }: { order: { events: readonly StatusEvent[] } }) {
+  const { t } = useLanguage();
+  const events = [...order.events].reverse();
+  return (
+    <Section title={t(messages.timeline)}>
+      <View role="list" aria-label={t(messages.timeline)}>
+        {events.map((event, index) => (
+          <Entry
+            key={event.id}
+            event={event}
+            newest={index === 0}
+            oldest={index === events.length - 1}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function Entry({
+  event,
+  newest,
+  oldest,
+}: {
+  event: StatusEvent;
+  newest: boolean;
+  oldest: boolean;
+}) {
+  const { t, formats, language } = useLanguage();
+  const styles = useStyles();
+  const detail = describeEvent(event, language);
+  const late = dayjs(event.at).diff(event.occurredAt, 'minute') >= 2;
+  const times = [
+    formats.dayAndTime(event.occurredAt),
+    late && t(messages.reported(formats.time(event.at))),
+  ];
+  return (
+    <Inline role="listitem" gap="m" style={styles.entry}>
+      <View style={styles.track}>
+        <View style={[styles.stop, newest && styles.newest]} />
+        {!oldest && <View style={styles.line} />}
+      </View>
+      <Column grow gap="xxs" style={!oldest && styles.spaced}>
+        <Text variant={newest ? 'strong' : 'body'}>{t(stepTitles[event.step])}</Text>
+        {detail ? <Text variant="small">{detail}</Text> : null}
+        {event.note ? <Text variant="small">{event.note}</Text> : null}
+        <Text variant="small" color="muted">
+          {times.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+    </Inline>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  entry: { alignItems: 'stretch' },
+  track: { width: 16, alignItems: 'center' },
+  stop: {
+    width: 11,
+    height: 13,
+    marginTop: 5,
+    borderRadius: radius.oval,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+  },
+  newest: { width: 15, height: 17, marginTop: 3, backgroundColor: colors.accent },
+  line: { flex: 1, width: 1, marginTop: space.xs, backgroundColor: colors.outline },
+  spaced: { paddingBottom: space.l },
+}));

@@ -1,0 +1,103 @@
+import { router, usePathname } from 'expo-router';
+import Bike from 'lucide-react-native/icons/bike';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '@/platform/language';
+import { useRole } from '@/platform/session';
+import { Emblem } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Inline } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { themed } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { messages } from './messages';
+import { tabIcons, tabsOf, type Tab } from './tabs';
+
+function useTabs() {
+  const { t } = useLanguage();
+  const section = usePathname().split('/')[1];
+  return tabsOf[useRole()].map((tab: Tab) => ({
+    tab,
+    label: t(messages[tab]),
+    current: tab === section,
+    color: tab === section ? ('accent' as const) : ('muted' as const),
+    link: {
+      role: 'link' as const,
+      'aria-current': tab === section ? 'page' : undefined,
+      onPress: () =>
+        router.canDismiss() ? router.dismissTo(`/${tab}`) : router.navigate(`/${tab}`),
+    },
+  }));
+}
+
+export function TabBar() {
+  const { t } = useLanguage();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      aria-label={t(messages.menu)}
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
+      {useTabs().map(({ tab, label, current, color, link }) => (
+        <Touchable key={tab} {...link} style={styles.tab}>
+          <View style={[styles.oval, current && styles.current]}>
+            <Icon glyph={tabIcons[tab]} color={color} size={22} />
+          </View>
+          <Text variant="caption" color={color} maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function SideBar() {
+  const { t } = useLanguage();
+  const styles = useStyles();
+  return (
+    <View role="navigation" aria-label={t(messages.menu)} style={styles.side}>
+      <Inline style={styles.brand}>
+        <Emblem icon={Bike} size={36} />
+        <Text variant="heading" color="accent">
+          {t(messages.appName)}
+        </Text>
+      </Inline>
+      {useTabs().map(({ tab, label, current, color, link }) => (
+        <Touchable key={tab} {...link} style={[styles.entry, current && styles.current]}>
+          <Inline gap="m">
+            <Icon glyph={tabIcons[tab]} color={color} size={22} />
+            <Text variant="strong" color={color}>
+              {label}
+            </Text>
+          </Inline>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.s },
+  oval: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.oval },
+  current: { backgroundColor: colors.accentWash },
+  side: {
+    width: 232,
+    gap: space.xs,
+    padding: space.m,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  brand: { paddingVertical: space.xs, marginBottom: space.l },
+  entry: { paddingHorizontal: space.l, borderRadius: radius.oval },
+}));

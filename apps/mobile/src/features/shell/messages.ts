@@ -1,0 +1,30 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  appName: { en: 'Bicycle Repair', da: 'Cykelreparation', de: 'Fahrradreparatur' },
+  menu: { en: 'Main menu', da: 'Hovedmenu', de: 'Hauptmenü' },
+  orders: { en: 'Orders', da: 'Ordrer', de: 'Aufträge' },
+  find: { en: 'Find', da: 'Find', de: 'Suchen' },
+  inbox: { en: 'Inbox', da: 'Indbakke', de: 'Eingang' },
+  run: { en: 'Run', da: 'Rute', de: 'Tour' },
+  workshop: { en: 'Workshop', da: 'Værksted', de: 'Betrieb' },
+  notifications: { en: 'Updates', da: 'Nyt', de: 'Neues' },
+  settings: { en: 'Settings', da: 'Profil', de: 'Profil' },
+  demo: {
+    en: 'Demo: no money moves.',
+    da: 'Demo: Der trækkes ingen penge.',
+    de: 'Demo: Es fließt kein Geld.',
+  },
+  offline: {
+    en: 'You are offline. Showing saved data.',
+    da: 'Du er offline. Viser gemte data.',
+    de: 'Du bist offline. Du siehst gespeicherte Daten.',
+  },
+  notFound: { en: 'Page not found', da: 'Siden findes ikke', de: 'Seite nicht gefunden' },
+  notFoundText: {
+    en: 'This link leads nowhere.',
+    da: 'Linket fører ingen steder hen.',
+    de: 'Dieser Link führt ins Leere.',
+  },
+  toStart: { en: 'Go to the start', da: 'Gå til forsiden', de: 'Zur Startseite' },
+} satisfies Messages;

@@ -1,0 +1,41 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { preparePage } from '@/platform/page';
+import { restoreSession } from '@/platform/session';
+import { loadStorage } from '@/platform/storage';
+import { useColors } from '@/ui/theme';
+import { Banners } from './banners';
+import { useUpkeep } from './use-upkeep';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    // The app still opens when one of these fails: at worst on Sign in.
+    void Promise.allSettled([loadStorage().then(restoreSession), preparePage()]).then(() => {
+      setReady(true);
+      void SplashScreen.hideAsync();
+    });
+  }, []);
+  return ready ? <App /> : null;
+}
+
+function App() {
+  const backgroundColor = useColors().ground;
+  const { top, left, right } = useSafeAreaInsets();
+  useUpkeep();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <StatusBar />
+      <Banners />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+    </KeyboardAvoidingView>
+  );
+}

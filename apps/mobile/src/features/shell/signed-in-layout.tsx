@@ -1,0 +1,36 @@
+import { getMe } from '@bike-repair/core/contract/accounts';
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useApi } from '@/platform/api/use-api';
+import { updateUser, useSession } from '@/platform/session';
+import { useColors, useIsDesk } from '@/ui/theme';
+import { SideBar } from './main-menu';
+
+export function SignedInLayout() {
+  const { user, token, readingSaved } = useSession();
+  if (!user || !(token ?? readingSaved)) return <ToSignIn />;
+  return <SignedIn key={user.id} />;
+}
+
+/** Sign in leads back to `next`. */
+function ToSignIn() {
+  const [next] = useState(useUnstableGlobalHref());
+  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+}
+
+function SignedIn() {
+  const backgroundColor = useColors().ground;
+  const desk = useIsDesk();
+  const me = useApi(getMe, {}, { transient: true }).data;
+  useEffect(() => {
+    if (me) void updateUser(me);
+  }, [me]);
+
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {desk && <SideBar />}
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+    </View>
+  );
+}

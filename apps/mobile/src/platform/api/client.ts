@@ -1,0 +1,70 @@
+import {
+  problemBody,
+  urlOf,
+  type Answer,
+  type Endpoint,
+  type Input,
+  type UrlParts,
+} from '@bike-repair/core/contract/endpoint';
+import * as v from 'valibot';
+import { setOnline } from '../connection';
+import { currentLanguage } from '../language';
+import { expireSession, useSession } from '../session';
+import { Refused, Unreachable } from './errors';
+
+/** Empty on the web, where the server also serves the app. */
+export const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+export function authHeaders(): Record<string, string> {
+  const { token } = useSession.getState();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+async function exchange(url: string, init: RequestInit, timeoutMs: number) {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  try {
+    const response = await fetch(serverUrl + url, { ...init, signal: timeout.signal });
+    // A proxy's error page or a hotspot's sign-in page is no JSON, and counts as no answer.
+    const body: unknown = response.status === 204 ? undefined : await response.json();
+    setOnline(response.status !== 503);
+    return { ok: response.ok, body };
+  } catch (cause) {
+    setOnline(false);
+    throw new Unreachable('No answer', { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Calls the server. Screens use `useApi` and `useCommand`, which build on this. */
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  idempotencyKey?: string,
+): Promise<Answer<E>> {
+  const { body, ...parts } = input as UrlParts & { body?: unknown };
+  const { token } = useSession.getState();
+  const { method, upload } = endpoint;
+  const answer = await exchange(
+    urlOf(endpoint, parts),
+    {
+      method,
+      headers: {
+        'Accept-Language': currentLanguage(),
+        ...(endpoint.access !== 'public' && authHeaders()),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+        ...(body !== undefined && {
+          'Content-Type': upload ? 'application/octet-stream' : 'application/json',
+        }),
+      },
+      body: upload ? (body as BodyInit) : JSON.stringify(body),
+    },
+    upload ? 90_000 : 20_000,
+  );
+  if (answer.ok) return (endpoint.response && v.parse(endpoint.response, answer.body)) as Answer<E>;
+
+  const problem = v.parse(problemBody, answer.body);
+  if (problem.code === 'signed_out' && useSession.getState().token === token) await expireSession();
+  throw new Refused(problem);
+}

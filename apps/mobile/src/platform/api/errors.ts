@@ -1,0 +1,25 @@
+import type { ProblemBody } from '@bike-repair/core/contract/endpoint';
+import type { Localized } from '@bike-repair/core/language';
+import { messages } from '../messages';
+
+/** The server said no, in the user's language. */
+export class Refused extends Error {
+  readonly problem: ProblemBody;
+
+  constructor(problem: ProblemBody) {
+    super(problem.code);
+    this.problem = problem;
+  }
+}
+
+/** No answer came, so the request may or may not have arrived. */
+export class Unreachable extends Error {}
+
+/** Whether sending the same request again could end differently. */
+export const isFinalAnswer = (error: unknown): error is Refused =>
+  error instanceof Refused && error.problem.status < 429 && error.problem.status !== 401;
+
+export function errorText(error: unknown, t: (text: Localized) => string): string {
+  if (error instanceof Refused) return error.problem.detail;
+  return t(error instanceof Unreachable ? messages.unreachable : messages.unexpected);
+}

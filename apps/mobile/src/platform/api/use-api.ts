@@ -1,0 +1,71 @@
+import {
+  urlOf,
+  type Answer,
+  type Endpoint,
+  type Input,
+  type UrlParts,
+} from '@bike-repair/core/contract/endpoint';
+import useSWR, { mutate, type SWRConfiguration } from 'swr';
+import { currentUser, useSession } from '../session';
+import { call } from './client';
+import { isFinalAnswer } from './errors';
+import { readSavedAnswer, saveAnswer } from './saved-answers';
+
+export interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refresh: () => Promise<unknown>;
+}
+
+interface Options extends Pick<SWRConfiguration, 'refreshInterval' | 'keepPreviousData'> {
+  /** For what is not worth keeping on the device, such as search results. */
+  transient?: boolean;
+}
+
+type Key = [userId: string | undefined, url: string, access: Endpoint['access']];
+
+const keyOf = (userId: string | undefined, endpoint: Endpoint, input: unknown): Key => [
+  userId,
+  urlOf(endpoint, input as UrlParts),
+  endpoint.access,
+];
+
+/** Shows the saved answer at once, then the server's. Pass `null` until the input is known. */
+export function useApi<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E> | null,
+  { transient = false, ...options }: Options = {},
+): Query<Answer<E>> {
+  const userId = useSession((session) => session.user?.id);
+  const key = input && keyOf(userId, endpoint, input);
+  const saved = key && !transient ? readSavedAnswer(key[1], endpoint.response) : undefined;
+
+  const swr = useSWR<unknown, unknown, Key | null>(
+    key,
+    async ([, url]) => {
+      const answer = await call(endpoint, input as Input<E>);
+      if (!transient && currentUser()?.id === userId) saveAnswer(url, answer);
+      return answer;
+    },
+    { dedupingInterval: 200, shouldRetryOnError: (error) => !isFinalAnswer(error), ...options },
+  );
+  // What the server now refuses, such as a job that was handed to someone else, is not shown.
+  const data = isFinalAnswer(swr.error)
+    ? undefined
+    : ((swr.data ?? saved) as Answer<E> | undefined);
+  return { data, error: swr.error, refresh: () => swr.mutate() };
+}
+
+/** Puts an answer that is already at hand where `useApi` looks for it. */
+export async function prime<E extends Endpoint>(endpoint: E, input: Input<E>, answer: Answer<E>) {
+  const key = keyOf(currentUser()?.id, endpoint, input);
+  saveAnswer(key[1], answer);
+  await mutate(key, answer, { revalidate: false });
+}
+
+/** Fetches again what the open screens show. */
+export async function refreshOpenScreens(
+  matches: (url: string, isPublic: boolean) => boolean = () => true,
+): Promise<void> {
+  await mutate((key) => Array.isArray(key) && matches(String(key[1]), key[2] === 'public'));
+}

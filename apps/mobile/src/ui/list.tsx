@@ -1,0 +1,120 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column, Inline, Rule } from './layout';
+import { Text } from './text';
+import { size, space, type Color } from './tokens';
+import { Touchable } from './touchable';
+
+interface SectionProps {
+  title: string;
+  /** A compact button beside the title. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <Column gap="s">
+      <Inline spread wrap>
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        {action}
+      </Inline>
+      {children}
+    </Column>
+  );
+}
+
+/** Rows ruled with hairlines. */
+export function List({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row) => (
+        <Fragment key={row.key}>
+          <Rule />
+          {row}
+        </Fragment>
+      ))}
+      {rows.length > 0 && <Rule />}
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  subtitle?: string | null | undefined;
+  icon?: Glyph;
+  color?: Color;
+  /** In place of the icon, such as an emblem or a photo. */
+  leading?: ReactNode;
+  /** A value or a badge. A button may stand here only in a row that cannot be pressed itself. */
+  trailing?: ReactNode;
+  onPress?: (() => unknown) | undefined;
+  /** A `link` opens another screen, and shows a chevron. */
+  role?: 'link' | 'button';
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function Row(props: RowProps) {
+  const {
+    title,
+    subtitle,
+    icon,
+    color,
+    leading,
+    trailing,
+    onPress,
+    role = 'link',
+    children,
+  } = props;
+  const content = (
+    <Inline gap="m" style={{ minHeight: size.control, paddingVertical: space.m }}>
+      {icon ? <Icon glyph={icon} color={color ?? 'accent'} size={22} /> : leading}
+      <Column grow gap="xxs">
+        <Text variant="strong" color={color}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </Column>
+      {trailing}
+      {onPress && role === 'link' && <Icon glyph={ChevronRight} color="muted" />}
+    </Inline>
+  );
+  if (!onPress) return content;
+  return (
+    <Touchable role={role} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** A line of a bill: what it is on the left, how much on the right. */
+export function AmountLine({
+  label,
+  amount,
+  total,
+}: {
+  label: string;
+  amount: string;
+  total?: boolean;
+}) {
+  const variant = total ? 'heading' : 'body';
+  return (
+    <Inline spread top gap="l" style={{ paddingVertical: space.m }}>
+      <Text variant={variant}>{label}</Text>
+      <Text variant={variant} style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
+        {amount}
+      </Text>
+    </Inline>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Messages } from '@bike-repair/core/language';
+
+/** Words that many screens share. */
+export const common = {
+  back: { en: 'Back', da: 'Tilbage', de: 'Zurück' },
+  close: { en: 'Close', da: 'Luk', de: 'Schließen' },
+  cancel: { en: 'Cancel', da: 'Annuller', de: 'Abbrechen' },
+  save: { en: 'Save', da: 'Gem', de: 'Speichern' },
+  saved: { en: 'Saved', da: 'Gemt', de: 'Gespeichert' },
+  edit: { en: 'Edit', da: 'Rediger', de: 'Bearbeiten' },
+  delete: { en: 'Delete', da: 'Slet', de: 'Löschen' },
+  retry: { en: 'Try again', da: 'Prøv igen', de: 'Erneut versuchen' },
+  loading: { en: 'Loading', da: 'Indlæser', de: 'Wird geladen' },
+  showMore: { en: 'Show more', da: 'Vis flere', de: 'Mehr anzeigen' },
+  optional: (label: string) => ({
+    en: `${label} (optional)`,
+    da: `${label} (valgfrit)`,
+    de: `${label} (optional)`,
+  }),
+  needsConnection: {
+    en: 'You are offline. This needs a connection.',
+    da: 'Du er offline. Det her kræver forbindelse.',
+    de: 'Du bist offline. Dafür brauchst du eine Verbindung.',
+  },
+} satisfies Messages;

@@ -1,0 +1,52 @@
+import type { Answer, Endpoint, Input } from '@bike-repair/core/contract/endpoint';
+import { Fragment, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Button } from './button';
+import { Rule } from './layout';
+import { common } from './messages';
+import { Pending } from './states';
+
+type ItemOf<E extends Endpoint> = Answer<E> extends { items: (infer Item)[] } ? Item : never;
+
+interface Props<E extends Endpoint> {
+  endpoint: E;
+  input: Input<E>;
+  row: (item: ItemOf<E>) => ReactNode;
+  empty: ReactNode;
+}
+
+/** A list that the server gives a page at a time. Each page renders the next, when asked. */
+export function PagedList<E extends Endpoint>({ endpoint, input, row, empty }: Props<E>) {
+  const { t } = useLanguage();
+  const [more, setMore] = useState(false);
+  const query = useApi(endpoint, input);
+  const page = query.data as
+    { items: (ItemOf<E> & { id: string })[]; next: string | null } | undefined;
+  if (!page) return <Pending query={query} />;
+  if (page.items.length === 0) return empty;
+
+  const nextInput = {
+    ...input,
+    query: { ...(input as { query?: object }).query, cursor: page.next },
+  };
+  return (
+    <View>
+      {page.items.map((item) => (
+        <Fragment key={item.id}>
+          <Rule />
+          {row(item)}
+        </Fragment>
+      ))}
+      {page.next && more ? (
+        <PagedList endpoint={endpoint} input={nextInput} row={row} empty={null} />
+      ) : (
+        <Rule />
+      )}
+      {page.next && !more ? (
+        <Button kind="quiet" label={t(common.showMore)} onPress={() => setMore(true)} />
+      ) : null}
+    </View>
+  );
+}

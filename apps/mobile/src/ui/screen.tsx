@@ -1,0 +1,138 @@
+import { router, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLanguage } from '@/platform/language';
+import { usePageTitle } from '@/platform/page';
+import { IconButton } from './button';
+import { Column, Inline } from './layout';
+import { common } from './messages';
+import { Text } from './text';
+import { themed, useColors } from './theme';
+import { size, space } from './tokens';
+
+/** True above a tab bar, which keeps clear of the home bar itself. */
+export const AboveTabBar = createContext(false);
+
+interface Props {
+  title: string;
+  subtitle?: string | undefined;
+  /** Shows a back button. It leads here when the screen was opened by a link. */
+  backTo?: Href | undefined;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The main action, kept within the thumb's reach. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** Off for content that scrolls itself, such as a long list or a map. It then fills the screen. */
+  scroll?: boolean;
+  wide?: boolean;
+  /** For a second screen beside the main one, at desk width. */
+  beside?: boolean;
+  children: ReactNode;
+}
+
+export const goBack = (fallback: Href) =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+export function Screen(props: Props) {
+  const {
+    title,
+    subtitle,
+    backTo,
+    actions,
+    footer,
+    onRefresh,
+    scroll = true,
+    wide,
+    beside,
+  } = props;
+  const { t } = useLanguage();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom = use(AboveTabBar) ? 0 : insets.bottom;
+  const column = [styles.column, wide && styles.wideColumn];
+  usePageTitle(beside ? undefined : title);
+
+  return (
+    <View
+      role={beside ? 'region' : 'main'}
+      aria-label={beside ? title : undefined}
+      style={styles.screen}
+    >
+      <Inline gap="xs" style={[column, styles.header]}>
+        {backTo && (
+          <View style={styles.back}>
+            <IconButton icon={ArrowLeft} label={t(common.back)} onPress={() => goBack(backTo)} />
+          </View>
+        )}
+        <Column grow gap="none">
+          <Text variant={backTo || beside ? 'title' : 'display'} level={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {actions}
+      </Inline>
+      {scroll ? (
+        <Scroller onRefresh={onRefresh}>
+          <Column gap="xl" style={[column, styles.content, !footer && { marginBottom: bottom }]}>
+            {props.children}
+          </Column>
+        </Scroller>
+      ) : (
+        <Column grow style={column}>
+          {props.children}
+        </Column>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.m) }]}>
+          <Column gap="s" style={column}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+function Scroller({ onRefresh, children }: Pick<Props, 'onRefresh' | 'children'>) {
+  const { accent } = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  function refresh() {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  }
+  const control = (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={accent}
+      colors={[accent]}
+    />
+  );
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && control}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  screen: { flex: 1, minWidth: 0, backgroundColor: colors.ground },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.l },
+  wideColumn: { maxWidth: size.wideColumn },
+  header: { paddingTop: space.l, paddingBottom: space.m },
+  back: { marginLeft: -space.m },
+  content: { paddingTop: space.xs, paddingBottom: space.xxl },
+  footer: { paddingTop: space.m, borderTopWidth: 1, borderColor: colors.hairline },
+}));

@@ -1,0 +1,100 @@
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column, Inline } from './layout';
+import { Text } from './text';
+import { themed, useColors } from './theme';
+import { radius, size, space, typeScale } from './tokens';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Leaves the label to screen readers, where a placeholder and an icon say enough. */
+  hideLabel?: boolean;
+  icon?: Glyph;
+  /** A unit after the value, such as `kr.` or `km`. */
+  unit?: string;
+  hint?: string | undefined;
+  error?: string | undefined;
+  ref?: Ref<{ focus(): void }>;
+}
+
+/** The line under a control: its error, else its hint. */
+export function FieldNote({ hint, error }: Pick<TextFieldProps, 'hint' | 'error'>) {
+  if (!error && !hint) return null;
+  return (
+    <Text variant="small" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+      {error ?? hint}
+    </Text>
+  );
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  icon,
+  unit,
+  hint,
+  error,
+  ref,
+  ...input
+}: TextFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Column gap="xs">
+      {!hideLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <Inline style={[styles.box, focused && styles.focused, Boolean(error) && styles.wrong]}>
+        {icon && <Icon glyph={icon} color="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          {...input}
+          ref={ref as never}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+        />
+        {unit ? (
+          <Text color="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+      </Inline>
+      <FieldNote hint={hint} error={error} />
+    </Column>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  box: {
+    paddingHorizontal: space.m,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  wrong: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 4,
+    fontSize: typeScale.body.fontSize,
+    color: colors.ink,
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 2 * size.control, paddingVertical: space.m, textAlignVertical: 'top' },
+  unit: { flexShrink: 0 },
+}));

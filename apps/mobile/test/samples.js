@@ -1,0 +1,77 @@
+import { optionsFor } from '@bike-repair/core/rules/order-flow';
+import { roleOf } from '@bike-repair/core/rules/roles';
+import { waitingFor } from '@bike-repair/core/rules/waiting-for';
+
+const time = '2027-03-30T07:00:00.000Z';
+
+export const customer = {
+  id: 'customer',
+  email: 'customer@example.com',
+  role: 'customer',
+  workshopId: null,
+  isDriver: false,
+  isManager: false,
+  language: 'en',
+  name: 'Test Customer',
+  phone: '+45 00 00 00 01',
+  country: 'dk',
+  createdAt: time,
+};
+export const staff = { ...customer, id: 'staff', role: 'staff', workshopId: 'workshop' };
+export const manager = { ...staff, id: 'manager', isManager: true };
+export const driver = { ...staff, id: 'driver', isDriver: true };
+
+const aarhus = { postalCode: '8000', city: 'Aarhus C', country: 'dk', lat: 56.15, lng: 10.21 };
+
+export const workshopCard = {
+  ...aarhus,
+  id: 'workshop',
+  name: 'Test Cykler',
+  phone: '+45 00 00 00 02',
+  address: 'Testvej 1',
+  pickupRadiusKm: 10,
+  insurance: { insurer: 'Test Forsikring', policyNumber: 'T-1', cover: '50.000 kr.' },
+};
+
+export const address = { ...aarhus, line: 'Nørregade 12B', placedBy: 'pin', accessNotes: null };
+
+/** An order as `viewer` gets it, with the actions that the real rules give. */
+export function anOrder(viewer, details) {
+  const order = {
+    id: 'order',
+    number: 1001,
+    customerId: customer.id,
+    workshopId: workshopCard.id,
+    workshop: workshopCard,
+    bikeId: 'bike',
+    bike: { label: 'Blue city bike', type: 'city', brand: null, photoUrl: null },
+    contact: { name: customer.name, phone: customer.phone, email: customer.email },
+    fault: 'The rear brake does not grip.',
+    status: 'requested',
+    handover: 'pickup',
+    pickupAddressId: 'address',
+    pickupAddress: { ...address, distanceKm: 1 },
+    pickupWindowStart: null,
+    pickupWindowEnd: null,
+    returnMethod: 'delivery',
+    returnAddressId: 'address',
+    returnAddress: { ...address, distanceKm: 1 },
+    returnFeeOre: 25_000,
+    returnFee: null,
+    driverId: null,
+    repairStartedAt: null,
+    cancelReason: null,
+    closeReason: null,
+    collectionCode: null,
+    events: [],
+    legs: [],
+    quotes: [],
+    payments: [],
+    documents: [],
+    createdAt: time,
+    updatedAt: time,
+    ...details,
+  };
+  const options = optionsFor(order, { id: viewer.id, role: roleOf(viewer) });
+  return { ...order, ...options, waitingFor: waitingFor(order) };
+}

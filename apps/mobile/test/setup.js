@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { keychain } from 'expo-secure-store';
+import { mutate, SWRConfig } from 'swr';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (name) => keychain.get(name) ?? null,
+    setItemAsync: async (name, value) => void keychain.set(name, value),
+    deleteItemAsync: async (name) => void keychain.delete(name),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  keychain.clear();
+  await AsyncStorage.clear();
+  // Also forgets the requests that swr would not yet repeat.
+  await mutate(() => true, undefined);
+  const { cache } = SWRConfig.defaultValue;
+  for (const key of cache.keys()) cache.delete(key);
+});

@@ -1,0 +1,74 @@
+import AxeBuilder from '@axe-core/playwright';
+import { desk, expect, phone } from './fixtures.js';
+
+/** Text that sticks out of the screen or is clipped, unless it is in something that scrolls sideways. */
+function cutOffText() {
+  const scrollsSideways = (element) =>
+    element !== null &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
+    .filter((element) => element.checkVisibility() && !scrollsSideways(element))
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < -1 || right > innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
+    })
+    .map((element) => element.textContent);
+}
+
+async function violations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
+  );
+}
+
+async function openScreen(open, { person, path, prepare, device }, language, viewport) {
+  const page = await open(person, path, { locale: language, viewport, ...device });
+  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+  await prepare?.(page, (text) => text[language]);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  return page;
+}
+
+/**
+ * A test's body: checks a screen in German at 320 px, light and dark. `arrange` gives
+ * `{person, path}`, and may add `device` options and a `prepare(page, t)` that leads on to a state
+ * such as an open sheet. With SCREENSHOTS=en,da it saves pictures to .screenshots/ instead.
+ */
+export function checkScreen(arrange) {
+  return async ({ server, open }, { title }) => {
+    if (!process.env.SCREENSHOTS) {
+      return check(
+        await openScreen(open, await arrange(server), 'de', { width: 320, height: 640 }),
+      );
+    }
+    for (const language of process.env.SCREENSHOTS.split(',')) {
+      const page = await openScreen(open, await arrange(server), language, phone);
+      await picture(page, `${title.replace(/\W+/g, '-').toLowerCase()}.${language}`);
+    }
+  };
+}
+
+async function check(page) {
+  expect(await page.evaluate(cutOffText)).toEqual([]);
+  expect(await violations(page)).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  expect(await violations(page)).toEqual([]);
+}
+
+async function picture(page, name) {
+  // `tall` shows what would take scrolling on a phone.
+  const sizes = { phone, tall: { ...phone, height: 1600 }, desk };
+  for (const [size, viewport] of Object.entries(sizes)) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of size === 'tall' ? ['light'] : ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(150);
+      await page.screenshot({ path: `.screenshots/${name}.${size}.${colorScheme}.png` });
+    }
+  }
+}

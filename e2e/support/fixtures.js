@@ -1,0 +1,74 @@
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../apps/server/test/test-server.js';
+
+export { expect };
+export * from '../../apps/server/test/orders.js';
+export * from '../../apps/server/test/people.js';
+
+export const phone = { width: 390, height: 844 };
+export const desk = { width: 1366, height: 860 };
+
+function storageOf(origin, person) {
+  if (!person) return undefined;
+  const signIn = JSON.stringify({ user: person.user, issuedAt: Date.now() });
+  const localStorage = [
+    { name: 'access-token', value: person.token },
+    { name: 'device/sign-in', value: signIn },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+export const test = base.extend({
+  /** The real server with the built web app, one for each worker. */
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
+    async ({}, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /**
+   * Opens the app on a device of its own, signed in as `person` or as nobody. A test that reloads
+   * without a network passes `serviceWorkers: 'allow'`, and awaits `keptForOffline` first.
+   */
+  open: async ({ browser, server }, use) => {
+    const devices = [];
+    const crashes = [];
+    await use(async (person, path = '/', { baseURL = server.url, ...options } = {}) => {
+      const device = await browser.newContext({
+        baseURL,
+        viewport: phone,
+        locale: 'en-GB',
+        // Not the workshop's zone, whose times the app must show all the same.
+        timezoneId: 'America/New_York',
+        serviceWorkers: 'block',
+        storageState: storageOf(baseURL, person),
+        ...options,
+      });
+      devices.push(device);
+      await device.route(
+        ({ hostname, protocol }) => protocol.startsWith('http') && hostname !== '127.0.0.1',
+        (request) => request.abort(),
+      );
+      const page = await device.newPage();
+      page.on('pageerror', (error) => crashes.push(error.message));
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+    server.clock.reset();
+    expect(crashes).toEqual([]);
+  },
+});
+
+export const keptForOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+/** Text on the screen in front. Screens that were left stay in the page, hidden. */
+export const shown = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true }).first();
+
+export const tap = (page, name, role = 'button') => page.getByRole(role, { name }).click();

@@ -1,0 +1,3 @@
+import { buildWebApp } from './build/web-app.js';
+
+await buildWebApp();
