@@ -49,6 +49,19 @@ const environment = v.object({
   WITHDRAWAL_URL: webAddress('your notice on the right of withdrawal'),
 
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
+  PHONE_APP_ID: v.optional(
+    matching(/^[\w-]+(\.[\w-]+)+$/, "the store app's id, as dk.example.app"),
+  ),
+  APPLE_TEAM_ID: v.optional(matching(/^[A-Z\d]{10}$/, "Apple's team id of 10 characters")),
+  ANDROID_CERT_SHA256: v.pipe(
+    v.optional(
+      setting('SHA-256 fingerprints as AB:CD:…, between commas', (text) =>
+        listed(text).every((each) => /^([A-F\d]{2}:){31}[A-F\d]{2}$/.test(each)),
+      ),
+      '',
+    ),
+    v.transform(listed),
+  ),
   PHOTON_URL: v.optional(webAddress('a Photon server')),
 
   MAP_TILES_URL: v.optional(

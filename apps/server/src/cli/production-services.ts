@@ -19,6 +19,11 @@ const configFrom = (env: Environment, databaseUrl: string): Config => ({
   secret: createSecretKey(env.SECRET, 'utf8'),
   publicUrl: env.PUBLIC_URL,
   trustedProxies: env.TRUSTED_PROXIES,
+  phoneApp: {
+    id: env.PHONE_APP_ID,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidCerts: env.ANDROID_CERT_SHA256,
+  },
   mapTiles:
     env.MAP_TILES_URL === 'off'
       ? null

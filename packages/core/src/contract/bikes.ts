@@ -44,6 +44,15 @@ export const addBike = endpoint({
   creates: true,
 });
 
+export const getBike = endpoint({
+  method: 'GET',
+  path: '/api/bikes/:id',
+  summary: 'One saved bicycle',
+  access: ['customer'],
+  params: byId,
+  response: bike,
+});
+
 export const updateBike = endpoint({
   method: 'PUT',
   path: '/api/bikes/:id',
@@ -63,7 +72,8 @@ export const deleteBike = endpoint({
 });
 
 const serviceVisit = v.object({
-  orderId: v.string(),
+  /** The order’s. */
+  id: v.string(),
   number: v.number(),
   workshopId: v.string(),
   workshopName: v.string(),

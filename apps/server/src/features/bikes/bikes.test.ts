@@ -1,6 +1,7 @@
 import {
   addBike,
   deleteBike,
+  getBike,
   getServiceHistory,
   listBikes,
   updateBike,
@@ -29,10 +30,11 @@ test('someone else’s bicycle is not found, and stays as it was', async () => {
 
   const refusals = [
     await other.refusedOn(bike, updateBike, { label: 'Mine', type: 'city' }),
+    await other.refusedOn(bike, getBike),
     await other.refusedOn(bike, deleteBike),
     await other.refusedOn(bike, getServiceHistory),
   ];
-  expect(refusals.map(({ status }) => status)).toEqual([404, 404, 404]);
+  expect(refusals.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
   expect((await owner.call(listBikes)).items).toEqual([bike]);
   expect((await owner.on(bike, getServiceHistory)).items).toEqual([]);
 });
@@ -44,7 +46,7 @@ test('the owner sees every finished visit, and a workshop only its own', async (
   const second = await anOrder(server, 'collected', { customer, bikeId: bike.id });
   const current = await anOrder(server, 'requested', { customer, bikeId: bike.id });
   const seenBy = async (who) =>
-    (await who.on(bike, getServiceHistory)).items.map((visit) => visit.orderId);
+    (await who.on(bike, getServiceHistory)).items.map((visit) => visit.id);
 
   expect(await seenBy(customer)).toEqual([second.order.id, first.order.id]);
   expect(await seenBy(first.staff)).toEqual([first.order.id]);

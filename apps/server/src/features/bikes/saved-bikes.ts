@@ -1,6 +1,7 @@
 import {
   addBike,
   deleteBike,
+  getBike,
   listBikes,
   updateBike,
   type Bike,
@@ -23,7 +24,14 @@ export async function findOwnBike({ db, caller }: CallerContext, id: string, fie
   return bike ?? refuse(problems.notFound, field);
 }
 
+async function viewBike(context: CallerContext, id: string): Promise<Bike> {
+  const { photoId, ...bike } = await findOwnBike(context, id);
+  return bike;
+}
+
 export const savedBikeRoutes = [
+  route(getBike, (context) => viewBike(context, context.params.id)),
+
   route(listBikes, async ({ db, caller, query: paging }) => {
     const rows = await query<Bike & { sequence: number }>(
       db,
@@ -49,8 +57,7 @@ export const savedBikeRoutes = [
     const { db, caller, params, body } = context;
     if (body.photoId) await requireOwnPhotos(context, [body.photoId], 'photoId');
     await db('bikes').where({ id: params.id, ownerId: caller.id }).update(body);
-    const { photoId, ...bike } = await findOwnBike(context, params.id);
-    return bike;
+    return viewBike(context, params.id);
   }),
 
   route(deleteBike, async ({ db, caller, params }) => {

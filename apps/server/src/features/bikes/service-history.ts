@@ -7,7 +7,7 @@ import { findOwnBike } from './saved-bikes.ts';
 
 const acceptedQuotes = sql`quotes q where q."orderId" = o.id and q.state = 'accepted'`;
 
-const visitColumns = sql`o.id as "orderId", o.number, o."workshopId", o.fault,
+const visitColumns = sql`o.id, o.number, o."workshopId", o.fault,
   o."updatedAt" as "finishedAt",
   (select name from workshops where id = o."workshopId") as "workshopName",
   (select jsonb_path_query_array(coalesce(jsonb_agg(q.items order by q.number), '[]'), '$[*][*]')

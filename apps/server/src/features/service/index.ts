@@ -2,8 +2,10 @@ import { getService, serviceSettings } from '@bike-repair/core/contract/service'
 import * as v from 'valibot';
 import type { Feature } from '#platform/feature.ts';
 import { route } from '#platform/http/route.ts';
+import { serveAppLinks } from './app-links.ts';
 
 export const service: Feature = {
   // Parsing leaves out every setting that the contract does not name.
   routes: [route(getService, ({ config }) => v.parse(serviceSettings, config))],
+  plugin: serveAppLinks,
 };
