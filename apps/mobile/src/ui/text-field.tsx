@@ -13,6 +13,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: Glyph;
   /** A unit after the value, such as `kr.` or `km`. */
   unit?: string;
+  /** For a code that is copied digit by digit. */
+  large?: boolean;
   hint?: string | undefined;
   error?: string | undefined;
   ref?: Ref<{ focus(): void }>;
@@ -33,6 +35,7 @@ export function TextField({
   hideLabel,
   icon,
   unit,
+  large,
   hint,
   error,
   ref,
@@ -64,7 +67,7 @@ export function TextField({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, large && styles.large]}
         />
         {unit ? (
           <Text color="muted" style={styles.unit}>
@@ -96,5 +99,11 @@ const useStyles = themed((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 2 * size.control, paddingVertical: space.m, textAlignVertical: 'top' },
+  large: {
+    minHeight: size.control + space.s,
+    fontSize: typeScale.display.fontSize,
+    letterSpacing: space.s,
+    textAlign: 'center',
+  },
   unit: { flexShrink: 0 },
 }));

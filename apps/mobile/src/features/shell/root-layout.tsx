@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMonitoring } from '@/features/monitoring';
 import { preparePage } from '@/platform/page';
 import { restoreSession } from '@/platform/session';
 import { loadStorage } from '@/platform/storage';
@@ -28,6 +29,7 @@ function App() {
   const backgroundColor = useColors().ground;
   const { top, left, right } = useSafeAreaInsets();
   useUpkeep();
+  useMonitoring();
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -2,6 +2,7 @@ import { getMe } from '@bike-repair/core/contract/accounts';
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useAccountLanguage } from '@/features/settings';
 import { useApi } from '@/platform/api/use-api';
 import { updateUser, useSession } from '@/platform/session';
 import { useColors, useIsDesk } from '@/ui/theme';
@@ -26,6 +27,7 @@ function SignedIn() {
   useEffect(() => {
     if (me) void updateUser(me);
   }, [me]);
+  useAccountLanguage();
 
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>

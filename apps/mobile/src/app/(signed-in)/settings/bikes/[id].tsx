@@ -1,0 +1,1 @@
+export { BikeScreen as default } from '@/features/bikes/bike-screen';

@@ -1,0 +1,61 @@
+import { listBikes } from '@bike-repair/core/contract/bikes';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Column } from '@/ui/layout';
+import { Pending } from '@/ui/states';
+import { FieldNote } from '@/ui/text-field';
+import { BikeForm } from './bike-form';
+import { describeBike } from './describe-bike';
+import { messages } from './messages';
+
+interface Props {
+  /** The chosen bicycle's id. */
+  value: string | null | undefined;
+  onChange: (bikeId: string) => void;
+  error?: string | undefined;
+}
+
+/** Picks a saved bicycle or adds one. An only bicycle is picked unasked. Put it under a title. */
+export function BikePicker({ value, onChange, error }: Props) {
+  const { t, language } = useLanguage();
+  const [adding, setAdding] = useState(false);
+  const query = useApi(listBikes, { query: { limit: 100 } });
+  const bikes = query.data?.items;
+  const onlyId = bikes?.length === 1 ? bikes[0]?.id : undefined;
+  useEffect(() => {
+    if (!value && onlyId) onChange(onlyId);
+  }, [value, onlyId, onChange]);
+
+  if (!bikes) return <Pending query={query} />;
+  const options = bikes.map((bike) => ({
+    value: bike.id,
+    label: bike.label,
+    description: describeBike(bike, language),
+  }));
+  return (
+    <Column gap="xs">
+      {bikes.length > 0 && (
+        <Choice
+          hideLabel
+          label={t(messages.bike)}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+      <Button
+        compact
+        kind={bikes.length > 0 ? 'quiet' : 'secondary'}
+        icon={Plus}
+        label={t(messages.add)}
+        onPress={() => setAdding(true)}
+      />
+      <FieldNote error={error} />
+      {adding && <BikeForm onSaved={({ id }) => onChange(id)} onClose={() => setAdding(false)} />}
+    </Column>
+  );
+}

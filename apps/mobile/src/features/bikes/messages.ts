@@ -1,0 +1,48 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  bike: { en: 'Bicycle', da: 'Cykel', de: 'Fahrrad' },
+  bikes: { en: 'Bicycles', da: 'Cykler', de: 'Fahrräder' },
+  add: { en: 'Add a bicycle', da: 'Tilføj en cykel', de: 'Fahrrad hinzufügen' },
+  edit: { en: 'Edit bicycle', da: 'Rediger cykel', de: 'Fahrrad bearbeiten' },
+  save: { en: 'Save bicycle', da: 'Gem cykel', de: 'Fahrrad speichern' },
+  label: { en: 'Name of the bicycle', da: 'Cyklens navn', de: 'Name des Fahrrads' },
+  labelHint: {
+    en: 'Something that the driver can tell it by, such as “Blue with a basket”.',
+    da: 'Noget, chaufføren kan kende den på, fx “Blå med kurv”.',
+    de: 'Etwas, woran man es bei der Abholung erkennt, etwa „Blau mit Korb“.',
+  },
+  type: { en: 'Type', da: 'Type', de: 'Typ' },
+  brand: { en: 'Brand', da: 'Mærke', de: 'Marke' },
+  photo: { en: 'Photo', da: 'Billede', de: 'Foto' },
+  none: { en: 'No bicycles yet', da: 'Ingen cykler endnu', de: 'Noch keine Fahrräder' },
+  noneText: {
+    en: 'A saved bicycle is quicker to book, and keeps its service history.',
+    da: 'En gemt cykel er hurtigere at bestille til og får sin egen servicebog.',
+    de: 'Ein gespeichertes Fahrrad ist schneller gebucht und bekommt sein eigenes Serviceheft.',
+  },
+  delete: { en: 'Delete bicycle', da: 'Slet cykel', de: 'Fahrrad löschen' },
+  deleteText: (label: string) => ({
+    en: `“${label}” is removed from your bicycles. Its orders and receipts stay under Orders.`,
+    da: `“${label}” fjernes fra dine cykler. Dens ordrer og kvitteringer bliver under Ordrer.`,
+    de: `„${label}“ wird aus deinen Fahrrädern entfernt. Aufträge und Belege bleiben unter Aufträge.`,
+  }),
+  history: { en: 'Service history', da: 'Servicebog', de: 'Serviceheft' },
+  noHistory: {
+    en: 'Finished repairs will be listed here.',
+    da: 'Her samles de afsluttede reparationer.',
+    de: 'Hier erscheinen abgeschlossene Reparaturen.',
+  },
+  noHistoryHere: {
+    en: 'No finished visits at this workshop.',
+    da: 'Ingen afsluttede besøg på dette værksted.',
+    de: 'Keine abgeschlossenen Aufträge in dieser Werkstatt.',
+  },
+  notRepaired: { en: 'Not repaired', da: 'Ikke repareret', de: 'Nicht repariert' },
+  bookAgainAt: (workshop: string) => ({
+    en: `Book again at ${workshop}`,
+    da: `Bestil igen hos ${workshop}`,
+    de: `Erneut buchen bei ${workshop}`,
+  }),
+  findWorkshop: { en: 'Find a workshop', da: 'Find et værksted', de: 'Werkstatt finden' },
+} satisfies Messages;

@@ -1,0 +1,1 @@
+export { useMonitoring } from './use-monitoring';

@@ -1,0 +1,3 @@
+export { LanguageChoice } from './language-choice';
+export { useLegalLinks } from './legal-links';
+export { useAccountLanguage } from './use-account-language';

@@ -1,0 +1,73 @@
+import { redeemCode, requestCode } from '@bike-repair/core/contract/accounts';
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { call } from '@/platform/api/client';
+import { useTask } from '@/platform/api/use-command';
+import { useForm } from '@/platform/form';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { Inline } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { deviceId, enter } from './enter';
+import { messages } from './messages';
+import { Step } from './step';
+
+const schema = v.pick(redeemCode.body, ['code']);
+
+export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+  const { t } = useLanguage();
+  const [resent, setResent] = useState(false);
+  const form = useForm(schema, { code: '' }, async ({ code }) => {
+    const country = getLocales()[0].regionCode === 'DE' ? 'de' : 'dk';
+    await enter(
+      await call(redeemCode, { body: { email, code, country, deviceId: await deviceId() } }),
+    );
+  });
+  const resend = useTask(async () => {
+    setResent(false);
+    await call(requestCode, { body: { email, deviceId: await deviceId() } });
+    form.fields.reset();
+    setResent(true);
+  });
+
+  function type(code: string) {
+    form.fields.setValue('code', code);
+    form.fields.clearErrors('code');
+    if (v.is(schema, { code })) void form.submit();
+  }
+
+  return (
+    <Step
+      title={t(messages.checkMail)}
+      text={t(messages.sentTo(email))}
+      error={form.error ?? resend.error}
+    >
+      <FormField
+        large
+        autoFocus
+        selectTextOnFocus
+        form={form}
+        name="code"
+        label={t(messages.code)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={type}
+        onSubmitEditing={form.submit}
+      />
+      <Button label={t(messages.signIn)} busy={form.busy} onPress={form.submit} />
+      {resent && <Notice tone="good" text={t(messages.resent)} />}
+      <Inline spread wrap>
+        <Button
+          compact
+          kind="quiet"
+          label={t(messages.resend)}
+          busy={resend.busy}
+          onPress={resend.run}
+        />
+        <Button compact kind="quiet" label={t(messages.otherAddress)} onPress={onBack} />
+      </Inline>
+    </Step>
+  );
+}

@@ -1,0 +1,46 @@
+import { requestCode } from '@bike-repair/core/contract/accounts';
+import * as v from 'valibot';
+import { call } from '@/platform/api/client';
+import { useForm } from '@/platform/form';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { deviceId } from './enter';
+import { messages } from './messages';
+import { Step } from './step';
+
+const schema = v.pick(requestCode.body, ['email']);
+
+interface Props {
+  email: string;
+  sessionEnded: boolean;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ email, sessionEnded, onSent }: Props) {
+  const { t } = useLanguage();
+  const form = useForm(schema, { email }, async (typed) => {
+    await call(requestCode, { body: { ...typed, deviceId: await deviceId() } });
+    onSent(typed.email);
+  });
+  return (
+    <Step
+      title={t(messages.signIn)}
+      text={t(sessionEnded ? messages.sessionEnded : messages.howItWorks)}
+      error={form.error}
+    >
+      <FormField
+        form={form}
+        name="email"
+        label={t(messages.email)}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <Button label={t(messages.sendCode)} busy={form.busy} onPress={form.submit} />
+    </Step>
+  );
+}

@@ -1,0 +1,55 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useLanguage } from '@/platform/language';
+import { Text } from '@/ui/text';
+import { themed, useIsDesk } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { messages } from './messages';
+import { StreetDrawing } from './street-drawing';
+
+function watchKeyboard(onChange: () => void) {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+/** Makes way for the keyboard, which would otherwise cover the form below it. */
+export function Welcome() {
+  const { t } = useLanguage();
+  const styles = useStyles();
+  const desk = useIsDesk();
+  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  if (typing && !desk) return null;
+  return (
+    <View style={[styles.welcome, desk && styles.beside]}>
+      <View aria-hidden style={[styles.drawing, desk && styles.largeDrawing]}>
+        <StreetDrawing />
+      </View>
+      <Text
+        variant={desk ? 'display' : 'title'}
+        color="accent"
+        align="center"
+        style={{ maxWidth: desk ? 440 : 320 }}
+      >
+        {t(messages.promise)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.l,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xl,
+    backgroundColor: colors.accentWash,
+  },
+  beside: { flex: 1, gap: space.xxl, padding: space.xxl },
+  drawing: { width: '100%', maxWidth: 380, aspectRatio: 360 / 196 },
+  largeDrawing: { maxWidth: 600 },
+}));
