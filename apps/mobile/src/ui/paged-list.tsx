@@ -15,13 +15,21 @@ interface Props<E extends Endpoint> {
   input: Input<E>;
   row: (item: ItemOf<E>) => ReactNode;
   empty: ReactNode;
+  /** For what is not worth keeping on the device, such as search results. */
+  transient?: boolean;
 }
 
 /** A list that the server gives a page at a time. Each page renders the next, when asked. */
-export function PagedList<E extends Endpoint>({ endpoint, input, row, empty }: Props<E>) {
+export function PagedList<E extends Endpoint>({
+  endpoint,
+  input,
+  row,
+  empty,
+  transient,
+}: Props<E>) {
   const { t } = useLanguage();
   const [more, setMore] = useState(false);
-  const query = useApi(endpoint, input);
+  const query = useApi(endpoint, input, { transient });
   const page = query.data as
     { items: (ItemOf<E> & { id: string })[]; next: string | null } | undefined;
   if (!page) return <Pending query={query} />;
@@ -40,7 +48,13 @@ export function PagedList<E extends Endpoint>({ endpoint, input, row, empty }: P
         </Fragment>
       ))}
       {page.next && more ? (
-        <PagedList endpoint={endpoint} input={nextInput} row={row} empty={null} />
+        <PagedList
+          endpoint={endpoint}
+          input={nextInput}
+          row={row}
+          empty={null}
+          transient={transient}
+        />
       ) : (
         <Rule />
       )}

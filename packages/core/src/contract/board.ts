@@ -18,6 +18,7 @@ const jobCard = v.object({
   /** An open quote no longer fits the return, so it is really the workshop that is waited for. */
   needsNewQuote: v.boolean(),
   repairStarted: v.boolean(),
+  closeReason: v.nullable(v.string()),
   customerName: v.nullable(v.string()),
   customerPhone: v.nullable(v.string()),
   bikeLabel: v.string(),
@@ -44,7 +45,11 @@ export const findJobs = endpoint({
   path: '/api/workshop/jobs',
   summary: 'The workshop’s jobs, finished ones too, by number, name, phone or bicycle',
   access: staffRoles,
-  query: v.object({ search: v.optional(text(0, longestSearch), ''), ...paging }),
+  query: v.object({
+    search: v.optional(text(0, longestSearch), ''),
+    only: v.optional(v.literal('finished')),
+    ...paging,
+  }),
   response: pageOf(jobCard),
 });
 

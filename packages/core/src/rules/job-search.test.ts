@@ -1,7 +1,6 @@
-import { searchPatterns } from './job-search.ts';
+import { matcherFor } from './job-search.ts';
 
-const finds = (typed, text) =>
-  searchPatterns(typed).every((pattern) => new RegExp(pattern, 'i').test(text));
+const finds = (typed, text) => matcherFor(typed)(text.split('|'));
 
 test.each([
   ['soren', 'Søren'],

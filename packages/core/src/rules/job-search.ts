@@ -45,3 +45,13 @@ export function searchPatterns(typed: string): string[] {
   }
   return (search.match(/[\p{L}\p{N}]+/gu) ?? []).map(wordPattern);
 }
+
+export function matcherFor(
+  typed: string,
+): (fields: readonly (string | number | null)[]) => boolean {
+  const patterns = searchPatterns(typed).map((pattern) => new RegExp(pattern, 'i'));
+  return (fields) => {
+    const text = fields.join('|');
+    return patterns.every((pattern) => pattern.test(text));
+  };
+}

@@ -107,6 +107,11 @@ describe('finding a job', () => {
     async (search) => expect(await find(search)).toEqual([]),
   );
 
+  test('can leave out the jobs that the board already has', async () => {
+    const found = await shop.staff.call(findJobs, { query: { search: 'test', only: 'finished' } });
+    expect(numbersOf(found)).toEqual([shop.order.number]);
+  });
+
   test('without a search, pages through every job, newest first', async () => {
     const first = await shop.staff.call(findJobs, { query: { limit: 1 } });
     const second = await shop.staff.call(findJobs, { query: { limit: 1, cursor: first.next } });

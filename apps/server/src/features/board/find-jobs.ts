@@ -3,7 +3,7 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { searchPatterns } from '@bike-repair/core/rules/job-search';
 import { newestFirst, toPage } from '#platform/database/paging.ts';
-import { sql } from '#platform/database/query.ts';
+import { empty, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import { jobCards } from './job-cards.ts';
 
@@ -19,10 +19,12 @@ export const findJobRoutes = [
   })),
 
   route(findJobs, async (context) => {
-    const { search, ...paging } = context.query;
+    const { search, only, ...paging } = context.query;
+    const finished = only ? sql`and o."waitingFor" = 'nothing'` : empty;
     const cards = await jobCards(
       context,
-      sql`${searchedText} ~* all(${searchPatterns(search)}) and ${newestFirst(sql`o.number`, paging)}`,
+      sql`${searchedText} ~* all(${searchPatterns(search)}) ${finished}
+        and ${newestFirst(sql`o.number`, paging)}`,
     );
     return toPage(cards, paging, (card) => card.number);
   }),

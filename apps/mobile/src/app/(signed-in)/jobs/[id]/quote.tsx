@@ -1,0 +1,1 @@
+export { QuoteBuilderScreen as default } from '@/features/quote-builder/quote-builder-screen';

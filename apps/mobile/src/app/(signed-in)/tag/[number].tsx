@@ -1,0 +1,1 @@
+export { TagLinkScreen as default } from '@/features/tags/tag-link-screen';

@@ -1,0 +1,95 @@
+import type { JobCard } from '@bike-repair/core/contract/board';
+import { createContext, use } from 'react';
+import { View } from 'react-native';
+import { taskLabels, type Decision } from '@/features/job';
+import { StatusBadge } from '@/features/orders';
+import { useOnline } from '@/platform/connection';
+import { useLanguage } from '@/platform/language';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { themed } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { Age } from './age';
+import { needsDecision } from './lanes';
+import { messages, waitLabels } from './messages';
+
+interface Handlers {
+  selectedId?: string | undefined;
+  onOpen?: (id: string) => void;
+  onDecide?: (decision: Decision) => void;
+}
+
+export const RowHandlers = createContext<Handlers>({});
+
+export function JobRow({ job }: { job: JobCard }) {
+  const { formats } = useLanguage();
+  const { selectedId, onOpen } = use(RowHandlers);
+  const styles = useStyles();
+  const { id, nextLeg } = job;
+  const selected = id === selectedId;
+  return (
+    <View style={selected && styles.selected}>
+      <Touchable
+        role="link"
+        aria-current={selected}
+        onPress={() => onOpen?.(id)}
+        style={styles.link}
+      >
+        <Text variant="strong" numberOfLines={2}>{`#${job.number} ${job.bikeLabel}`}</Text>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {[job.customerName, job.faultStart].filter(Boolean).join(' · ')}
+        </Text>
+        {nextLeg && (
+          <Text variant="small">
+            {[formats.window(nextLeg), nextLeg.driverName].filter(Boolean).join(' · ')}
+          </Text>
+        )}
+        <Inline spread wrap gap="xs" style={styles.state}>
+          <WaitBadge job={job} />
+          <Age since={job.waitingSince} />
+        </Inline>
+      </Touchable>
+      {job.status === 'requested' && <Decide job={job} />}
+    </View>
+  );
+}
+
+function WaitBadge({ job }: { job: JobCard }) {
+  const { t } = useLanguage();
+  if (job.waitingFor === 'nothing') return <StatusBadge order={job} />;
+  if (job.waitingFor === 'repair' && job.repairStarted)
+    return <Badge tone="accent" label={t(messages.onTheStand)} />;
+  const label = job.needsNewQuote ? messages.needsNewQuote : waitLabels[job.waitingFor];
+  return <Badge tone={needsDecision(job) ? 'attention' : 'muted'} label={t(label)} />;
+}
+
+function Decide({ job: { id, number } }: { job: JobCard }) {
+  const { t } = useLanguage();
+  const { onDecide } = use(RowHandlers);
+  const offline = !useOnline();
+  return (
+    <Inline wrap gap="m" style={useStyles().decide}>
+      {(['accept', 'reject'] as const).map((action) => (
+        <Button
+          key={action}
+          compact
+          kind={action === 'accept' ? 'secondary' : 'quiet'}
+          label={t(taskLabels[action])}
+          fullLabel={`${t(taskLabels[action])} #${number}`}
+          disabled={offline}
+          onPress={() => onDecide?.({ id, action })}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  selected: { backgroundColor: colors.accentWash, paddingHorizontal: space.m },
+  link: { gap: space.xxs, paddingVertical: space.m },
+  state: { marginTop: space.xs },
+  decide: { paddingBottom: space.m },
+}));

@@ -1,0 +1,69 @@
+import type { Localized, Messages } from '@bike-repair/core/language';
+import type { Wait } from '@bike-repair/core/rules/waiting-for';
+import type { LaneName } from './lanes';
+
+export const laneTitles: Record<LaneName, Localized> = {
+  new: { en: 'New', da: 'Nye', de: 'Neu' },
+  fetch: { en: 'To fetch', da: 'Skal hentes', de: 'Abholen' },
+  quote: { en: 'To quote', da: 'Skal have tilbud', de: 'Angebot fällig' },
+  customer: { en: 'Waiting for the customer', da: 'Venter på kunden', de: 'Wartet auf Kundschaft' },
+  repair: { en: 'In repair', da: 'Under reparation', de: 'In Reparatur' },
+  return: { en: 'To return', da: 'Skal retur', de: 'Ausliefern' },
+};
+
+export const waitLabels: Record<Exclude<Wait, 'nothing'>, Localized> = {
+  acceptance: { en: 'Needs an answer', da: 'Mangler svar', de: 'Antwort fehlt' },
+  dropoff: { en: 'To be dropped off', da: 'Skal afleveres', de: 'Wird gebracht' },
+  pickup_time: { en: 'Needs a time', da: 'Mangler en tid', de: 'Termin fehlt' },
+  pickup: { en: 'Pickup planned', da: 'Afhentning planlagt', de: 'Abholung geplant' },
+  arrival: { en: 'On its way in', da: 'På vej ind', de: 'Auf dem Weg' },
+  quote: { en: 'Needs a quote', da: 'Mangler tilbud', de: 'Angebot fehlt' },
+  answer: { en: 'Quote sent', da: 'Tilbud sendt', de: 'Angebot gesendet' },
+  repair: { en: 'Not started', da: 'Ikke startet', de: 'Nicht begonnen' },
+  return_choice: { en: 'Choosing the return', da: 'Vælger returnering', de: 'Rückgabe offen' },
+  return_fee: { en: 'Return fee unpaid', da: 'Returgebyr mangler', de: 'Gebühr offen' },
+  release: { en: 'Get it ready', da: 'Skal gøres klar', de: 'Bereitstellen' },
+  return_time: { en: 'Needs a time', da: 'Mangler en tid', de: 'Termin fehlt' },
+  dispatch: { en: 'Delivery planned', da: 'Levering planlagt', de: 'Lieferung geplant' },
+  delivery: { en: 'Out for delivery', da: 'Ude til levering', de: 'In Zustellung' },
+  collection: { en: 'To be collected', da: 'Klar til afhentning', de: 'Abholbereit' },
+};
+
+export const messages = {
+  inbox: { en: 'Inbox', da: 'Indbakke', de: 'Eingang' },
+  search: { en: 'Search jobs', da: 'Søg i opgaver', de: 'Aufträge suchen' },
+  searchBy: {
+    en: 'Number, name, phone or bicycle',
+    da: 'Nummer, navn, telefon eller cykel',
+    de: 'Nummer, Name, Telefon, Rad',
+  },
+  openJobs: (count: number) => ({
+    en: count === 1 ? '1 open job' : `${count} open jobs`,
+    da: count === 1 ? '1 åben opgave' : `${count} åbne opgaver`,
+    de: count === 1 ? '1 offener Auftrag' : `${count} offene Aufträge`,
+  }),
+  needsNewQuote: { en: 'Replace the quote', da: 'Erstat tilbuddet', de: 'Angebot ersetzen' },
+  onTheStand: { en: 'On the stand', da: 'I gang', de: 'In Arbeit' },
+  minutes: (count: number) => ({ en: `${count} min`, da: `${count} min.`, de: `${count} Min.` }),
+  hours: (count: number) => ({ en: `${count} h`, da: `${count} t.`, de: `${count} Std.` }),
+  days: (count: number) => ({ en: `${count} days`, da: `${count} dage`, de: `${count} Tage` }),
+  noJobs: { en: 'No open jobs', da: 'Ingen åbne opgaver', de: 'Keine offenen Aufträge' },
+  noJobsText: {
+    en: 'New orders show here the moment that they are placed.',
+    da: 'Nye ordrer vises her, så snart de bliver bestilt.',
+    de: 'Neue Aufträge erscheinen hier, sobald sie gebucht werden.',
+  },
+  noMatch: {
+    en: 'No open job matches.',
+    da: 'Ingen åben opgave passer.',
+    de: 'Kein offener Auftrag passt.',
+  },
+  nothingHere: { en: 'Nothing waits here.', da: 'Intet venter her.', de: 'Hier wartet nichts.' },
+  finished: { en: 'Finished', da: 'Afsluttede', de: 'Abgeschlossen' },
+  showFinished: { en: 'Finished jobs', da: 'Afsluttede opgaver', de: 'Abgeschlossene Aufträge' },
+  noneFinished: {
+    en: 'No finished job found.',
+    da: 'Ingen afsluttede opgaver fundet.',
+    de: 'Kein abgeschlossener Auftrag gefunden.',
+  },
+} satisfies Messages;

@@ -1,0 +1,57 @@
+import { acceptAndSchedule } from '@bike-repair/core/contract/board';
+import { accept } from '@bike-repair/core/contract/order-actions';
+import type { Order } from '@bike-repair/core/contract/orders';
+import { sendCommand, useCommand } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { ErrorNotice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { messages } from './messages';
+import { ScheduleSheet } from './schedule-sheet';
+import { taskLabels } from './task-messages';
+import { Trips } from './trips';
+
+/** Shows what the workshop takes on, the return's distance included. A pickup gets its time at once. */
+export function AcceptSheet({ order, onClose }: { order: Order; onClose: () => void }) {
+  const { t } = useLanguage();
+  const acceptOnly = useCommand(accept, onClose);
+  const params = { id: order.id };
+  const sheet = { title: `#${order.number} ${order.bike.label}`, onClose };
+
+  if (order.handover === 'self_dropoff') {
+    return (
+      <ConfirmSheet
+        {...sheet}
+        text={order.fault}
+        confirmLabel={t(taskLabels.accept)}
+        onConfirm={() => sendCommand(accept, { params, body: {} })}
+      >
+        <Trips order={order} />
+      </ConfirmSheet>
+    );
+  }
+  const later = (
+    <>
+      <ErrorNotice error={acceptOnly.error} />
+      <Button
+        kind="quiet"
+        label={t(messages.acceptOnly)}
+        busy={acceptOnly.busy}
+        onPress={() => acceptOnly.run({ params, body: {} })}
+      />
+    </>
+  );
+  return (
+    <ScheduleSheet
+      {...sheet}
+      order={order}
+      submitLabel={t(messages.acceptAndSchedule)}
+      onSubmit={(body) => sendCommand(acceptAndSchedule, { params, body })}
+      otherWay={later}
+    >
+      <Text numberOfLines={3}>{order.fault}</Text>
+      <Trips order={order} />
+    </ScheduleSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import { bikeTypeNames } from '@bike-repair/core/messages/vocabulary';
+import { waitTexts } from '@bike-repair/core/messages/waits';
+import { misfitQuotes } from '@bike-repair/core/rules/quotes';
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UserRound from 'lucide-react-native/icons/user-round';
+import X from 'lucide-react-native/icons/x';
+import { StatusBadge, Timeline, useOrder } from '@/features/orders';
+import { useLanguage } from '@/platform/language';
+import { dial } from '@/platform/phone';
+import { IconButton } from '@/ui/button';
+import { Column, Panel } from '@/ui/layout';
+import { List, Row, Section } from '@/ui/list';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { JobActions } from './job-actions';
+import { messages } from './messages';
+import { Trips } from './trips';
+
+interface Props {
+  id: string;
+  /** Given where the job stands beside the list. */
+  onClose?: () => void;
+}
+
+export function JobDetail({ id, onClose }: Props) {
+  const { t } = useLanguage();
+  const query = useOrder(id);
+  const order = query.data;
+  const actions = (
+    <>
+      {order && (
+        <IconButton
+          icon={QrCode}
+          label={t(messages.tag)}
+          onPress={() => router.push(`/jobs/${id}/tag`)}
+        />
+      )}
+      {onClose && (
+        <IconButton icon={X} color="muted" label={t(messages.closeJob)} onPress={onClose} />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={order ? `#${order.number} ${order.bike.label}` : t(messages.job)}
+      subtitle={
+        order && [t(bikeTypeNames[order.bike.type]), order.bike.brand].filter(Boolean).join(' · ')
+      }
+      beside={Boolean(onClose)}
+      backTo={onClose ? undefined : '/inbox'}
+      actions={actions}
+      onRefresh={query.refresh}
+      footer={order && order.actions.length > 0 && <JobActions order={order} />}
+    >
+      <Loaded query={query}>{(loaded) => <Job order={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Job({ order }: { order: Order }) {
+  const { t } = useLanguage();
+  return (
+    <>
+      <Panel>
+        <StatusBadge order={order} />
+        <Text variant="heading" aria-live="polite">
+          {order.closeReason ?? order.cancelReason ?? t(waitTexts[order.waitingFor])}
+        </Text>
+        {misfitQuotes(order).length > 0 && <Notice tone="attention" text={t(messages.misfit)} />}
+      </Panel>
+      <Section title={t(messages.fault)}>
+        <Text selectable>{order.fault}</Text>
+      </Section>
+      <Column gap="none">
+        <Customer contact={order.contact} />
+      </Column>
+      <Section title={t(messages.transport)}>
+        <Trips order={order} />
+      </Section>
+      <Timeline order={order} />
+    </>
+  );
+}
+
+function Customer({ contact: { name, phone, email } }: Pick<Order, 'contact'>) {
+  const { t } = useLanguage();
+  return (
+    <List>
+      <Row
+        icon={UserRound}
+        title={name ?? t(messages.customer)}
+        subtitle={[phone, email].filter(Boolean).join('\n')}
+        trailing={
+          phone && (
+            <IconButton icon={Phone} label={t(messages.call(phone))} onPress={() => dial(phone)} />
+          )
+        }
+      />
+    </List>
+  );
+}

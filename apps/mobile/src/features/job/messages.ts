@@ -1,0 +1,83 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  job: { en: 'Job', da: 'Opgave', de: 'Auftrag' },
+  closeJob: { en: 'Close job', da: 'Luk opgaven', de: 'Ansicht schließen' },
+  tag: { en: 'Tag', da: 'Mærke', de: 'Anhänger' },
+  more: { en: 'More actions', da: 'Flere handlinger', de: 'Weitere Aktionen' },
+  callCustomer: { en: 'Call customer', da: 'Ring til kunden', de: 'Anrufen' },
+  call: (phone: string) => ({
+    en: `Call ${phone}`,
+    da: `Ring til ${phone}`,
+    de: `${phone} anrufen`,
+  }),
+  customer: { en: 'Customer', da: 'Kunde', de: 'Kundschaft' },
+  fault: { en: 'Fault', da: 'Fejl', de: 'Defekt' },
+  transport: { en: 'Transport', da: 'Transport', de: 'Transport' },
+  pickup: { en: 'Pickup', da: 'Afhentning', de: 'Abholung' },
+  bringsIt: { en: 'The customer brings it', da: 'Kunden afleverer selv', de: 'Wird gebracht' },
+  collectsIt: {
+    en: 'The customer collects it',
+    da: 'Kunden henter selv',
+    de: 'Wird selbst abgeholt',
+  },
+  outsideRadius: (radius: string) => ({
+    en: `Outside your ${radius} radius`,
+    da: `Uden for jeres radius på ${radius}`,
+    de: `Außerhalb eures Umkreises von ${radius}`,
+  }),
+  wish: (window: string) => ({
+    en: `Asked for ${window}`,
+    da: `Ønsker ${window}`,
+    de: `Wunschtermin: ${window}`,
+  }),
+  misfit: {
+    en: 'An open quote no longer fits the return. The customer cannot pay until you replace it.',
+    da: 'Et åbent tilbud passer ikke længere til returneringen. Kunden kan først betale, når du har erstattet det.',
+    de: 'Ein offenes Angebot passt nicht mehr zur Rückgabe. Es lässt sich erst bezahlen, wenn du es ersetzt.',
+  },
+  reason: { en: 'Reason', da: 'Begrundelse', de: 'Begründung' },
+  note: { en: 'Note', da: 'Note', de: 'Notiz' },
+  acceptAndSchedule: {
+    en: 'Accept and schedule',
+    da: 'Bekræft og planlæg',
+    de: 'Annehmen und einplanen',
+  },
+  acceptOnly: {
+    en: 'Accept, and set the time later',
+    da: 'Bekræft, og vælg tid senere',
+    de: 'Annehmen, Termin später',
+  },
+  day: { en: 'Day', da: 'Dag', de: 'Tag' },
+  today: { en: 'Today', da: 'I dag', de: 'Heute' },
+  tomorrow: { en: 'Tomorrow', da: 'I morgen', de: 'Morgen' },
+  laterDays: { en: 'Later days', da: 'Senere dage', de: 'Spätere Tage' },
+  time: { en: 'Time', da: 'Tidspunkt', de: 'Uhrzeit' },
+  now: { en: 'Now', da: 'Nu', de: 'Jetzt' },
+  otherTime: { en: 'Other time', da: 'Andet tidspunkt', de: 'Andere Zeit' },
+  from: { en: 'From', da: 'Fra', de: 'Von' },
+  until: { en: 'Until', da: 'Til', de: 'Bis' },
+  chooseTime: { en: 'Choose a time.', da: 'Vælg et tidspunkt.', de: 'Wähle eine Uhrzeit.' },
+  typeTime: {
+    en: 'Write both times, such as 9:30.',
+    da: 'Skriv begge klokkeslæt, fx 9.30.',
+    de: 'Gib beide Uhrzeiten an, etwa 9:30.',
+  },
+  driver: { en: 'Driver', da: 'Chauffør', de: 'Wer fährt' },
+  collectionCode: { en: 'Collection code', da: 'Afhentningskode', de: 'Abholcode' },
+  collectionCodeHint: {
+    en: 'The four digits that the customer’s app shows.',
+    da: 'De fire cifre, som kundens app viser.',
+    de: 'Die vier Ziffern aus der App der Kundschaft.',
+  },
+  noCode: {
+    en: 'The customer has no code',
+    da: 'Kunden har ingen kode',
+    de: 'Ohne Code übergeben',
+  },
+  noCodeHint: {
+    en: 'Say who took the bicycle, and how you knew them.',
+    da: 'Skriv, hvem der fik cyklen, og hvordan du kendte vedkommende.',
+    de: 'Notiere, wer das Fahrrad bekommen und sich wie ausgewiesen hat.',
+  },
+} satisfies Messages;

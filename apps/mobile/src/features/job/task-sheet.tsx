@@ -1,0 +1,95 @@
+import * as steps from '@bike-repair/core/contract/order-actions';
+import type { Order } from '@bike-repair/core/contract/orders';
+import { sendCommand } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { AcceptSheet } from './accept-sheet';
+import { HandOverSheet } from './hand-over-sheet';
+import { messages } from './messages';
+import { ReasonSheet } from './reason-sheet';
+import { ScheduleSheet } from './schedule-sheet';
+import { consequences } from './task-messages';
+import { endsTheJob, labelOf, type Task } from './tasks';
+
+const needingReason = {
+  reject: steps.reject,
+  cancel: steps.cancel,
+  close: steps.close,
+  'no-repair': steps.noRepair,
+  'fail-attempt': steps.failAttempt,
+};
+const needingYes = {
+  'switch-to-dropoff': steps.switchToDropoff,
+  'mark-ready': steps.markReady,
+  'pick-up': steps.pickUp,
+  dispatch: steps.dispatch,
+  deliver: steps.deliver,
+};
+const scheduling = {
+  'schedule-pickup': steps.schedulePickup,
+  'schedule-return': steps.scheduleReturn,
+};
+
+const isIn = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table =>
+  key in table;
+
+/** Asks for what a task needs, then carries it out. */
+export function TaskSheet({
+  order,
+  task,
+  onClose,
+}: {
+  order: Order;
+  task: Task;
+  onClose: () => void;
+}) {
+  const { t } = useLanguage();
+  const { action, quote } = task;
+  const sheet = { title: t(labelOf(task, order)), onClose };
+  const params = { id: (quote ?? order).id };
+
+  if (action === 'accept') return <AcceptSheet order={order} onClose={onClose} />;
+  if (action === 'hand-over') return <HandOverSheet {...sheet} order={order} />;
+  if (isIn(scheduling, action)) {
+    return (
+      <ScheduleSheet
+        {...sheet}
+        order={order}
+        onSubmit={(body) => sendCommand(scheduling[action], { params, body })}
+      />
+    );
+  }
+  if (isIn(needingYes, action)) {
+    return (
+      <ConfirmSheet
+        {...sheet}
+        text={t(consequences[action])}
+        confirmLabel={sheet.title}
+        onConfirm={() => sendCommand(needingYes[action], { params, body: {} })}
+      />
+    );
+  }
+  if (isIn(needingReason, action)) {
+    return (
+      <ReasonSheet
+        {...sheet}
+        text={t(consequences[action])}
+        label={t(messages.reason)}
+        danger={endsTheJob(task)}
+        onSubmit={(reason) => sendCommand(needingReason[action], { params, body: { reason } })}
+      />
+    );
+  }
+  if (action === 'note' || action === 'decline-quote') {
+    const endpoint = action === 'note' ? steps.addNote : steps.declineQuote;
+    return (
+      <ReasonSheet
+        {...sheet}
+        text={t(consequences[action])}
+        label={t(messages.note)}
+        onSubmit={(note) => sendCommand(endpoint, { params, body: { note } })}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,63 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import type { Quote } from '@bike-repair/core/contract/quotes';
+import type { Localized } from '@bike-repair/core/language';
+import { activeLeg, type Action } from '@bike-repair/core/rules/order';
+import { misfitQuotes, whyNotAnswerable } from '@bike-repair/core/rules/quotes';
+import type { Wait } from '@bike-repair/core/rules/waiting-for';
+import { taskLabels } from './task-messages';
+
+type OrderAction = Exclude<Action, 'pay' | 'decline-quote'>;
+
+/** Something that staff can do with a job, or with one of its quotes. */
+export type Task =
+  | { action: OrderAction; quote?: undefined }
+  | { action: 'replace-quote' | 'decline-quote'; quote: Quote };
+
+/** Listed last, and in red: they end the job. */
+export const endsTheJob = ({ action }: Task) => ['reject', 'cancel', 'close'].includes(action);
+
+function tasksOf(order: Order): Task[] {
+  const answerable = order.quotes.filter((quote) => !whyNotAnswerable(order, quote));
+  const tasks = order.actions.flatMap((action): Task[] => {
+    if (action === 'pay') return [];
+    if (action !== 'decline-quote') return [{ action }];
+    return answerable.flatMap((quote) => [
+      { action: 'replace-quote', quote },
+      { action, quote },
+    ]);
+  });
+  return [...tasks.filter((task) => !endsTheJob(task)), ...tasks.filter(endsTheJob)];
+}
+
+/** For each wait that the workshop can end, the step that ends it. */
+const nextSteps: Partial<Record<Wait, Action>> = {
+  acceptance: 'accept',
+  dropoff: 'receive',
+  pickup_time: 'schedule-pickup',
+  pickup: 'pick-up',
+  arrival: 'receive',
+  quote: 'send-quote',
+  repair: 'mark-ready',
+  release: 'mark-ready',
+  return_time: 'schedule-return',
+  dispatch: 'dispatch',
+  delivery: 'deliver',
+  collection: 'hand-over',
+};
+
+/** What the server allows now, split into the next step and the rest. */
+export function planFor(order: Order): { next: Task | undefined; others: Task[] } {
+  const tasks = tasksOf(order);
+  const [misfit] = misfitQuotes(order);
+  const next =
+    tasks.find(({ action, quote }) => action === 'replace-quote' && quote.id === misfit?.id) ??
+    tasks.find(({ action }) => action === 'start-repair') ??
+    tasks.find(({ action }) => action === nextSteps[order.waitingFor]);
+  return { next, others: tasks.filter((task) => task !== next) };
+}
+
+export function labelOf(task: Task, order: Order): Localized {
+  if (task.quote) return taskLabels[task.action](task.quote.number);
+  const schedules = task.action === 'schedule-pickup' || task.action === 'schedule-return';
+  return schedules && activeLeg(order) ? taskLabels.reschedule : taskLabels[task.action];
+}

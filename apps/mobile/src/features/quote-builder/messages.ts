@@ -1,0 +1,94 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  newQuote: { en: 'New quote', da: 'Nyt tilbud', de: 'Neues Angebot' },
+  replace: (number: number) => ({
+    en: `Replace quote ${number}`,
+    da: `Erstat tilbud ${number}`,
+    de: `Angebot ${number} ersetzen`,
+  }),
+  answeredMeanwhile: {
+    en: 'The quote that you were replacing is no longer open. This one would be sent as a further quote.',
+    da: 'Tilbuddet, du var ved at erstatte, er ikke længere åbent. Dette sendes som et ekstra tilbud.',
+    de: 'Das zu ersetzende Angebot ist nicht mehr offen. Dieses würde als weiteres Angebot gesendet.',
+  },
+  priceList: { en: 'Price list', da: 'Prisliste', de: 'Preisliste' },
+  searchPrices: {
+    en: 'Search the price list',
+    da: 'Søg i prislisten',
+    de: 'Preisliste durchsuchen',
+  },
+  noPriceMatches: { en: 'No price matches.', da: 'Ingen pris passer.', de: 'Kein Preis passt.' },
+  noPrices: {
+    en: 'With a price list, a line takes one tap. A manager sets it up under Workshop.',
+    da: 'Med en prisliste tager en linje ét tryk. En leder opretter den under Værksted.',
+    de: 'Mit einer Preisliste genügt ein Tipp pro Position. Die Leitung legt sie unter Werkstatt an.',
+  },
+  lines: { en: 'Lines', da: 'Linjer', de: 'Positionen' },
+  lineCount: (count: number) => ({
+    en: count === 1 ? '1 line' : `${count} lines`,
+    da: count === 1 ? '1 linje' : `${count} linjer`,
+    de: count === 1 ? '1 Position' : `${count} Positionen`,
+  }),
+  withDelivery: { en: 'and delivery', da: 'og levering', de: 'und Lieferung' },
+  addLine: { en: 'Type a line', da: 'Skriv en linje', de: 'Position eingeben' },
+  lineText: (number: number) => ({
+    en: `Line ${number}`,
+    da: `Linje ${number}`,
+    de: `Position ${number}`,
+  }),
+  lineAmount: (number: number) => ({
+    en: `Price of line ${number}`,
+    da: `Pris på linje ${number}`,
+    de: `Preis von Position ${number}`,
+  }),
+  removeLine: (number: number) => ({
+    en: `Remove line ${number}`,
+    da: `Fjern linje ${number}`,
+    de: `Position ${number} entfernen`,
+  }),
+  workOrPart: { en: 'Work or part', da: 'Arbejde eller del', de: 'Arbeit oder Teil' },
+  price: { en: 'Price', da: 'Pris', de: 'Preis' },
+  currency: { en: 'kr', da: 'kr.', de: 'DKK' },
+  invalidAmount: {
+    en: 'Write an amount above zero, such as 450 or 19.99.',
+    da: 'Skriv et beløb over nul, fx 450 eller 19,99.',
+    de: 'Gib einen Betrag über null an, etwa 450 oder 19,99.',
+  },
+  ambiguousAmount: {
+    en: 'Thousands or decimals? Write it as 1234 or as 1.23.',
+    da: 'Tusinder eller decimaler? Skriv det som 1234 eller 1,23.',
+    de: 'Tausender oder Dezimalstellen? Schreibe 1234 oder 1,23.',
+  },
+  includeDelivery: { en: 'Include delivery', da: 'Medtag levering', de: 'Lieferung berechnen' },
+  deliveryPrice: { en: 'Price of delivery', da: 'Pris for levering', de: 'Preis der Lieferung' },
+  relation: { en: 'Send it as', da: 'Send det som', de: 'Senden als' },
+  furtherWork: { en: 'Further work', da: 'Ekstra arbejde', de: 'Zusätzliche Arbeit' },
+  furtherWorkText: {
+    en: 'The customer can accept it as well as the others.',
+    da: 'Kunden kan acceptere det sammen med de andre.',
+    de: 'Lässt sich zusätzlich zu den anderen annehmen.',
+  },
+  alternativeTo: (number: number) => ({
+    en: `Alternative to quote ${number}`,
+    da: `Alternativ til tilbud ${number}`,
+    de: `Alternative zu Angebot ${number}`,
+  }),
+  alternativeText: (total: string) => ({
+    en: `The customer chooses between this and the one for ${total}.`,
+    da: `Kunden vælger mellem dette og det til ${total}`,
+    de: `Zur Wahl stehen dieses und das über ${total}.`,
+  }),
+  photos: { en: 'Photos', da: 'Billeder', de: 'Fotos' },
+  send: { en: 'Send quote', da: 'Send tilbud', de: 'Angebot senden' },
+  needsALine: {
+    en: 'Add at least one line.',
+    da: 'Tilføj mindst én linje.',
+    de: 'Füge mindestens eine Position hinzu.',
+  },
+  needsCorrecting: {
+    en: 'Correct the fields that are marked.',
+    da: 'Ret de markerede felter.',
+    de: 'Korrigiere die markierten Felder.',
+  },
+} satisfies Messages;

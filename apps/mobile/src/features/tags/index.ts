@@ -1,0 +1,3 @@
+export { scanTitle } from './messages';
+export { ScanSheet } from './scan-sheet';
+export { tagNumberIn } from './tag-link';

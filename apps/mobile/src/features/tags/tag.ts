@@ -1,0 +1,48 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import { formatsFor } from '@bike-repair/core/format';
+import type { Language } from '@bike-repair/core/language';
+import { returnMethodNames } from '@bike-repair/core/messages/events';
+import { create } from 'qrcode';
+import { tagLink } from './tag-link';
+
+const quietZone = 4;
+
+function qrCodeOf(text: string) {
+  const { size, data } = create(text, { errorCorrectionLevel: 'Q' }).modules;
+  const squares = Array.from(data, (dark, at) =>
+    dark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : '',
+  );
+  const side = size + 2 * quietZone;
+  return { viewBox: `${-quietZone} ${-quietZone} ${side} ${side}`, path: squares.join('') };
+}
+
+/** What a tag shows. It hangs where anyone can read it, so it has no phone number or address. */
+export const tagOf = (order: Order, language: Language) => ({
+  number: `#${order.number}`,
+  qrCode: qrCodeOf(tagLink(order.number)),
+  lines: [
+    order.bike.label,
+    order.contact.name,
+    `${returnMethodNames[order.returnMethod][language]} · ${formatsFor(language).day(order.createdAt)}`,
+    order.workshop.name,
+  ].filter((line) => line !== null),
+});
+export type Tag = ReturnType<typeof tagOf>;
+
+const asText = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+/** 56 mm wide, to fit a label printer's 62 mm roll as well as a sheet of paper. */
+export const tagPage = ({ number, qrCode, lines }: Tag) => `<!doctype html>
+<meta charset="utf-8">
+<title>${number}</title>
+<style>
+  @page { margin: 3mm }
+  body { width: 56mm; margin: 0; font: 10pt/1.3 sans-serif; text-align: center }
+  h1 { margin: 0; font-size: 30pt }
+  svg { width: 42mm }
+  p { margin: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  p:first-of-type { font-weight: bold }
+</style>
+<h1>${number}</h1>
+<svg viewBox="${qrCode.viewBox}"><path d="${qrCode.path}"/></svg>
+${lines.map((line) => `<p>${asText(line)}</p>`).join('')}`;
