@@ -2,7 +2,6 @@ import { availableParallelism } from 'node:os';
 import { forExport } from './build/expo.js';
 import { buildWebApp } from './build/web-app.js';
 import { setUpCheckout } from './setup/checkout.js';
-import { howToGetChromium, useChromium } from './setup/chromium.js';
 import { announce, fail, run } from './setup/run.js';
 
 const words = (command) => command.split(' ');
@@ -48,13 +47,11 @@ async function takeChecks() {
 
 const start = Date.now();
 await setUpCheckout();
-const hasChromium = await useChromium();
 await buildWebApp();
 await Promise.all(Array.from({ length: Math.min(availableParallelism(), 4) }, takeChecks));
 
 // These get the machine to themselves, since a starved browser misses its deadlines.
-if (hasChromium) await check('Browser tests', script('test:browser'), { stdio: 'inherit' });
-else failed.push(`Browser tests. ${howToGetChromium}`);
+await check('Browser tests', script('test:browser'), { stdio: 'inherit' });
 
 if (failed.length > 0) fail(`\nFailed: ${failed.join(', ')}`);
 console.log(`\nEverything passed in ${secondsSince(start)}.`);

@@ -1,6 +1,6 @@
-import { announce, isProgram, onPath, run } from './run.js';
+import { announce, fail, isProgram, onPath, run } from './run.js';
 
-export const howToGetChromium =
+const howToGetIt =
   'Chromium was not found and could not be installed. Install it (on Debian: sudo apt-get install chromium), or set CHROMIUM_PATH to Chrome or Chromium.';
 
 async function findChromium() {
@@ -25,9 +25,8 @@ async function installChromium() {
   return findChromium();
 }
 
-/** Tells Playwright where the browser is, through CHROMIUM_PATH. False if there is none. */
+/** Tells Playwright where the browser is, through CHROMIUM_PATH. */
 export async function useChromium() {
-  const path = process.env.CHROMIUM_PATH || (await findChromium()) || (await installChromium());
-  if (path) process.env.CHROMIUM_PATH = path;
-  return Boolean(path);
+  process.env.CHROMIUM_PATH ||=
+    (await findChromium()) ?? (await installChromium()) ?? fail(howToGetIt);
 }

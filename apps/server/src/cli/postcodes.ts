@@ -19,7 +19,7 @@ async function importFile(file: string, options: DataOption) {
   if (skipped.abroad > 0) console.log(`Rows of other countries left out: ${skipped.abroad}`);
 }
 
-export const postcodes = new Command('postcodes').description('Looks after the postal codes.');
+export const postcodes = new Command('postcodes').description('import postal codes');
 
 postcodes
   .command('import')

@@ -73,11 +73,11 @@ export async function startWorker(services: Services, jobs: readonly Job<never>[
   const stopped = Promise.withResolvers<'stopped'>();
 
   async function keepWorking(runner: Runner | undefined): Promise<void> {
-    const ended = (runner?.promise ?? Promise.resolve()).then(() => sleep(1000));
-    if ((await Promise.race([ended, stopped.promise])) === 'stopped') {
+    if ((await Promise.race([stopped.promise, runner?.promise])) === 'stopped') {
       return runner?.stop().catch(() => undefined);
     }
     services.log.warn('The worker gave up, and starts again');
+    await sleep(1000);
     return keepWorking(await start().catch(() => undefined));
   }
 

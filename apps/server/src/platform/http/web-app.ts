@@ -7,6 +7,11 @@ import { paths } from '../paths.ts';
 const notAPage = /^\/(api|postcodes|_expo|assets)\//;
 const namedByContent = /[.-][0-9a-f]{32}[.@][^/]+$/;
 
+function cachingOf(path: string): string {
+  if (namedByContent.test(path)) return 'public, max-age=31536000, immutable';
+  return /\.(woff2|png|ico)$/.test(path) ? 'public, max-age=86400' : 'no-cache';
+}
+
 /** Serves the built app. Any other path is one of its screens, and gets its page. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, {
@@ -16,10 +21,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     // npm gives every packed file one date, so size and date cannot tell two releases apart.
     etag: false,
     lastModified: false,
-    setHeaders(reply, path) {
-      const forever = 'public, max-age=31536000, immutable';
-      void reply.header('cache-control', namedByContent.test(path) ? forever : 'no-cache');
-    },
+    setHeaders: (reply, path) => void reply.header('cache-control', cachingOf(path)),
   });
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
