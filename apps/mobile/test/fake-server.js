@@ -24,7 +24,7 @@ export function fakeServer(answers) {
       : notFound;
     const refused = result?.code && result?.detail;
     const status = refused ? result.status : result === undefined ? 204 : 200;
-    return { ok: !refused, status, json: async () => result };
+    return { ok: !refused, status, json: async () => result, arrayBuffer: async () => result };
   };
   return { requests, sentTo: (endpoint) => requests.filter((each) => each.endpoint === endpoint) };
 }

@@ -25,6 +25,8 @@ function createFormats(language: Language) {
   const whole = numbers({ maximumFractionDigits: 0 });
   const tenths = numbers({ maximumFractionDigits: 1 });
   const hundredths = numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  const date = times({ day: 'numeric', month: 'long', year: 'numeric' });
+  const dayOfMonth = times({ day: 'numeric', month: 'long' });
   const day = times({ weekday: 'short', day: 'numeric', month: 'short' });
   const time = times({ hour: '2-digit', minute: '2-digit' });
   const hours = ({ start, end }: TimeSpan) => `${time(start)}–${time(end)}`;
@@ -36,7 +38,15 @@ function createFormats(language: Language) {
     money: (ore: number) => kroner((ore % 100 === 0 ? whole : hundredths)(ore / 100)),
     exactMoney: (ore: number) => kroner(hundredths(ore / 100)),
     distance: (km: number) => `${(km < 100 ? tenths : whole)(km)}\u00a0km`,
-    date: times({ day: 'numeric', month: 'long', year: 'numeric' }),
+    date,
+    month: times({ month: 'long', year: 'numeric' }),
+    shortMonth: times({ month: 'short', year: 'numeric' }),
+    shortDate: times({ day: 'numeric', month: 'short' }),
+    dates: (from: string, to: string) =>
+      from === to
+        ? date(to)
+        : `${(from.slice(0, 4) === to.slice(0, 4) ? dayOfMonth : date)(from)} – ${date(to)}`,
+    percent: numbers({ style: 'percent' }),
     day,
     time,
     dayAndTime: (at: Time) => `${day(at)}, ${time(at)}`,

@@ -1,4 +1,4 @@
-import type { Messages } from '@bike-repair/core/language';
+import type { Localized, Messages } from '@bike-repair/core/language';
 
 /** Words that many screens share. */
 export const common = {
@@ -12,6 +12,8 @@ export const common = {
   retry: { en: 'Try again', da: 'Prøv igen', de: 'Erneut versuchen' },
   loading: { en: 'Loading', da: 'Indlæser', de: 'Wird geladen' },
   showMore: { en: 'Show more', da: 'Vis flere', de: 'Mehr anzeigen' },
+  previousMonth: { en: 'Previous month', da: 'Forrige måned', de: 'Voriger Monat' },
+  nextMonth: { en: 'Next month', da: 'Næste måned', de: 'Nächster Monat' },
   optional: (label: string) => ({
     en: `${label} (optional)`,
     da: `${label} (valgfrit)`,
@@ -23,3 +25,13 @@ export const common = {
     de: 'Du bist offline. Dafür brauchst du eine Verbindung.',
   },
 } satisfies Messages;
+
+export const weekdayNames: Localized[] = [
+  { en: 'Monday', da: 'Mandag', de: 'Montag' },
+  { en: 'Tuesday', da: 'Tirsdag', de: 'Dienstag' },
+  { en: 'Wednesday', da: 'Onsdag', de: 'Mittwoch' },
+  { en: 'Thursday', da: 'Torsdag', de: 'Donnerstag' },
+  { en: 'Friday', da: 'Fredag', de: 'Freitag' },
+  { en: 'Saturday', da: 'Lørdag', de: 'Samstag' },
+  { en: 'Sunday', da: 'Søndag', de: 'Sonntag' },
+];

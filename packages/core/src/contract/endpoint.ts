@@ -46,7 +46,9 @@ export type Parsed<E extends Endpoint> = {
 
 export type Answer<E extends Endpoint> = E extends { response: infer S extends v.GenericSchema }
   ? v.InferOutput<S>
-  : unknown;
+  : E extends { download: string }
+    ? Uint8Array<ArrayBuffer>
+    : unknown;
 
 type Scalar = string | number | boolean;
 export interface UrlParts {

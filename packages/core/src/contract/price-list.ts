@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { limits } from '../limits.ts';
 import { settingMessages } from '../messages/workshop-settings.ts';
+import { staffRoles } from '../rules/roles.ts';
 import { endpoint } from './endpoint.ts';
 import { byId, optionalText, ore, pageOf } from './fields.ts';
 import { say } from './validation.ts';
@@ -43,7 +44,7 @@ export const listOwnPrices = endpoint({
   method: 'GET',
   path: '/api/workshop/prices',
   summary: 'The price list as it was written, with null for a missing name',
-  access: ['manager'],
+  access: staffRoles,
   response: pageOf(writtenPrice),
 });
 

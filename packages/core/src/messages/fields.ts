@@ -37,6 +37,21 @@ export const fieldMessages = {
     da: 'Brug et helt tal.',
     de: 'Gib eine ganze Zahl an.',
   },
+  number: {
+    en: 'Write a number, such as 7 or 7.5.',
+    da: 'Skriv et tal, fx 7 eller 7,5.',
+    de: 'Gib eine Zahl ein, etwa 7 oder 7,5.',
+  },
+  amount: {
+    en: 'Write an amount above zero, such as 450 or 19.99.',
+    da: 'Skriv et beløb over nul, fx 450 eller 19,99.',
+    de: 'Gib einen Betrag über null an, etwa 450 oder 19,99.',
+  },
+  ambiguousAmount: {
+    en: 'Thousands or decimals? Write it as 1234 or as 1.23.',
+    da: 'Tusinder eller decimaler? Skriv det som 1234 eller 1,23.',
+    de: 'Tausender oder Dezimalstellen? Schreibe 1234 oder 1,23.',
+  },
   unprintable: {
     en: 'Remove the characters that cannot be shown.',
     da: 'Fjern de tegn, der ikke kan vises.',

@@ -12,11 +12,6 @@ export const settingMessages = {
     da: 'Skriv navnet på mindst ét sprog.',
     de: 'Gib die Bezeichnung in mindestens einer Sprache an.',
   },
-  number: {
-    en: 'Write a number, such as 7 or 7.5.',
-    da: 'Skriv et tal, fx 7 eller 7,5.',
-    de: 'Gib eine Zahl ein, etwa 7 oder 7,5.',
-  },
   periodTooLong: (days: number) => ({
     en: `Choose a period of at most ${days} days.`,
     da: `Vælg en periode på højst ${days} dage.`,

@@ -4,6 +4,7 @@ import { waitsForCustomer } from '@bike-repair/core/rules/waiting-for';
 import { router } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import Plus from 'lucide-react-native/icons/plus';
+import { Invitations } from '@/features/team';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Badge, Emblem } from '@/ui/badge';
@@ -32,6 +33,7 @@ export function OrdersScreen() {
         />
       }
     >
+      <Invitations />
       <PagedList
         endpoint={listOrders}
         input={{}}

@@ -20,11 +20,13 @@ export function authHeaders(): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-async function exchange(url: string, init: RequestInit, timeoutMs: number) {
+async function exchange(url: string, init: RequestInit, timeoutMs: number, isFile: boolean) {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), timeoutMs);
   try {
     const response = await fetch(serverUrl + url, { ...init, signal: timeout.signal });
+    if (isFile && response.ok)
+      return { ok: true, body: new Uint8Array(await response.arrayBuffer()) };
     // A proxy's error page or a hotspot's sign-in page is no JSON, and counts as no answer.
     const body: unknown = response.status === 204 ? undefined : await response.json();
     setOnline(response.status !== 503);
@@ -45,7 +47,7 @@ export async function call<E extends Endpoint>(
 ): Promise<Answer<E>> {
   const { body, ...parts } = input as UrlParts & { body?: unknown };
   const { token } = useSession.getState();
-  const { method, upload } = endpoint;
+  const { method, upload, download } = endpoint;
   const answer = await exchange(
     urlOf(endpoint, parts),
     {
@@ -61,8 +63,10 @@ export async function call<E extends Endpoint>(
       body: upload ? (body as BodyInit) : JSON.stringify(body),
     },
     upload ? 90_000 : 20_000,
+    Boolean(download),
   );
-  if (answer.ok) return (endpoint.response && v.parse(endpoint.response, answer.body)) as Answer<E>;
+  if (answer.ok)
+    return (endpoint.response ? v.parse(endpoint.response, answer.body) : answer.body) as Answer<E>;
 
   const problem = v.parse(problemBody, answer.body);
   if (problem.code === 'signed_out' && useSession.getState().token === token) await expireSession();

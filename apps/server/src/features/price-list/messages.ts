@@ -29,14 +29,4 @@ export const priceTexts = {
     da: 'Det ligner en sum af de andre rækker. Fjern rækken.',
     de: 'Das sieht nach der Summe der anderen Zeilen aus. Entferne die Zeile.',
   },
-  invalid: (typed: string) => ({
-    en: `“${typed}” is not an amount from 0.01 to 100,000 kr. Write it as 450 or 449.95.`,
-    da: `“${typed}” er ikke et beløb fra 0,01 til 100.000 kr. Skriv det som 450 eller 449,95.`,
-    de: `„${typed}“ ist kein Betrag von 0,01 bis 100.000 DKK. Schreibe ihn wie 450 oder 449,95.`,
-  }),
-  ambiguous: (typed: string) => ({
-    en: `“${typed}” can be read in two ways. Leave out the thousands mark, or write two decimals.`,
-    da: `“${typed}” kan læses på to måder. Udelad tusindtalstegnet, eller skriv to decimaler.`,
-    de: `„${typed}“ ist mehrdeutig. Lass das Tausenderzeichen weg oder schreibe zwei Nachkommastellen.`,
-  }),
 } satisfies Messages;

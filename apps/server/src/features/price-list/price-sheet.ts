@@ -1,10 +1,9 @@
 import { priceName } from '@bike-repair/core/contract/price-list';
+import { amountText } from '@bike-repair/core/contract/typed-numbers';
 import type { Language } from '@bike-repair/core/language';
 import { limits } from '@bike-repair/core/limits';
-import { fieldMessages } from '@bike-repair/core/messages/fields';
 import { settingMessages } from '@bike-repair/core/messages/workshop-settings';
-import { parseAmount } from '@bike-repair/core/rules/money';
-import { readSheet, type Faults, type SheetRow } from '#platform/spreadsheet/index.ts';
+import { readSheet, type Faults } from '#platform/spreadsheet/index.ts';
 import { nameTitles, priceTexts } from './messages.ts';
 
 const columns = {
@@ -19,22 +18,12 @@ type Column = keyof typeof columns;
 
 const sumName = /^(?:total|sum|summe|gesamt|i alt):?$/i;
 
-/** The rows that have no fault of their own. */
+/** The rows that have a price. Every fault is noted. */
 export function readPriceSheet(bytes: Uint8Array, faults: Faults) {
   const layout = { columns, required: ['price'] as const, maxRows: limits.pricesPerWorkshop };
   const { rows, has, titleOf, decimalComma } = readSheet(bytes, layout, faults);
 
-  function amountIn({ row, cells: { price: typed } }: SheetRow<Column>) {
-    const place = { row, column: titleOf('price') };
-    if (!typed) {
-      faults.add(place, fieldMessages.required);
-      return undefined;
-    }
-    const amount = parseAmount(typed, decimalComma ? 'da' : 'en');
-    if (typeof amount === 'number' && amount >= 1 && amount <= limits.amountOre) return amount;
-    faults.add(place, priceTexts[amount === 'ambiguous' ? amount : 'invalid'](typed.slice(0, 30)));
-    return undefined;
-  }
+  const amount = amountText(decimalComma ? 'da' : 'en');
 
   return rows.flatMap(({ row, cells }) => {
     const columnOf = (language: Language): Column =>
@@ -46,7 +35,7 @@ export function readPriceSheet(bytes: Uint8Array, faults: Faults) {
       faults.parse(placeOf(language), priceName, cells[columnOf(language)]);
 
     const [da, en, de] = [nameIn('da'), nameIn('en'), nameIn('de')];
-    const amountOre = amountIn({ row, cells });
+    const amountOre = faults.parse({ row, column: titleOf('price') }, amount, cells.price);
     if (da === null && en === null && de === null) {
       faults.add(placeOf(faults.language), settingMessages.oneName);
     }

@@ -5,7 +5,7 @@ import { skills, type Skill } from '@bike-repair/core/contract/workshops';
 import { countries } from '@bike-repair/core/countries';
 import type { Localized } from '@bike-repair/core/language';
 import { bikeTypeNames, countryNames, skillNames } from '@bike-repair/core/messages/vocabulary';
-import { decimalText } from '@bike-repair/core/rules/decimals';
+import { decimalText } from '@bike-repair/core/contract/typed-numbers';
 import * as v from 'valibot';
 import { looseKey } from '#platform/spreadsheet/index.ts';
 import { importFaults } from './messages.ts';

@@ -1,0 +1,1 @@
+export { PriceListScreen as default } from '@/features/price-list/price-list-screen';

@@ -1,0 +1,82 @@
+import { exportBookkeeping, getFigures, type Figures } from '@bike-repair/core/contract/figures';
+import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { call } from '@/platform/api/client';
+import { useApi } from '@/platform/api/use-api';
+import { useTask } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { saveSpreadsheet } from '@/platform/spreadsheets';
+import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
+import { Column } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { useIsDesk } from '@/ui/theme';
+import { MeasurePanel } from './measure-panel';
+import { messages } from './messages';
+import { PeriodPicker } from './period-picker';
+import { periodAround } from './periods';
+
+export function FiguresScreen() {
+  const { t } = useLanguage();
+  const desk = useIsDesk();
+  const [period, setPeriod] = useState(() =>
+    periodAround(toWorkshopTime(new Date()).date, 'month'),
+  );
+  const { from, to } = period;
+  const query = useApi(getFigures, { query: { from, to } });
+  const download = useTask(async () => {
+    const bytes = await call(exportBookkeeping, { query: { from, to } });
+    await saveSpreadsheet(`${t(messages.bookkeeping)} ${from} ${to}`, bytes);
+  });
+  const footer = (
+    <>
+      <ErrorNotice error={download.error} />
+      <Button
+        compact={desk}
+        icon={Download}
+        label={t(messages.exportBookkeeping)}
+        busy={download.busy}
+        onPress={download.run}
+      />
+    </>
+  );
+  return (
+    <Screen
+      wide
+      title={t(messages.figures)}
+      backTo="/workshop"
+      onRefresh={query.refresh}
+      footer={footer}
+    >
+      <Column>
+        <PeriodPicker period={period} onChange={setPeriod} />
+        <Loaded query={query}>{(figures) => <Panels figures={figures} />}</Loaded>
+      </Column>
+    </Screen>
+  );
+}
+
+function Panels({ figures }: { figures: Figures }) {
+  const { t } = useLanguage();
+  const { takingsOre, jobs, ...rest } = figures.total;
+  if (takingsOre === 0 && jobs === 0 && Object.values(rest).every((value) => value === null)) {
+    return <EmptyState icon={ChartColumn} title={t(messages.nothing)} />;
+  }
+  return (
+    <>
+      <MeasurePanel figures={figures} measure="takingsOre" />
+      <Columns gap="m">
+        <MeasurePanel figures={figures} measure="jobs" />
+        <MeasurePanel figures={figures} measure="acceptedShare" />
+      </Columns>
+      <Columns gap="m">
+        <MeasurePanel figures={figures} measure="minutesToQuote" />
+        <MeasurePanel figures={figures} measure="turnaroundMinutes" />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Figures, Measures } from '@bike-repair/core/contract/figures';
+import { useLanguage } from '@/platform/language';
+import { Column, Panel } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { BarChart } from './bar-chart';
+import { measureTexts, messages } from './messages';
+
+function useWriters(): Record<keyof Measures, (value: number) => string> {
+  const { t, formats } = useLanguage();
+  function duration(minutes: number) {
+    if (minutes < 90) return t(messages.minutes(formats.number(minutes)));
+    if (minutes < 48 * 60) return t(messages.hours(formats.number(minutes / 60)));
+    return t(messages.wholeDays(formats.number(minutes / (24 * 60))));
+  }
+  return {
+    takingsOre: formats.money,
+    jobs: formats.number,
+    acceptedShare: formats.percent,
+    minutesToQuote: duration,
+    turnaroundMinutes: duration,
+  };
+}
+
+export function MeasurePanel({ figures, measure }: { figures: Figures; measure: keyof Measures }) {
+  const { t, formats } = useLanguage();
+  const write = useWriters()[measure];
+  const { title, meaning } = measureTexts[measure];
+  const total = figures.total[measure];
+  const labelOf = {
+    day: formats.shortDate,
+    week: (from: string) => t(messages.weekFrom(formats.shortDate(from))),
+    month: formats.shortMonth,
+  }[figures.step];
+  const bars = figures.series.map((each) => ({ label: labelOf(each.from), value: each[measure] }));
+
+  return (
+    <Panel role="group" aria-label={t(title)}>
+      <Column gap="none">
+        <Text variant="label" level={2}>
+          {t(title)}
+        </Text>
+        <Text variant="display">{total === null ? '–' : write(total)}</Text>
+        <Text variant="small" color="muted">
+          {t(meaning)}
+        </Text>
+      </Column>
+      {bars.length > 1 && bars.some(({ value }) => value) && (
+        <BarChart
+          key={bars[0]?.label}
+          bars={bars}
+          write={write}
+          height={measure === 'takingsOre' ? 140 : 72}
+        />
+      )}
+    </Panel>
+  );
+}

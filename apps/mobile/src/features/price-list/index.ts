@@ -1,0 +1,1 @@
+export { WorkshopPrices } from './workshop-prices';

@@ -1,0 +1,96 @@
+import {
+  addPrice,
+  changePrice,
+  deletePrice,
+  priceInput,
+  type WrittenPrice,
+} from '@bike-repair/core/contract/price-list';
+import { amountText, writeDecimal } from '@bike-repair/core/contract/typed-numbers';
+import { inEveryLanguage, languages } from '@bike-repair/core/language';
+import { completeNames } from '@bike-repair/core/rules/price-names';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import * as v from 'valibot';
+import { sendCommand } from '@/platform/api/use-command';
+import { useForm } from '@/platform/form';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { FormField } from '@/ui/form-field';
+import { FormSheet } from '@/ui/form-sheet';
+import { common } from '@/ui/messages';
+import { FieldNote } from '@/ui/text-field';
+import { messages, nameLabels } from './messages';
+
+interface Props {
+  /** Left out for a new line. */
+  price: WrittenPrice | undefined;
+  onClose: () => void;
+}
+
+const kroner = (ore: number) => (ore / 100).toFixed(ore % 100 === 0 ? 0 : 2);
+
+export function PriceSheet({ price, onClose }: Props) {
+  const { t, language } = useLanguage();
+  const [deleting, setDeleting] = useState(false);
+  const form = useForm(
+    v.object({ ...priceInput.entries, amountOre: amountText(language) }),
+    {
+      names: inEveryLanguage((each) => price?.names[each] ?? ''),
+      amountOre: price ? writeDecimal(kroner(price.amountOre), language) : '',
+    },
+    async (body) => {
+      if (price) await sendCommand(changePrice, { params: { id: price.id }, body });
+      else await sendCommand(addPrice, { body });
+      onClose();
+    },
+  );
+  const { errors } = useFormState({ control: form.control });
+
+  if (price && deleting) {
+    return (
+      <ConfirmSheet
+        danger
+        title={t(completeNames(price.names))}
+        text={t(messages.deleteText)}
+        confirmLabel={t(common.delete)}
+        onConfirm={() => sendCommand(deletePrice, { params: { id: price.id } })}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <FormSheet
+      title={t(price ? messages.change : messages.add)}
+      form={form}
+      submitLabel={t(common.save)}
+      onClose={onClose}
+    >
+      <FormField form={form} name={`names.${language}`} label={t(nameLabels[language])} />
+      <FormField
+        form={form}
+        name="amountOre"
+        label={t(messages.price)}
+        unit="DKK"
+        inputMode="decimal"
+      />
+      {languages
+        .filter((other) => other !== language)
+        .map((other) => (
+          <FormField
+            key={other}
+            form={form}
+            name={`names.${other}`}
+            label={t(common.optional(t(nameLabels[other])))}
+          />
+        ))}
+      <FieldNote
+        hint={t(messages.translations)}
+        error={errors.names?.message ?? errors.names?.root?.message}
+      />
+      {price && (
+        <Button compact kind="danger" label={t(common.delete)} onPress={() => setDeleting(true)} />
+      )}
+    </FormSheet>
+  );
+}

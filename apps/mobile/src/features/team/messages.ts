@@ -1,0 +1,86 @@
+import type { TeamRole } from '@bike-repair/core/contract/team';
+import type { Localized, Messages } from '@bike-repair/core/language';
+
+export const roleTexts: Record<TeamRole, Localized> = {
+  driver: {
+    en: 'Sees only their own pickups and deliveries.',
+    da: 'Ser kun sine egne afhentninger og leveringer.',
+    de: 'Sieht nur die eigenen Abholungen und Lieferungen.',
+  },
+  staff: {
+    en: 'Handles every job, sends quotes, and can drive too.',
+    da: 'Håndterer alle opgaver, sender tilbud og kan også køre.',
+    de: 'Bearbeitet alle Aufträge, sendet Angebote und kann auch fahren.',
+  },
+  manager: {
+    en: 'Also changes settings, prices and the team, refunds and exports.',
+    da: 'Kan desuden ændre indstillinger, priser og hold, refundere og eksportere.',
+    de: 'Ändert außerdem Einstellungen, Preise und Team, erstattet und exportiert.',
+  },
+};
+
+export const messages = {
+  team: { en: 'Team', da: 'Holdet', de: 'Team' },
+  you: (name: string) => ({ en: `${name} (you)`, da: `${name} (dig)`, de: `${name} (du)` }),
+  role: { en: 'Role', da: 'Rolle', de: 'Rolle' },
+  invite: { en: 'Invite someone', da: 'Inviter en kollega', de: 'Jemanden einladen' },
+  email: { en: 'E-mail address', da: 'E-mailadresse', de: 'E-Mail-Adresse' },
+  inviteHint: {
+    en: 'They join the team once they accept.',
+    da: 'Personen kommer med på holdet efter at have sagt ja.',
+    de: 'Die Person gehört zum Team, sobald sie annimmt.',
+  },
+  send: { en: 'Send invitation', da: 'Send invitation', de: 'Einladung senden' },
+  invited: { en: 'Invited', da: 'Inviteret', de: 'Eingeladen' },
+  until: (date: string) => ({
+    en: `open until ${date}`,
+    da: `gælder til ${date}`,
+    de: `gültig bis ${date}`,
+  }),
+  withdraw: (email: string) => ({
+    en: `Withdraw the invitation to ${email}`,
+    da: `Træk invitationen til ${email} tilbage`,
+    de: `Einladung an ${email} zurückziehen`,
+  }),
+  remove: { en: 'Remove from the team', da: 'Fjern fra holdet', de: 'Aus dem Team entfernen' },
+  removeText: (name: string) => ({
+    en: `${name} loses access to the workshop at once.`,
+    da: `${name} mister straks adgangen til værkstedet.`,
+    de: `${name} verliert sofort den Zugang zur Werkstatt.`,
+  }),
+  leave: { en: 'Leave the workshop', da: 'Forlad værkstedet', de: 'Werkstatt verlassen' },
+  leaveText: {
+    en: 'You lose access at once, and need a new invitation to come back.',
+    da: 'Du mister straks adgangen og skal have en ny invitation for at komme tilbage.',
+    de: 'Du verlierst sofort den Zugang und brauchst für die Rückkehr eine neue Einladung.',
+  },
+  successor: (count: number) => ({
+    en: `Who takes over the ${count === 1 ? 'planned trip' : `${count} planned trips`}?`,
+    da: `Hvem overtager ${count === 1 ? 'den planlagte tur' : `de ${count} planlagte ture`}?`,
+    de: `Wer übernimmt die ${count === 1 ? 'geplante Fahrt' : `${count} geplanten Fahrten`}?`,
+  }),
+  invitedBy: (workshop: string) => ({
+    en: `${workshop} invites you to its team`,
+    da: `${workshop} inviterer dig med på holdet`,
+    de: `${workshop} lädt dich ins Team ein`,
+  }),
+  yourRole: (role: Localized) => ({
+    en: `Your role: ${role.en}`,
+    da: `Din rolle: ${role.da}`,
+    de: `Deine Rolle: ${role.de}`,
+  }),
+  accept: { en: 'Accept', da: 'Accepter', de: 'Annehmen' },
+  decline: { en: 'Decline', da: 'Afslå', de: 'Ablehnen' },
+  join: { en: 'Join the team', da: 'Kom med på holdet', de: 'Dem Team beitreten' },
+  joinText: {
+    en: 'This account will show the workshop’s jobs instead of your own bookings, for as long as you are on the team.',
+    da: 'Så længe du er på holdet, viser kontoen værkstedets opgaver i stedet for dine egne bestillinger.',
+    de: 'Solange du im Team bist, zeigt dieses Konto die Aufträge der Werkstatt statt deiner eigenen Buchungen.',
+  },
+  name: { en: 'Your name', da: 'Dit navn', de: 'Dein Name' },
+  nameHint: {
+    en: 'Colleagues and customers see it.',
+    da: 'Kolleger og kunder kan se det.',
+    de: 'Team und Kunden sehen ihn.',
+  },
+} satisfies Messages;

@@ -1,0 +1,100 @@
+import type { WorkshopSettings } from '@bike-repair/core/contract/workshop-settings';
+import { addressText } from '@bike-repair/core/format';
+import { skillNames } from '@bike-repair/core/messages/vocabulary';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ComponentType } from 'react';
+import { useLanguage } from '@/platform/language';
+import { useRole } from '@/platform/session';
+import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { List, Row, Section } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { messages as pages } from '../messages';
+import { useSettings, type EditorProps } from '../use-settings';
+import { messages } from './messages';
+import { PositionEditor } from './position-editor';
+import { AddressEditor, ContactEditor, SkillsEditor } from './shop-editors';
+import { InsuranceEditor, PickupsEditor, VatEditor } from './terms-editors';
+
+const editors: Partial<Record<string, ComponentType<EditorProps>>> = {
+  contact: ContactEditor,
+  address: AddressEditor,
+  position: PositionEditor,
+  skills: SkillsEditor,
+  pickups: PickupsEditor,
+  insurance: InsuranceEditor,
+  vatNumber: VatEditor,
+};
+
+export function DetailsScreen() {
+  const { t } = useLanguage();
+  const query = useSettings();
+  return (
+    <Screen title={t(pages.details)} backTo="/workshop" onRefresh={query.refresh}>
+      <Loaded query={query}>{(settings) => <Details settings={settings} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Details({ settings }: { settings: WorkshopSettings }) {
+  const { t, formats } = useLanguage();
+  const manages = useRole() === 'manager';
+  const [editing, setEditing] = useState(useLocalSearchParams<{ edit?: string }>().edit);
+  const Editor = manages
+    ? Object.entries(editors).find(([name]) => name === editing)?.[1]
+    : undefined;
+  const { insurance, vatNumber, lat, lng } = settings;
+
+  const row = (editor: string, title: string, values: string[] | null, separator = ' · ') => (
+    <Row
+      role="button"
+      title={title}
+      subtitle={values?.join(separator)}
+      trailing={manages && <Icon glyph={Pencil} color="muted" size={18} />}
+      onPress={manages ? () => setEditing(editor) : undefined}
+    >
+      {!values?.length && <Badge tone="attention" label={t(messages.missing)} />}
+    </Row>
+  );
+
+  return (
+    <>
+      <Section title={t(messages.shop)}>
+        <List>
+          {row('contact', t(messages.contact), [settings.name, settings.phone])}
+          {row('address', t(messages.address), [
+            addressText({ ...settings, line: settings.address }),
+          ])}
+          {row('position', t(messages.position), [lat.toFixed(4), lng.toFixed(4)], ', ')}
+          {row(
+            'skills',
+            t(messages.skills),
+            settings.skills.map((skill) => t(skillNames[skill])),
+            ', ',
+          )}
+        </List>
+      </Section>
+      <Section title={t(messages.transport)}>
+        <List>
+          {row('pickups', t(messages.pickups), [
+            formats.distance(settings.pickupRadiusKm),
+            t(messages.atMost(settings.pickupsPerWindow)),
+          ])}
+          {row('insurance', t(messages.insurance), insurance && Object.values(insurance))}
+        </List>
+      </Section>
+      <Section title={t(messages.money)}>
+        <List>
+          {row(
+            'vatNumber',
+            t(messages.vat),
+            vatNumber ? [vatNumber, `${formats.number(settings.vatPercent)}\u00a0%`] : null,
+          )}
+        </List>
+      </Section>
+      {Editor && <Editor settings={settings} onClose={() => setEditing(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  shop: { en: 'The shop', da: 'Butikken', de: 'Der Laden' },
+  contact: { en: 'Name and phone', da: 'Navn og telefon', de: 'Name und Telefon' },
+  name: { en: 'Name', da: 'Navn', de: 'Name' },
+  phone: { en: 'Phone', da: 'Telefon', de: 'Telefon' },
+  address: { en: 'Address', da: 'Adresse', de: 'Adresse' },
+  street: { en: 'Street and number', da: 'Vej og husnummer', de: 'Straße und Hausnummer' },
+  postalCode: { en: 'Postal code', da: 'Postnummer', de: 'Postleitzahl' },
+  addressHint: {
+    en: 'A new address moves your pin. Check it on the map afterwards.',
+    da: 'En ny adresse flytter jeres nål. Tjek den på kortet bagefter.',
+    de: 'Eine neue Adresse verschiebt eure Markierung. Prüfe sie danach auf der Karte.',
+  },
+  position: { en: 'Position on the map', da: 'Placering på kortet', de: 'Position auf der Karte' },
+  positionHint: {
+    en: 'Put the pin on your door. Distances and the pickup radius are measured from it.',
+    da: 'Sæt nålen ved jeres dør. Afstande og afhentningsradius måles derfra.',
+    de: 'Setze die Markierung an eure Tür. Entfernungen und Abholradius gelten ab dort.',
+  },
+  latitude: { en: 'Latitude', da: 'Breddegrad', de: 'Breitengrad' },
+  longitude: { en: 'Longitude', da: 'Længdegrad', de: 'Längengrad' },
+  skills: { en: 'Skills', da: 'Specialer', de: 'Leistungen' },
+  transport: {
+    en: 'Pickup and delivery',
+    da: 'Afhentning og levering',
+    de: 'Abholung und Lieferung',
+  },
+  pickups: { en: 'Radius and capacity', da: 'Radius og kapacitet', de: 'Radius und Kapazität' },
+  radius: { en: 'Pickup radius', da: 'Afhentningsradius', de: 'Abholradius' },
+  radiusHint: {
+    en: 'As the crow flies. 0 means no pickups.',
+    da: 'I fugleflugt. 0 betyder ingen afhentning.',
+    de: 'Luftlinie. 0 bedeutet keine Abholung.',
+  },
+  perWindow: {
+    en: 'Pickups per window',
+    da: 'Afhentninger pr. tidsrum',
+    de: 'Abholungen je Zeitfenster',
+  },
+  perWindowHint: {
+    en: 'Leave it empty for no limit.',
+    da: 'Lad feltet stå tomt, hvis der ikke er nogen grænse.',
+    de: 'Leer lassen, wenn es keine Grenze gibt.',
+  },
+  atMost: (count: number | null) => ({
+    en: count ? `at most ${count} per window` : 'no limit per window',
+    da: count ? `højst ${count} pr. tidsrum` : 'ingen grænse pr. tidsrum',
+    de: count ? `höchstens ${count} je Zeitfenster` : 'keine Grenze je Zeitfenster',
+  }),
+  insurance: { en: 'Insurance', da: 'Forsikring', de: 'Versicherung' },
+  insuranceHint: {
+    en: 'Customers see this on every order that you carry.',
+    da: 'Kunderne ser det på alle ordrer, hvor I kører med cyklen.',
+    de: 'Kunden sehen das bei jedem Auftrag, den ihr transportiert.',
+  },
+  insurer: { en: 'Insurer', da: 'Forsikringsselskab', de: 'Versicherer' },
+  policyNumber: { en: 'Policy number', da: 'Policenummer', de: 'Policennummer' },
+  cover: { en: 'Cover', da: 'Dækning', de: 'Deckung' },
+  coverHint: {
+    en: 'Such as: up to 50,000 kr a bicycle',
+    da: 'Fx: op til 50.000 kr. pr. cykel',
+    de: 'Etwa: bis 8.000 € je Fahrrad',
+  },
+  removeInsurance: {
+    en: 'We are no longer insured',
+    da: 'Vi er ikke længere forsikret',
+    de: 'Wir sind nicht mehr versichert',
+  },
+  removeInsuranceText: {
+    en: 'New customers can then choose neither pickup nor delivery.',
+    da: 'Nye kunder kan så hverken vælge afhentning eller levering.',
+    de: 'Neue Kunden können dann weder Abholung noch Lieferung wählen.',
+  },
+  money: { en: 'VAT and payments', da: 'Moms og betaling', de: 'Steuer und Zahlungen' },
+  vat: { en: 'VAT', da: 'Moms', de: 'Umsatzsteuer' },
+  vatNumber: { en: 'VAT number', da: 'CVR-nummer', de: 'USt-IdNr.' },
+  vatRate: { en: 'VAT rate', da: 'Momssats', de: 'Steuersatz' },
+  vatRateHint: {
+    en: 'Prices include it. Receipts already issued keep their rate.',
+    da: 'Priserne er inkl. moms. Udstedte kvitteringer beholder deres sats.',
+    de: 'Preise enthalten die Steuer. Ausgestellte Quittungen behalten ihren Satz.',
+  },
+  missing: { en: 'Missing', da: 'Mangler', de: 'Fehlt' },
+} satisfies Messages;

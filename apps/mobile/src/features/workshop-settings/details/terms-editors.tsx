@@ -1,0 +1,140 @@
+import { insuranceInput, settingFields } from '@bike-repair/core/contract/workshop-settings';
+import { decimalText, writeDecimal } from '@bike-repair/core/contract/typed-numbers';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { useForm } from '@/platform/form';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { FormField } from '@/ui/form-field';
+import { FormSheet } from '@/ui/form-sheet';
+import { common } from '@/ui/messages';
+import { Text } from '@/ui/text';
+import { saveAnd, saveSettings, type EditorProps } from '../use-settings';
+import { messages } from './messages';
+
+const pickups = v.object({
+  pickupRadiusKm: v.pipe(decimalText, settingFields.pickupRadiusKm),
+  pickupsPerWindow: v.pipe(
+    v.string(),
+    v.transform((typed) => typed.trim() || null),
+    v.nullable(decimalText),
+    settingFields.pickupsPerWindow,
+  ),
+});
+
+export function PickupsEditor({ settings, onClose }: EditorProps) {
+  const { t, language } = useLanguage();
+  const written = {
+    pickupRadiusKm: writeDecimal(settings.pickupRadiusKm, language),
+    pickupsPerWindow: String(settings.pickupsPerWindow ?? ''),
+  };
+  const form = useForm(pickups, written, saveAnd(onClose));
+  return (
+    <FormSheet
+      title={t(messages.pickups)}
+      form={form}
+      submitLabel={t(common.save)}
+      onClose={onClose}
+    >
+      <FormField
+        form={form}
+        name="pickupRadiusKm"
+        label={t(messages.radius)}
+        hint={t(messages.radiusHint)}
+        unit="km"
+        inputMode="decimal"
+      />
+      <FormField
+        form={form}
+        name="pickupsPerWindow"
+        label={t(messages.perWindow)}
+        hint={t(messages.perWindowHint)}
+        inputMode="numeric"
+      />
+    </FormSheet>
+  );
+}
+
+export function InsuranceEditor({ settings, onClose }: EditorProps) {
+  const { t } = useLanguage();
+  const [removing, setRemoving] = useState(false);
+  const insurance = settings.insurance ?? { insurer: '', policyNumber: '', cover: '' };
+  const form = useForm(v.object({ insurance: insuranceInput }), { insurance }, saveAnd(onClose));
+  if (removing) {
+    return (
+      <ConfirmSheet
+        danger
+        title={t(messages.removeInsurance)}
+        text={t(messages.removeInsuranceText)}
+        confirmLabel={t(common.delete)}
+        onConfirm={() => saveSettings({ insurance: null })}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <FormSheet
+      title={t(messages.insurance)}
+      form={form}
+      submitLabel={t(common.save)}
+      onClose={onClose}
+    >
+      <Text color="muted">{t(messages.insuranceHint)}</Text>
+      <FormField form={form} name="insurance.insurer" label={t(messages.insurer)} />
+      <FormField
+        form={form}
+        name="insurance.policyNumber"
+        label={t(messages.policyNumber)}
+        autoCorrect={false}
+      />
+      <FormField
+        form={form}
+        name="insurance.cover"
+        label={t(messages.cover)}
+        hint={t(messages.coverHint)}
+      />
+      {settings.insurance && (
+        <Button
+          compact
+          kind="quiet"
+          label={t(messages.removeInsurance)}
+          onPress={() => setRemoving(true)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+const vat = v.object({
+  vatNumber: settingFields.vatNumber,
+  vatPercent: v.pipe(decimalText, settingFields.vatPercent),
+});
+
+export function VatEditor({ settings, onClose }: EditorProps) {
+  const { t, language } = useLanguage();
+  const written = {
+    vatNumber: settings.vatNumber ?? '',
+    vatPercent: writeDecimal(settings.vatPercent, language),
+  };
+  const form = useForm(vat, written, saveAnd(onClose));
+  return (
+    <FormSheet title={t(messages.vat)} form={form} submitLabel={t(common.save)} onClose={onClose}>
+      <FormField
+        form={form}
+        name="vatNumber"
+        label={t(messages.vatNumber)}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        form={form}
+        name="vatPercent"
+        label={t(messages.vatRate)}
+        hint={t(messages.vatRateHint)}
+        unit="%"
+        inputMode="decimal"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Gap } from '@bike-repair/core/contract/workshop-settings';
+import type { Localized, Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  workshop: { en: 'Workshop', da: 'Værksted', de: 'Betrieb' },
+  figures: { en: 'Figures', da: 'Nøgletal', de: 'Zahlen' },
+  figuresText: {
+    en: 'Takings, pace and bookkeeping',
+    da: 'Omsætning, tempo og bogføring',
+    de: 'Umsatz, Tempo und Buchhaltung',
+  },
+  prices: { en: 'Price list', da: 'Prisliste', de: 'Preisliste' },
+  pricesText: {
+    en: 'What quotes are built from',
+    da: 'Grundlaget for jeres tilbud',
+    de: 'Die Grundlage eurer Angebote',
+  },
+  team: { en: 'Team', da: 'Holdet', de: 'Team' },
+  teamText: {
+    en: 'Staff, drivers and managers',
+    da: 'Medarbejdere, chauffører og ledere',
+    de: 'Werkstatt, Fahrdienst und Leitung',
+  },
+  hours: { en: 'Opening hours', da: 'Åbningstider', de: 'Öffnungszeiten' },
+  hoursText: {
+    en: 'The week, breaks and closed dates',
+    da: 'Ugen, pauser og lukkedage',
+    de: 'Woche, Pausen und Schließtage',
+  },
+  details: { en: 'Details', da: 'Oplysninger', de: 'Angaben' },
+  detailsText: {
+    en: 'Address, skills, pickups, insurance and VAT',
+    da: 'Adresse, specialer, afhentning, forsikring og moms',
+    de: 'Adresse, Leistungen, Abholung, Versicherung und Steuer',
+  },
+  busy: { en: 'Too busy?', da: 'For travlt?', de: 'Zu viel zu tun?' },
+  pausePickups: { en: 'Pause pickups', da: 'Sæt afhentning på pause', de: 'Abholungen pausieren' },
+  pausePickupsText: {
+    en: 'New customers bring the bicycle themselves.',
+    da: 'Nye kunder afleverer selv cyklen.',
+    de: 'Neue Kunden bringen das Fahrrad selbst.',
+  },
+  pauseSearch: { en: 'Hide from search', da: 'Skjul i søgningen', de: 'In der Suche ausblenden' },
+  pauseSearchText: {
+    en: 'Customers who have your link can still book.',
+    da: 'Kunder med jeres link kan stadig bestille.',
+    de: 'Wer euren Link hat, kann weiter buchen.',
+  },
+  link: { en: 'Your booking link', da: 'Jeres bookinglink', de: 'Euer Buchungslink' },
+  linkText: {
+    en: 'For your website, your e-mails and the shop window.',
+    da: 'Til hjemmesiden, jeres mails og butiksvinduet.',
+    de: 'Für Website, E-Mails und Schaufenster.',
+  },
+  shareLink: { en: 'Share the link', da: 'Del linket', de: 'Link teilen' },
+  copied: { en: 'The link is copied.', da: 'Linket er kopieret.', de: 'Der Link ist kopiert.' },
+  viewPage: { en: 'See the page', da: 'Se siden', de: 'Seite ansehen' },
+  disabled: {
+    en: 'The operator has disabled this workshop. It takes no new bookings, but you can finish the jobs you have.',
+    da: 'Operatøren har deaktiveret værkstedet. Der kommer ingen nye bestillinger, men I kan gøre jeres opgaver færdige.',
+    de: 'Der Betreiber hat diese Werkstatt deaktiviert. Neue Buchungen sind nicht möglich, laufende Aufträge könnt ihr abschließen.',
+  },
+  finishSetup: {
+    en: 'Finish setting up',
+    da: 'Gør opsætningen færdig',
+    de: 'Einrichtung abschließen',
+  },
+} satisfies Messages;
+
+export const gapTexts: Record<Gap, { why: Localized; action: Localized }> = {
+  vatNumber: {
+    why: {
+      en: 'Customers cannot find or book you without your VAT number.',
+      da: 'Kunder kan hverken finde jer eller bestille uden jeres CVR-nummer.',
+      de: 'Ohne eure USt-IdNr. kann euch niemand finden oder buchen.',
+    },
+    action: { en: 'Enter VAT number', da: 'Angiv CVR-nummer', de: 'USt-IdNr. eintragen' },
+  },
+  payments: {
+    why: {
+      en: 'Customers cannot find or book you until you can take payments.',
+      da: 'Kunder kan hverken finde jer eller bestille, før I kan modtage betaling.',
+      de: 'Bis ihr Zahlungen annehmen könnt, kann euch niemand finden oder buchen.',
+    },
+    action: { en: 'Set up payments', da: 'Opsæt betaling', de: 'Zahlungen einrichten' },
+  },
+  insurance: {
+    why: {
+      en: 'Pickup and delivery need your transport insurance.',
+      da: 'Afhentning og levering kræver jeres transportforsikring.',
+      de: 'Abholung und Lieferung brauchen eure Transportversicherung.',
+    },
+    action: { en: 'Enter insurance', da: 'Angiv forsikring', de: 'Versicherung eintragen' },
+  },
+  skills: {
+    why: {
+      en: 'Customers filter by skill, and you have chosen none.',
+      da: 'Kunder filtrerer på specialer, og I har ikke valgt nogen.',
+      de: 'Kunden filtern nach Leistungen, und ihr habt keine gewählt.',
+    },
+    action: { en: 'Choose skills', da: 'Vælg specialer', de: 'Leistungen wählen' },
+  },
+  prices: {
+    why: {
+      en: 'With a price list, a quote takes seconds.',
+      da: 'Med en prisliste tager et tilbud få sekunder.',
+      de: 'Mit einer Preisliste steht ein Angebot in Sekunden.',
+    },
+    action: { en: 'Add prices', da: 'Tilføj priser', de: 'Preise anlegen' },
+  },
+};
