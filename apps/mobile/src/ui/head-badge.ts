@@ -16,7 +16,7 @@ const saddleAndBars = 'M-31-29h17M24-33h6q5-6-3-7H16';
 /** All that can be made out at the size of an icon. */
 export const bicycle = wheels + frame + saddleAndBars;
 
-const spanner =
+export const spanner =
   'M-17-72H17M-17-72a7 7 0 0 0-12-5M-17-72a7 7 0 0 1-12 5M17-72a7 7 0 0 1 12-5M17-72a7 7 0 0 0 12 5';
 const chainAndPedals = `${ring(-7, 21, 6)}M-7 21l5 11m-4 0h8M-44 15l37 0M-44 21l37 6`;
 const mudguards = 'M-75 12A32 32 0 0 1-23-6M22-5A32 32 0 0 1 66-5';
