@@ -1,0 +1,70 @@
+import { getCheckout } from '@bike-repair/core/contract/checkout';
+import { getOrder, type Order } from '@bike-repair/core/contract/orders';
+import type { Quote } from '@bike-repair/core/contract/quotes';
+import { orderProblems } from '@bike-repair/core/messages/order-problems';
+import { problems } from '@bike-repair/core/messages/problems';
+import { pendingPayment } from '@bike-repair/core/rules/order';
+import { isPayable } from '@bike-repair/core/rules/payments';
+import { whyNotPayable } from '@bike-repair/core/rules/quotes';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Pending, Spinner } from '@/ui/states';
+import { CardCheckout } from './card-checkout';
+import { messages } from './messages';
+import { PayLayout } from './pay-layout';
+import { quoteIn, usePurchase } from './purchase';
+
+const StripeCheckout = lazy(() => import('./stripe-checkout'));
+
+export function PayScreen() {
+  const { id, quoteId } = useLocalSearchParams<{ id: string; quoteId?: string }>();
+  const { t } = useLanguage();
+  // A payment's result is worth asking for, whether or not live updates get through.
+  const query = useApi(getOrder, { params: { id } }, { refreshInterval: 2000 });
+  const order = query.data;
+  const quote = order && quoteIn(order, quoteId);
+  const isPaid = quoteId ? quote?.state === 'accepted' : order?.returnFee === 'paid';
+  const toOrder = () => router.dismissTo(`/orders/${id}`);
+  useFocusEffect(() => {
+    if (isPaid) toOrder();
+  });
+
+  const plain = (content: ReactNode) => (
+    <Screen title={t(messages.title)} backTo={`/orders/${id}`}>
+      {content}
+    </Screen>
+  );
+  if (!order || isPaid) return plain(<Pending query={query} />);
+  const obstacle = quoteId && !quote ? problems.notFound : whyNotNow(order, quote);
+  if (!obstacle) return <Checkout order={order} quote={quote} />;
+  return plain(
+    <>
+      <Notice tone="attention" text={t(obstacle.text)} />
+      <Button label={t(messages.toOrder)} onPress={toOrder} />
+    </>,
+  );
+}
+
+function whyNotNow(order: Order, quote: Quote | undefined) {
+  if (pendingPayment(order) ?? isPayable(order, quote?.id ?? null)) return undefined;
+  return (quote && whyNotPayable(order, quote)) ?? orderProblems.wrongState(order.waitingFor);
+}
+
+function Checkout({ order, quote }: { order: Order; quote: Quote | undefined }) {
+  const purchase = usePurchase(order, quote);
+  const checkout = useApi(getCheckout, { params: { id: order.id } });
+  const around = (content: ReactNode) => <PayLayout purchase={purchase}>{content}</PayLayout>;
+
+  if (!checkout.data) return around(<Pending query={checkout} />);
+  if (checkout.data.provider === 'local') return <CardCheckout purchase={purchase} />;
+  return (
+    <Suspense fallback={around(<Spinner />)}>
+      <StripeCheckout purchase={purchase} checkout={checkout.data} />
+    </Suspense>
+  );
+}

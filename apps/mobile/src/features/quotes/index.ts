@@ -1,0 +1,2 @@
+export { QuoteList } from './quote-list';
+export { quoteName, summaryOf } from './wording';
