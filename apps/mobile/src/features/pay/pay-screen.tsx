@@ -1,5 +1,5 @@
 import { getCheckout } from '@bike-repair/core/contract/checkout';
-import { getOrder, type Order } from '@bike-repair/core/contract/orders';
+import type { Order } from '@bike-repair/core/contract/orders';
 import type { Quote } from '@bike-repair/core/contract/quotes';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { problems } from '@bike-repair/core/messages/problems';
@@ -8,6 +8,7 @@ import { isPayable } from '@bike-repair/core/rules/payments';
 import { whyNotPayable } from '@bike-repair/core/rules/quotes';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { lazy, Suspense, type ReactNode } from 'react';
+import { useOrder } from '@/features/orders';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
@@ -24,8 +25,7 @@ const StripeCheckout = lazy(() => import('./stripe-checkout'));
 export function PayScreen() {
   const { id, quoteId } = useLocalSearchParams<{ id: string; quoteId?: string }>();
   const { t } = useLanguage();
-  // A payment's result is worth asking for, whether or not live updates get through.
-  const query = useApi(getOrder, { params: { id } }, { refreshInterval: 2000 });
+  const query = useOrder(id);
   const order = query.data;
   const quote = order && quoteIn(order, quoteId);
   const isPaid = quoteId ? quote?.state === 'accepted' : order?.returnFee === 'paid';

@@ -1,7 +1,9 @@
+import { getOrder } from '@bike-repair/core/contract/orders';
 import { giveUpPayment, type Payment } from '@bike-repair/core/contract/payments';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
+import { useApi } from '@/platform/api/use-api';
 import { useCommand, useTask } from '@/platform/api/use-command';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
@@ -22,6 +24,8 @@ export function UnfinishedPayment({ payment, resume }: Props) {
   const [unstoppable, setUnstoppable] = useState(false);
   const giveUp = useCommand(giveUpPayment, ({ state }) => setUnstoppable(state === 'pending'));
   const resuming = useTask(() => resume?.(payment));
+  // The result is worth asking for, whether or not live updates get through.
+  useApi(getOrder, { params: { id: payment.orderId } }, { refreshInterval: 1000 });
   const { needsAction } = payment;
   return (
     <Column gap="s">
