@@ -5,3 +5,5 @@ export type Country = (typeof countries)[number];
 export const workshopTimeZone = 'Europe/Copenhagen';
 
 export const standardVatPercent: Record<Country, number> = { dk: 25, de: 19 };
+
+export const postalCodeDigits: Record<Country, number> = { dk: 4, de: 5 };

@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { countries, type Country } from '@bike-repair/core/countries';
+import { countries, postalCodeDigits, type Country } from '@bike-repair/core/countries';
 import Papa from 'papaparse';
 import { OperatorError } from '#platform/operator-error.ts';
 
@@ -12,35 +12,35 @@ export interface GeoNamesCode {
   lng: number;
 }
 
-const formats = {
-  dk: { digits: 4, lat: [54.4, 57.9], lng: [7.9, 15.4] },
-  de: { digits: 5, lat: [47.1, 55.2], lng: [5.7, 15.2] },
+const extents = {
+  dk: { lat: [54.4, 57.9], lng: [7.9, 15.4] },
+  de: { lat: [47.1, 55.2], lng: [5.7, 15.2] },
 } as const;
 const columns = { place: 2, state: 4, lat: 9, lng: 10, count: 12 } as const;
 const faultsShown = 20;
 
 /** Gives the row, or what is wrong with it. Spreadsheets drop leading zeros and write `56,15`. */
 function readRow(country: Country, cells: string[]) {
-  const format = formats[country];
+  const digits = postalCodeDigits[country];
   if (cells.length <= columns.lng || cells.slice(columns.count).some(Boolean)) {
     return `has ${cells.length} columns, and GeoNames has ${columns.count}`;
   }
   const [, code = '', place = ''] = cells;
-  if (!new RegExp(`^\\d{${format.digits - 1},${format.digits}}$`).test(code)) {
-    return `column 2: "${code}" is not a postal code of ${format.digits} digits`;
+  if (!new RegExp(`^\\d{${digits - 1},${digits}}$`).test(code)) {
+    return `column 2: "${code}" is not a postal code of ${digits} digits`;
   }
   if (!/^\P{Cc}+$/u.test(place)) return 'column 3: the place needs a name on one line';
 
   const position = { lat: 0, lng: 0 };
   for (const axis of ['lat', 'lng'] as const) {
     const cell = cells[columns[axis]] ?? '';
-    const [least, most] = format[axis];
+    const [least, most] = extents[country][axis];
     position[axis] = Number(cell.replace(',', '.'));
     if (!(position[axis] >= least && position[axis] <= most)) {
       return `column ${columns[axis] + 1}: "${cell}" is not a number from ${least} to ${most}`;
     }
   }
-  return { country, code: code.padStart(format.digits, '0'), place, ...position };
+  return { country, code: code.padStart(digits, '0'), place, ...position };
 }
 
 function cellsOf(bytes: Uint8Array): string[][] {

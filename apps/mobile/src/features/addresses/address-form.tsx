@@ -1,0 +1,29 @@
+import {
+  addAddress,
+  replaceAddress,
+  type Address,
+  type AddressInput,
+} from '@bike-repair/core/contract/places';
+import { sendCommand } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { AddressSheet, type AddressSheetProps } from './address-sheet';
+import { messages } from './messages';
+
+interface Props extends Omit<AddressSheetProps, 'title' | 'onSubmit'> {
+  /** The saved address to change. Without one, a new one is added. */
+  address?: Address | undefined;
+  onSaved?: (address: Address) => void;
+}
+
+/** A sheet that saves one of the customer's addresses. */
+export function AddressForm({ onSaved, ...sheet }: Props) {
+  const { t } = useLanguage();
+  const id = sheet.address?.id;
+  async function save(body: AddressInput) {
+    const saved = await (id
+      ? sendCommand(replaceAddress, { params: { id }, body })
+      : sendCommand(addAddress, { body }));
+    onSaved?.(saved);
+  }
+  return <AddressSheet {...sheet} title={t(id ? messages.edit : messages.add)} onSubmit={save} />;
+}

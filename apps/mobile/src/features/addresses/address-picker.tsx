@@ -1,0 +1,63 @@
+import type { WorkshopCard } from '@bike-repair/core/contract/workshops';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Column } from '@/ui/layout';
+import { Pending } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { FieldNote } from '@/ui/text-field';
+import { AddressForm } from './address-form';
+import { detailsOf } from './details-of';
+import { messages } from './messages';
+import { useAddresses } from './use-places';
+
+interface Props {
+  label: string;
+  /** The chosen address's id. */
+  value: string | null | undefined;
+  onChange: (addressId: string) => void;
+  /** The workshop whose radius a new address is checked against. */
+  pickupBy?: WorkshopCard;
+  error?: string | undefined;
+}
+
+/** Picks one of the customer's saved addresses, or adds one. */
+export function AddressPicker({ label, value, onChange, pickupBy, error }: Props) {
+  const { t } = useLanguage();
+  const [adding, setAdding] = useState(false);
+  const query = useAddresses();
+  if (!query.data) return <Pending query={query} />;
+
+  const options = query.data.items.map((address) => ({
+    value: address.id,
+    label: address.line,
+    description: detailsOf(address),
+  }));
+  const hasSaved = options.length > 0;
+  return (
+    <Column gap={hasSaved ? 'xs' : 's'}>
+      {hasSaved ? (
+        <Choice label={label} options={options} value={value} onChange={onChange} />
+      ) : (
+        <Text variant="label">{label}</Text>
+      )}
+      <Button
+        compact
+        kind={hasSaved ? 'quiet' : 'secondary'}
+        icon={Plus}
+        label={t(messages.add)}
+        onPress={() => setAdding(true)}
+      />
+      <FieldNote error={error} />
+      {adding && (
+        <AddressForm
+          pickupBy={pickupBy}
+          onSaved={({ id }) => onChange(id)}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Column>
+  );
+}

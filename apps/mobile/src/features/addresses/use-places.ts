@@ -1,0 +1,27 @@
+import { getPostcode, listAddresses, type Position } from '@bike-repair/core/contract/places';
+import { getPickupReach } from '@bike-repair/core/contract/workshops';
+import { postalCodeDigits, type Country } from '@bike-repair/core/countries';
+import { errorText, isFinalAnswer } from '@/platform/api/errors';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+
+export const useAddresses = () => useApi(listAddresses, { query: { limit: 100 } });
+
+/** Looks a postal code up as soon as it has all its digits, or when the typing is `finished`. */
+export function usePostcode(country: Country, typed: string, finished = false) {
+  const { t } = useLanguage();
+  const code = typed.trim().slice(0, 20);
+  const ready = code.replace(/\D/g, '').length >= (finished ? 1 : postalCodeDigits[country]);
+  const query = useApi(getPostcode, ready ? { params: { country, code } } : null);
+  return {
+    ...query,
+    ready,
+    refusal: isFinalAnswer(query.error) ? errorText(query.error, t) : undefined,
+  };
+}
+
+/** How far a place is from the workshop, and whether it picks up there. Undefined until known. */
+export function usePickupReach(id: string | undefined, place: Position | undefined) {
+  const input = id && place ? { params: { id }, query: { lat: place.lat, lng: place.lng } } : null;
+  return useApi(getPickupReach, input, { transient: true }).data;
+}

@@ -1,0 +1,79 @@
+import * as L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { useLanguage } from '@/platform/language';
+import { useColors } from '@/ui/theme';
+import { size } from '@/ui/tokens';
+import { LeafletMarker } from './leaflet-marker.web';
+import './leaflet-theme.css';
+import { messages } from './messages';
+import type { CanvasProps } from './types';
+
+interface Props extends CanvasProps {
+  tiles: { url: string; attribution: string };
+}
+
+/** Leaflet takes its attribution as HTML. */
+const asHtml = (text: string) =>
+  Object.assign(document.createElement('span'), { textContent: text }).innerHTML;
+
+export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailable }: Props) {
+  const { t } = useLanguage();
+  const { accent } = useColors();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map>();
+  const pick = useEffectEvent(({ lat, lng }: L.LatLng) => onPick?.({ lat, lng }));
+  const giveUp = useEffectEvent(onUnavailable);
+  const [zoomInTitle, zoomOutTitle] = [t(messages.zoomIn), t(messages.zoomOut)];
+
+  useEffect(() => {
+    if (!container.current) return;
+    // The wheel scrolls the page. Leaflet's zoom animation throws if the map goes away under it.
+    const created = L.map(container.current, {
+      scrollWheelZoom: false,
+      zoomControl: false,
+      zoomAnimation: false,
+    });
+    created.attributionControl.setPrefix(false);
+    created.on('click', ({ latlng }) => pick(latlng.wrap()));
+    L.control.zoom({ position: 'topright', zoomInTitle, zoomOutTitle }).addTo(created);
+
+    let drawn = false;
+    L.tileLayer(tiles.url, { attribution: asHtml(tiles.attribution), maxZoom: 19 })
+      .on('tileload', () => (drawn = true))
+      .on('load', () => drawn || giveUp())
+      .addTo(created);
+
+    // A screen that was left stays in the page with no size.
+    const resized = new ResizeObserver(
+      ([box]) => box?.contentRect.width && created.invalidateSize(),
+    );
+    resized.observe(container.current);
+    setMap(created);
+    return () => {
+      resized.disconnect();
+      created.remove();
+    };
+  }, [tiles.url, tiles.attribution, zoomInTitle, zoomOutTitle]);
+
+  const { south, west, north, east } = bounds;
+  useEffect(() => {
+    const padding = L.point(size.target / 2, size.target / 2);
+    map?.fitBounds(L.latLngBounds([south, west], [north, east]), { padding, animate: false });
+  }, [map, south, west, north, east]);
+
+  const { lat, lng, radiusKm } = circle ?? { lat: 0, lng: 0, radiusKm: 0 };
+  useEffect(() => {
+    if (!map || !radiusKm) return;
+    const style = { color: accent, weight: 1.5, fillOpacity: 0.08, interactive: false };
+    const drawn = L.circle({ lat, lng }, { ...style, radius: radiusKm * 1000 }).addTo(map);
+    return () => void drawn.remove();
+  }, [map, lat, lng, radiusKm, accent]);
+
+  return (
+    <div ref={container} data-scheme={useColorScheme()} style={{ flex: 1, background: 'none' }}>
+      {map && markers.map((marker) => <LeafletMarker key={marker.id} map={map} {...marker} />)}
+    </div>
+  );
+}

@@ -1,0 +1,21 @@
+/* Tiles come in one bright style. These tone them down to the paper, or to the night. */
+.leaflet-tile-pane {
+  filter: saturate(0.6) sepia(0.15);
+}
+
+.leaflet-container[data-scheme='dark'] .leaflet-tile-pane {
+  filter: invert(1) hue-rotate(180deg) saturate(0.4) brightness(0.9);
+}
+
+.leaflet-container .leaflet-control-attribution.leaflet-control {
+  background: Canvas;
+  color: CanvasText;
+}
+
+.leaflet-container .leaflet-bar.leaflet-control a {
+  width: 44px;
+  height: 44px;
+  line-height: 42px;
+  background: Canvas;
+  color: CanvasText;
+}
