@@ -22,6 +22,14 @@ export interface Form<Values extends FieldValues, Output = unknown> {
   error: unknown;
 }
 
+const arriving = new Set<Promise<unknown>>();
+
+/** Makes a form that is submitted now wait for a value on its way, such as a photo's id. */
+export function holdForms(work: Promise<unknown>): Promise<unknown> {
+  arriving.add(work);
+  return work.finally(() => arriving.delete(work));
+}
+
 /** A form checked by the contract's own schema. The server's refusals land at their fields too. */
 export function useForm<Values extends FieldValues, Output>(
   schema: v.GenericSchema<Values, Output>,
@@ -49,6 +57,9 @@ export function useForm<Values extends FieldValues, Output>(
     }
   }
 
-  const { run, busy, error } = useTask(() => fields.handleSubmit(send)());
+  const { run, busy, error } = useTask(async () => {
+    await Promise.all(arriving);
+    await fields.handleSubmit(send)();
+  });
   return { control: fields.control, fields, submit: () => run(), busy, error };
 }

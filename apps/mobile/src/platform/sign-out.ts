@@ -2,6 +2,7 @@ import { signOut as signOutRoute } from '@bike-repair/core/contract/accounts';
 import { mutate } from 'swr';
 import { call } from './api/client';
 import { eraseSavedAnswers } from './api/saved-answers';
+import { eraseDownloads } from './downloads';
 import { currentUser, forgetSession } from './session';
 
 /** Forgets the user on this device. Their drafts and queued handovers wait for their return. */
@@ -10,6 +11,7 @@ export async function leaveDevice(): Promise<void> {
   await forgetSession();
   if (!user) return;
   await eraseSavedAnswers(user.id);
+  eraseDownloads();
   await mutate((key) => Array.isArray(key) && key[0] === user.id, undefined, { revalidate: false });
 }
 

@@ -25,7 +25,7 @@ async function exchange(url: string, init: RequestInit, timeoutMs: number, isFil
   const timer = setTimeout(() => timeout.abort(), timeoutMs);
   try {
     const response = await fetch(serverUrl + url, { ...init, signal: timeout.signal });
-    if (isFile && response.ok)
+    if (isFile && response.ok && !response.headers.get('content-type')?.includes('html'))
       return { ok: true, body: new Uint8Array(await response.arrayBuffer()) };
     // A proxy's error page or a hotspot's sign-in page is no JSON, and counts as no answer.
     const body: unknown = response.status === 204 ? undefined : await response.json();
@@ -62,7 +62,7 @@ export async function call<E extends Endpoint>(
       },
       body: upload ? (body as BodyInit) : JSON.stringify(body),
     },
-    upload ? 90_000 : 20_000,
+    (upload ?? download) ? 90_000 : 20_000,
     Boolean(download),
   );
   if (answer.ok)

@@ -1,5 +1,6 @@
 import type { ProblemBody } from '@bike-repair/core/contract/endpoint';
 import type { Localized } from '@bike-repair/core/language';
+import { Refusal } from '@bike-repair/core/problem';
 import { messages } from '../messages';
 
 /** The server said no, in the user's language. */
@@ -21,5 +22,6 @@ export const isFinalAnswer = (error: unknown): error is Refused =>
 
 export function errorText(error: unknown, t: (text: Localized) => string): string {
   if (error instanceof Refused) return error.problem.detail;
+  if (error instanceof Refusal) return t(error.problem.text);
   return t(error instanceof Unreachable ? messages.unreachable : messages.unexpected);
 }

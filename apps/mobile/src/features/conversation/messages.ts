@@ -1,0 +1,49 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  title: { en: 'Messages', da: 'Beskeder', de: 'Nachrichten' },
+  invitation: {
+    en: 'Ask the workshop a question, or send a photo.',
+    da: 'Stil værkstedet et spørgsmål, eller send et billede.',
+    de: 'Stell der Werkstatt eine Frage oder schick ein Foto.',
+  },
+  staffInvitation: {
+    en: 'Write to the customer, or leave a note for your colleagues.',
+    da: 'Skriv til kunden, eller læg en note til dine kolleger.',
+    de: 'Schreib dem Kunden oder hinterlasse eine Notiz fürs Team.',
+  },
+  empty: { en: 'No messages yet', da: 'Ingen beskeder endnu', de: 'Noch keine Nachrichten' },
+  unread: (count: number) => ({
+    en: `${count} new`,
+    da: count === 1 ? '1 ny' : `${count} nye`,
+    de: `${count} neu`,
+  }),
+  earlier: {
+    en: 'Show earlier messages',
+    da: 'Vis tidligere beskeder',
+    de: 'Ältere Nachrichten anzeigen',
+  },
+  you: { en: 'You', da: 'Dig', de: 'Du' },
+  customer: { en: 'Customer', da: 'Kunde', de: 'Kunde' },
+  workshop: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
+  photo: { en: 'Photo', da: 'Billede', de: 'Foto' },
+  internal: { en: 'Internal note', da: 'Intern note', de: 'Interne Notiz' },
+  toWorkshop: {
+    en: 'Message to the workshop',
+    da: 'Besked til værkstedet',
+    de: 'Nachricht an die Werkstatt',
+  },
+  toCustomer: {
+    en: 'Message to the customer',
+    da: 'Besked til kunden',
+    de: 'Nachricht an den Kunden',
+  },
+  toColleagues: {
+    en: 'Note that the customer does not see',
+    da: 'Note, som kunden ikke ser',
+    de: 'Notiz, die der Kunde nicht sieht',
+  },
+  send: { en: 'Send', da: 'Send', de: 'Senden' },
+  saveNote: { en: 'Save note', da: 'Gem note', de: 'Speichern' },
+  call: (name: string) => ({ en: `Call ${name}`, da: `Ring til ${name}`, de: `${name} anrufen` }),
+} satisfies Messages;

@@ -1,0 +1,2 @@
+export { DocumentList } from './document-list';
+export { DocumentRow } from './document-row';

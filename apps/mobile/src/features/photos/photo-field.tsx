@@ -1,0 +1,62 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useLanguage } from '@/platform/language';
+import { Button, IconButton } from '@/ui/button';
+import { Column, Inline } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { FieldNote } from '@/ui/text-field';
+import { photoSources } from './device';
+import { messages } from './messages';
+import { PhotoTray } from './photo-tray';
+import { usePhotoUploads, type PhotoList, type PhotoUploads } from './use-photo-uploads';
+
+const icons = { camera: Camera, library: ImagePlus };
+
+interface Props extends PhotoList {
+  label: string;
+  error?: string | undefined;
+}
+
+/** Uploads each photo as it is added. A `useForm` that is submitted meanwhile waits for it. */
+export function PhotoField({ label, error, ...list }: Props) {
+  const { t } = useLanguage();
+  const uploads = usePhotoUploads(list);
+  const isFull = uploads.room <= 0;
+  return (
+    <Column gap="s" role="group" aria-label={label}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <PhotoTray uploads={uploads} />
+      {!isFull && (
+        <Inline wrap>
+          <AddPhotoButtons uploads={uploads} />
+        </Inline>
+      )}
+      <FieldNote
+        error={error}
+        hint={isFull && list.max > 1 ? t(messages.full(list.max)) : undefined}
+      />
+    </Column>
+  );
+}
+
+export function AddPhotoButtons({
+  uploads,
+  iconsOnly,
+}: {
+  uploads: PhotoUploads;
+  iconsOnly?: boolean;
+}) {
+  const { t } = useLanguage();
+  return photoSources.map((source) => {
+    const button = {
+      icon: icons[source],
+      label: t(messages[source]),
+      disabled: uploads.busy || uploads.room <= 0,
+      onPress: () => uploads.add(source),
+    };
+    if (iconsOnly) return <IconButton key={source} {...button} />;
+    return <Button key={source} compact kind="secondary" {...button} />;
+  });
+}

@@ -1,0 +1,53 @@
+import { photoSides, uploadPhoto as uploadRoute } from '@bike-repair/core/contract/photos';
+import { refuse } from '@bike-repair/core/problem';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { call } from '@/platform/api/client';
+import { readBytes, type PhotoSource } from './device';
+import { cameraDenied, unreadable } from './messages';
+
+/** A shrunk JPEG. `uri` shows it until the app closes; to keep it longer, store `bytes`. */
+export interface PickedPhoto {
+  uri: string;
+  bytes: Uint8Array;
+}
+
+async function shrink(original: string): Promise<PickedPhoto> {
+  const side = photoSides.full;
+  const context = ImageManipulator.manipulate(original, { maxWidth: side, maxHeight: side });
+  const image = await context.renderAsync().catch(() => refuse(unreadable));
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  image.release();
+  context.release();
+  return { uri, bytes: await readBytes(uri) };
+}
+
+async function launch(source: PhotoSource, most: number) {
+  if (source === 'library') {
+    const several = { allowsMultipleSelection: most > 1, selectionLimit: most };
+    return launchImageLibraryAsync(several).catch(() => refuse(unreadable));
+  }
+  if (!(await requestCameraPermissionsAsync()).granted) refuse(cameraDenied);
+  return launchCameraAsync();
+}
+
+/** Empty if the user changed their mind. What it throws, `ErrorNotice` can explain. */
+export async function pickPhotos(source: PhotoSource, most: number): Promise<PickedPhoto[]> {
+  const { assets } = await launch(source, most);
+  const photos = [];
+  // In turn, to hold one picture in memory at a time. A browser's chooser knows no limit.
+  for (const { uri } of assets?.slice(0, most) ?? []) photos.push(await shrink(uri));
+  return photos;
+}
+
+export const pickPhoto = async (source: PhotoSource = 'camera'): Promise<PickedPhoto | undefined> =>
+  (await pickPhotos(source, 1))[0];
+
+/** Returns the photo's id: the same one, however often it is sent with this key. */
+export async function uploadPhoto({ bytes }: Pick<PickedPhoto, 'bytes'>, idempotencyKey: string) {
+  return (await call(uploadRoute, { body: bytes }, idempotencyKey)).id;
+}
