@@ -24,7 +24,8 @@ export function fakeServer(answers) {
       : notFound;
     const refused = result?.code && result?.detail;
     const status = refused ? result.status : result === undefined ? 204 : 200;
-    return { ok: !refused, status, json: async () => result, arrayBuffer: async () => result };
+    const read = async () => result;
+    return { ok: !refused, status, headers: new Map(), json: read, arrayBuffer: read };
   };
   return { requests, sentTo: (endpoint) => requests.filter((each) => each.endpoint === endpoint) };
 }

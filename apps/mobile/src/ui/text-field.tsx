@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   /** For a code that is copied digit by digit. */
   large?: boolean;
+  /** Makes a multiline field two lines high, where it shares the screen with the keyboard. */
+  short?: boolean;
   hint?: string | undefined;
   error?: string | undefined;
   ref?: Ref<{ focus(): void }>;
@@ -35,6 +37,7 @@ export function TextField({
   hideLabel,
   icon,
   unit,
+  short,
   large,
   hint,
   error,
@@ -67,7 +70,12 @@ export function TextField({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, large && styles.large]}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            short && styles.short,
+            large && styles.large,
+          ]}
         />
         {unit ? (
           <Text color="muted" style={styles.unit}>
@@ -105,5 +113,6 @@ const useStyles = themed((colors) => ({
     letterSpacing: space.s,
     textAlign: 'center',
   },
+  short: { minHeight: size.control, maxHeight: 2 * size.control },
   unit: { flexShrink: 0 },
 }));

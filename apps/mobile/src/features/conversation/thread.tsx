@@ -1,7 +1,7 @@
 import type { Answer } from '@bike-repair/core/contract/endpoint';
 import { listMessages } from '@bike-repair/core/contract/messages';
 import { useRef, useState } from 'react';
-import { ScrollView, type NativeScrollEvent } from 'react-native';
+import { ScrollView, type NativeScrollEvent, type ScrollViewInstance } from 'react-native';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
@@ -22,7 +22,7 @@ const isAtEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScroll
 /** Oldest at the top. It follows new messages, unless the reader has scrolled back. */
 export function Thread(props: Props) {
   const { t } = useLanguage();
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ScrollViewInstance>(null);
   const following = useRef(true);
   const follow = () => following.current && scroller.current?.scrollToEnd({ animated: false });
   return (

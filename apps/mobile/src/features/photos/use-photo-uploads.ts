@@ -25,8 +25,7 @@ export function usePhotoUploads(list: PhotoList) {
   const room = list.max - list.value.length - unsent.length;
   const discard = (photo: Unsent) => setUnsent((all) => all.filter((each) => each !== photo));
 
-  async function send(source?: PhotoSource) {
-    const picked = source ? await pickPhotos(source, room) : [];
+  async function send(picked: PickedPhoto[]) {
     const photos = [...unsent, ...picked.map((photo) => ({ ...photo, key: newKey() }))];
     setUnsent(photos);
     for (const photo of photos) {
@@ -41,7 +40,9 @@ export function usePhotoUploads(list: PhotoList) {
     }
   }
 
-  const { run, busy, error } = useTask((source?: PhotoSource) => holdForms(send(source)));
+  const { run, busy, error } = useTask(async (source?: PhotoSource) =>
+    holdForms(send(source ? await pickPhotos(source, room) : [])),
+  );
   return { ...list, unsent, room, busy, error, discard, add: run, retry: () => run() };
 }
 
