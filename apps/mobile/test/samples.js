@@ -15,6 +15,7 @@ export const customer = {
   name: 'Test Customer',
   phone: '+45 00 00 00 01',
   country: 'dk',
+  pushToken: null,
   createdAt: time,
 };
 export const staff = { ...customer, id: 'staff', role: 'staff', workshopId: 'workshop' };

@@ -60,15 +60,3 @@ create table order_photos (
   primary key ("photoId", "orderId", audience)
 );
 create index on order_photos ("orderId");
-
-create table notifications (
-  id uuid primary key default gen_random_uuid(),
-  sequence bigint generated always as identity,
-  "userId" uuid not null,
-  "orderId" uuid not null references orders on delete cascade,
-  status text not null,
-  title text not null,
-  body text not null,
-  "createdAt" timestamptz not null
-);
-create index on notifications ("userId", sequence);

@@ -23,6 +23,15 @@ export async function startTestServer({ config, adapters, databaseUrl } = {}) {
     mailer: { send: async (mail) => void mails.push(mail) },
     ...adapters,
   };
+  const pushes = [];
+  const { pushSender } = services;
+  services.pushSender = {
+    ...pushSender,
+    send(batch) {
+      pushes.push(...batch);
+      return pushSender.send(batch);
+    },
+  };
   const { url, stop } = await serveHttp(services, { host: '127.0.0.1', port: 0 });
   services.config.publicUrl = url;
 
@@ -32,6 +41,8 @@ export async function startTestServer({ config, adapters, databaseUrl } = {}) {
     db: services.db,
     clock,
     mails,
+    /** What went to the push sender. A user gets a device by `updateMe` with a `pushToken`. */
+    pushes,
     stranger: clientFor(url),
     /** Runs the queued jobs once, also those that are waiting for a later time or a retry. */
     async runJobs() {

@@ -5,6 +5,7 @@ import { noGeocoder } from './geocoder/geocoder.ts';
 import type { Adapters } from './index.ts';
 import { localMailer } from './mail/local-mailer.ts';
 import { localPaymentProvider } from './payments/local-provider.ts';
+import { localPushSender } from './push/local-push.ts';
 
 /** Need nothing but PostgreSQL: for the demo and the tests. */
 export function localAdapters({ db }: Pick<Services, 'db' | 'clock'>): Adapters {
@@ -12,9 +13,8 @@ export function localAdapters({ db }: Pick<Services, 'db' | 'clock'>): Adapters 
     distance: straightLineDistance,
     files: postgresFiles(db),
     geocoder: noGeocoder,
-
     mailer: localMailer,
-
     paymentProvider: localPaymentProvider(db),
+    pushSender: localPushSender(db),
   };
 }

@@ -6,6 +6,7 @@ import { noGeocoder } from '#adapters/geocoder/geocoder.ts';
 import { photonGeocoder } from '#adapters/geocoder/photon.ts';
 import { smtpMailer } from '#adapters/mail/smtp-mailer.ts';
 import { stripePaymentProvider } from '#adapters/payments/stripe-provider.ts';
+import { expoPushSender } from '#adapters/push/expo-push.ts';
 import { systemClock } from '#platform/clock.ts';
 import type { Config } from '#platform/config.ts';
 import { connect } from '#platform/database/connect.ts';
@@ -40,11 +41,12 @@ const configFrom = (env: Environment, databaseUrl: string): Config => ({
 export function productionServices(env: Environment, databaseUrl: string): Services {
   const { s3 } = env;
   const db = connect(databaseUrl);
+  const log = createLogger(env.LOG_LEVEL);
   return {
     db,
     clock: systemClock,
     config: configFrom(env, databaseUrl),
-    log: createLogger(env.LOG_LEVEL),
+    log,
     distance: straightLineDistance,
     files: s3
       ? s3Files({
@@ -57,6 +59,7 @@ export function productionServices(env: Environment, databaseUrl: string): Servi
       : postgresFiles(db),
     geocoder: env.PHOTON_URL ? photonGeocoder(env.PHOTON_URL) : noGeocoder,
     mailer: smtpMailer({ url: env.SMTP_URL, from: env.MAIL_FROM }),
+    pushSender: expoPushSender(log, env.EXPO_ACCESS_TOKEN),
     paymentProvider: stripePaymentProvider({
       secretKey: env.STRIPE_SECRET_KEY,
       publishableKey: env.STRIPE_PUBLISHABLE_KEY,

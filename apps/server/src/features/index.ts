@@ -7,7 +7,9 @@ import { conversation } from './conversation/index.ts';
 import { documents } from './documents/index.ts';
 import { figures } from './figures/index.ts';
 import { incidents } from './incidents/index.ts';
+import { live } from './live/index.ts';
 import { maintenance } from './maintenance/index.ts';
+import { notifications } from './notifications/index.ts';
 import { orders } from './orders/index.ts';
 import { payments } from './payments/index.ts';
 import { photos } from './photos/index.ts';
@@ -15,6 +17,7 @@ import { places } from './places/index.ts';
 import { priceList } from './price-list/index.ts';
 import { privacy } from './privacy/index.ts';
 import { quotes } from './quotes/index.ts';
+import { reminders } from './reminders/index.ts';
 import { run } from './run/index.ts';
 import { service } from './service/index.ts';
 import { team } from './team/index.ts';
@@ -32,7 +35,9 @@ export const features: readonly Feature[] = [
   documents,
   figures,
   incidents,
+  live,
   maintenance,
+  notifications,
   orders,
   payments,
   photos,
@@ -40,6 +45,7 @@ export const features: readonly Feature[] = [
   priceList,
   privacy,
   quotes,
+  reminders,
   run,
   service,
   team,

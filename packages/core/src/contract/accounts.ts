@@ -22,6 +22,11 @@ export const user = v.object({
 });
 export type User = v.InferOutput<typeof user>;
 
+const pushToken = v.nullable(v.pipe(v.string(), v.regex(/^[!-~]{1,300}$/)));
+
+/** A push token is kept for each device: this is the calling one's. */
+const me = v.object({ ...user.entries, pushToken });
+
 export const signedIn = v.object({ token: v.string(), user });
 export type SignedIn = v.InferOutput<typeof signedIn>;
 
@@ -71,16 +76,16 @@ export const getMe = endpoint({
   path: '/api/me',
   summary: 'The signed-in user',
   access: roles,
-  response: user,
+  response: me,
 });
 
 export const updateMe = endpoint({
   method: 'PATCH',
   path: '/api/me',
-  summary: 'Change language, country or contact details',
+  summary: 'Change language, country, contact details or this device’s push token',
   access: roles,
   body: v.partial(
-    v.object({ ...contactDetails.entries, language: v.picklist(languages), country }),
+    v.object({ ...contactDetails.entries, language: v.picklist(languages), country, pushToken }),
   ),
-  response: user,
+  response: me,
 });

@@ -1,17 +1,26 @@
 import { getMe, signOut, updateMe } from '@bike-repair/core/contract/accounts';
-import { route } from '#platform/http/route.ts';
+import { pushTokenOf, setPushToken } from '#features/notifications/index.ts';
+import { route, type CallerContext } from '#platform/http/route.ts';
 import { findUser } from './users.ts';
 
+const findMe = async (context: CallerContext) => ({
+  ...(await findUser(context, context.caller.id)),
+  pushToken: await pushTokenOf(context),
+});
+
 export const meRoutes = [
-  route(getMe, (context) => findUser(context, context.caller.id)),
+  route(getMe, findMe),
 
   route(updateMe, async (context) => {
-    const { db, caller, body } = context;
-    if (Object.keys(body).length > 0) await db('users').where({ id: caller.id }).update(body);
-    return findUser(context, caller.id);
+    const { db, caller } = context;
+    const { pushToken, ...details } = context.body;
+    if (Object.keys(details).length > 0) await db('users').where({ id: caller.id }).update(details);
+    if (pushToken !== undefined) await setPushToken(context, pushToken);
+    return findMe(context);
   }),
 
-  route(signOut, async ({ db, caller }) => {
-    await db('sessions').where({ id: caller.sessionId }).delete();
+  route(signOut, async (context) => {
+    await setPushToken(context, null);
+    await context.db('sessions').where({ id: context.caller.sessionId }).delete();
   }),
 ];

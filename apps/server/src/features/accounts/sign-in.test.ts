@@ -19,7 +19,7 @@ test('an address and a code are taken as people type them, and make one user', a
   const { token, user } = await server.stranger.call(redeemCode, { body });
 
   expect(user).toMatchObject({ email: 'kunde@example.dk', role: 'customer' });
-  expect(await clientFor(server.url, token).call(getMe)).toEqual(user);
+  expect(await clientFor(server.url, token).call(getMe)).toEqual({ ...user, pushToken: null });
   expect((await signInByCode(server, { email: 'KUNDE@example.dk ' })).user.id).toBe(user.id);
 });
 

@@ -1,1 +1,13 @@
+import type { Feature } from '#platform/feature.ts';
+import { checkReceipts } from './check-receipts.ts';
+import { listRoutes } from './list-notifications.ts';
+import { mailNotification } from './mail-notification.ts';
+import { pushNotifications } from './push-notifications.ts';
+
+export { pushTokenOf, setPushToken } from './devices.ts';
 export { notify } from './notify.ts';
+
+export const notifications: Feature = {
+  routes: listRoutes,
+  jobs: [pushNotifications, checkReceipts, mailNotification],
+};

@@ -1,67 +1,70 @@
 import type { StatusEvent } from '@bike-repair/core/contract/orders';
-import { inEveryLanguage, type Language } from '@bike-repair/core/language';
+import { inEveryLanguage, type Localized } from '@bike-repair/core/language';
 import { describeEvent } from '@bike-repair/core/messages/events';
 import { stepTitles } from '@bike-repair/core/messages/steps';
 import { waitTexts } from '@bike-repair/core/messages/waits';
-import type { Step } from '@bike-repair/core/rules/order';
+import { activeLeg, type Step } from '@bike-repair/core/rules/order';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
 import { notify } from '#features/notifications/index.ts';
 import type { Acting, StoredOrder } from './load-order.ts';
-import { replaceQuoteHint } from './messages.ts';
+import { driverTitles, newOrderTitle, replaceQuoteHint } from './messages.ts';
 
 const emailed: readonly Step[] = ['send-quote', 'deliver'];
 const alwaysForStaff: readonly Step[] = ['pay', 'fail-attempt'];
-const forDriver: readonly Step[] = [
-  'schedule-pickup',
-  'schedule-return',
-  'switch-to-dropoff',
-  'cancel',
-  'choose-return',
-];
 
-/** The driver of a leg that this step made, moved or called off. */
-function driverToTell(order: StoredOrder, event: StatusEvent): string[] {
-  const leg = order.legs.at(-1);
-  if (!leg || leg.driverId === event.actorId || !forDriver.includes(event.step)) return [];
-  return event.step === 'choose-return' && leg.kind === 'pickup' ? [] : [leg.driverId];
+interface Announcement {
+  order: StoredOrder;
+  event: StatusEvent;
+  /** The driver whom the order had before this step. */
+  formerDriverId: string | null;
+  tellCustomer: boolean;
+}
+
+/** What changed for each driver: a leg that they got, lost, or must drive elsewhere. */
+function newsForDrivers({ order, event, formerDriverId }: Announcement): [string, Localized][] {
+  const leg = activeLeg(order);
+  const news: [string, Localized][] = [];
+  if (leg && event.details.window) news.push([leg.driverId, driverTitles[leg.kind]]);
+  if (leg?.kind === 'return' && event.step === 'choose-return') {
+    news.push([leg.driverId, driverTitles.newAddress]);
+  }
+  const endsOrder = event.step === 'cancel' || event.step === 'close';
+  const theirLeg = order.legs.findLast(({ driverId }) => driverId === formerDriverId);
+  if (theirLeg?.state === 'cancelled' && (endsOrder || order.driverId !== formerDriverId)) {
+    news.push([theirLeg.driverId, driverTitles.calledOff]);
+  }
+  return news.filter(([driverId]) => driverId !== event.actorId);
 }
 
 /** Tells the customer of a step, and the workshop's people of what now waits for them. */
-export async function announceStep(
-  acting: Acting,
-  order: StoredOrder,
-  event: StatusEvent,
-  { tellCustomer }: { tellCustomer: boolean },
-): Promise<void> {
-  const about = { orderId: order.id, status: order.status, title: stepTitles[event.step] };
-  const bodyWith = (subject: string, outlook: (language: Language) => string | false) =>
-    inEveryLanguage((language) =>
-      [subject, describeEvent(event, language), event.note, outlook(language)]
-        .filter(Boolean)
-        .join(' · '),
-    );
+export async function announceStep(acting: Acting, announcement: Announcement): Promise<void> {
+  const { order, event, tellCustomer } = announcement;
+  const about = { orderId: order.id, status: order.status };
+  const job = `#${order.number} ${order.bike.label}`;
+  const bodyOf = (subject: string, outlook?: Localized) =>
+    inEveryLanguage((language) => {
+      const heading = [subject, describeEvent(event, language)].filter(Boolean).join(' · ');
+      return [heading, event.note, outlook?.[language]].filter(Boolean).join('\n');
+    });
 
   if (tellCustomer) {
     await notify(acting, {
       ...about,
       userIds: [order.customerId],
-      body: bodyWith(order.bike.label, (language) => waitTexts[order.waitingFor][language]),
+      title: stepTitles[event.step],
+      body: bodyOf(order.bike.label, waitTexts[order.waitingFor]),
       alsoByEmail: emailed.includes(event.step),
     });
   }
-
-  const needsNewQuote = misfitQuotes(order).length > 0;
-  const tellStaff = event.actorId === order.customerId || alwaysForStaff.includes(event.step);
-  const drivers = driverToTell(order, event);
-  if (tellStaff || drivers.length > 0) {
+  if (event.actorId === order.customerId || alwaysForStaff.includes(event.step)) {
     await notify(acting, {
       ...about,
-      userIds: drivers,
-      ...(tellStaff && { staffOf: order.workshopId }),
-      body: bodyWith(
-        `#${order.number} ${order.bike.label}`,
-        (language) => needsNewQuote && replaceQuoteHint[language],
-      ),
+      staffOf: order.workshopId,
+      title: event.step === 'book' ? newOrderTitle : stepTitles[event.step],
+      body: bodyOf(job, misfitQuotes(order).length > 0 ? replaceQuoteHint : undefined),
     });
+  }
+  for (const [driverId, title] of newsForDrivers(announcement)) {
+    await notify(acting, { ...about, userIds: [driverId], title, body: bodyOf(job) });
   }
 }

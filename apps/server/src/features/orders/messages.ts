@@ -21,3 +21,16 @@ export const replaceQuoteHint: Localized = {
   da: 'Et åbent tilbud passer ikke længere til returneringen. Erstat det.',
   de: 'Ein offenes Angebot passt nicht mehr zur Rückgabe. Ersetze es.',
 };
+
+export const newOrderTitle: Localized = { en: 'New order', da: 'Ny ordre', de: 'Neuer Auftrag' };
+
+export const driverTitles = {
+  pickup: { en: 'A pickup for you', da: 'En afhentning til dig', de: 'Eine Abholung für dich' },
+  return: { en: 'A delivery for you', da: 'En levering til dig', de: 'Eine Lieferung für dich' },
+  newAddress: { en: 'New delivery address', da: 'Ny leveringsadresse', de: 'Neue Lieferadresse' },
+  calledOff: {
+    en: 'Taken off your run',
+    da: 'Fjernet fra din rute',
+    de: 'Aus deiner Tour gestrichen',
+  },
+} satisfies Record<string, Localized>;

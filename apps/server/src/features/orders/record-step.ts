@@ -75,7 +75,10 @@ export async function recordStep(
   await save(acting, order, event, photoId);
 
   const next = automaticTransitionOf(order);
-  await announceStep(acting, order, event, {
+  await announceStep(acting, {
+    order,
+    event,
+    formerDriverId: before.driverId,
     // One push is enough when a payment or an answer moves the order on at once.
     tellCustomer: status !== before.status || !next,
   });

@@ -39,6 +39,7 @@ export function eraseFromOrders(services: Services, userId: string): Promise<voi
 export function eraseOwnRecords(services: Services, userId: string): Promise<void> {
   return runAll(services, [
     sql`delete from sessions where "userId" = ${userId}`,
+    sql`delete from devices where "userId" = ${userId}`,
     sql`delete from known_devices where "userId" = ${userId}`,
     sql`delete from idempotency_keys where "userId" = ${userId}`,
     sql`delete from notifications where "userId" = ${userId}`,

@@ -1,0 +1,74 @@
+import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
+import type { Logger } from 'pino';
+import type { Push, PushResult, PushSender } from './push-sender.ts';
+
+// Expo refuses a push over 4,096 bytes, and the body is in it twice: shown, and as data.
+const longestBody = 400;
+
+function messageOf({ pushToken, payload }: Push): ExpoPushMessage {
+  const letters = Array.from(payload.body);
+  const body =
+    letters.length > longestBody ? `${letters.slice(0, longestBody).join('')}…` : payload.body;
+  const { title } = payload;
+  return {
+    to: pushToken,
+    title,
+    body,
+    data: { ...payload, body },
+    sound: 'default',
+    channelId: 'orders',
+    priority: 'high',
+  };
+}
+
+/** The SDK reads the service's address from EXPO_BASE_URL, for a stand-in. */
+export function expoPushSender(log: Logger, accessToken?: string): PushSender {
+  const expo = new Expo({ accessToken });
+
+  function resultOf(receipt: ExpoPushReceipt): PushResult {
+    if (receipt.status === 'ok') return 'sent';
+    const error = receipt.details?.error;
+    if (error === 'DeviceNotRegistered') return 'rejected';
+    log.warn({ error }, 'Expo could not deliver a push');
+    return 'failed';
+  }
+
+  async function sendBatch(batch: ExpoPushMessage[]) {
+    try {
+      const tickets = await expo.sendPushNotificationsAsync(batch);
+      return tickets.map((ticket) => ({
+        result: resultOf(ticket),
+        ...(ticket.status === 'ok' && { ticket: ticket.id }),
+      }));
+    } catch (error) {
+      const { code, statusCode } = error as { code?: string; statusCode?: number };
+      // Anyone can register another app's token, and Expo then refuses the whole batch.
+      if (code === 'PUSH_TOO_MANY_EXPERIENCE_IDS' && batch.length > 1)
+        return sendEach(batch.map((one) => [one]));
+      log.warn({ code, statusCode }, 'Expo did not take a batch of pushes');
+      return batch.map(() => ({ result: 'failed' as const }));
+    }
+  }
+
+  const sendEach = async (batches: ExpoPushMessage[][]): ReturnType<PushSender['send']> =>
+    (await Promise.all(batches.map(sendBatch))).flat();
+
+  return {
+    async send(pushes) {
+      // A malformed token would have its whole batch refused.
+      const valid = pushes.filter((push) => Expo.isExpoPushToken(push.pushToken));
+      const results = await sendEach(expo.chunkPushNotifications(valid.map(messageOf)));
+      const byPush = new Map(valid.map((push, index) => [push, results[index]]));
+      return pushes.map((push) => byPush.get(push) ?? { result: 'rejected' });
+    },
+
+    async receipts(tickets) {
+      const batches = expo.chunkPushNotificationReceiptIds([...tickets]);
+      const answers = await Promise.all(
+        batches.map((ids) => expo.getPushNotificationReceiptsAsync(ids)),
+      );
+      const receipts = answers.flatMap((answer) => Object.entries(answer));
+      return new Map(receipts.map(([ticket, receipt]) => [ticket, resultOf(receipt)]));
+    },
+  };
+}

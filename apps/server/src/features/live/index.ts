@@ -1,0 +1,55 @@
+import { liveGreeting, livePath } from '@bike-repair/core/contract/live';
+import websocket from '@fastify/websocket';
+import * as v from 'valibot';
+import type { WebSocket } from 'ws';
+import { createAuthenticator } from '#platform/auth/sessions.ts';
+import type { Feature } from '#platform/feature.ts';
+import { listenForChanges } from './listen.ts';
+import { closeCodes, openScreens } from './screens.ts';
+
+const greetingWithinMs = 10_000;
+const pingEveryMs = 30_000;
+
+export const live: Feature = {
+  async plugin(app, services) {
+    const authenticate = createAuthenticator(services);
+    const screens = openScreens(authenticate);
+    const listener = await listenForChanges(services.config.databaseUrl, {
+      onChange: (change) => screens.tell(change),
+      // The app polls until it gets through again, and then fetches what it missed.
+      onLost: () => screens.closeAll(),
+    });
+    const pings = setInterval(() => screens.ping(), pingEveryMs);
+    app.addHook('onClose', () => {
+      clearInterval(pings);
+      return listener.stop();
+    });
+
+    async function admit(socket: WebSocket, greeting: string) {
+      const { success, output } = v.safeParse(liveGreeting, greeting);
+      const caller = success && (await authenticate(output.token));
+      if (!caller) socket.close(closeCodes.signedOut);
+      else if (!listener.isListening()) socket.close(closeCodes.tryAgain);
+      else if (socket.readyState === socket.OPEN) screens.add(socket, output.token, caller);
+    }
+
+    await app.register(websocket, {
+      options: { maxPayload: 2048 },
+      // A phone without coverage would never answer a polite close, and hold up the shutdown.
+      preClose(done) {
+        for (const socket of this.websocketServer.clients) socket.terminate();
+        this.websocketServer.close(() => done());
+      },
+    });
+    app.get(livePath, { websocket: true }, (socket) => {
+      const patience = setTimeout(
+        () => socket.close(closeCodes.signedOut),
+        greetingWithinMs,
+      ).unref();
+      socket.once('message', (greeting: Buffer) => {
+        clearTimeout(patience);
+        admit(socket, greeting.toString()).catch(() => socket.close(closeCodes.tryAgain));
+      });
+    });
+  },
+};

@@ -1,0 +1,80 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { signOut } from '@bike-repair/core/contract/accounts';
+import { accept, addNote } from '@bike-repair/core/contract/order-actions';
+import { openLive } from '#test/live.js';
+import { anOrder } from '#test/orders.js';
+import { useServer } from '#test/use-server.js';
+
+const server = useServer();
+const screenOf = (person) => openLive(server.url, person.token);
+
+test('the customer, the staff and the assigned driver hear of a change', async () => {
+  const { order, customer, staff, manager, driver } = await anOrder(server, 'pickup_scheduled');
+  const screens = await Promise.all([customer, manager, driver].map(screenOf));
+
+  await staff.on(order, addNote, { note: 'Ring twice.' });
+
+  for (const screen of screens) {
+    await screen.hearsOf(order);
+    expect(screen.changed).toEqual([order.id]);
+  }
+});
+
+test('nobody hears of an order outside their scope', async () => {
+  const ours = await anOrder(server);
+  const theirs = await anOrder(server, 'pickup_scheduled');
+  const later = await anOrder(server, 'pickup_scheduled', { workshop: ours.workshop });
+  const outsiders = [theirs.customer, theirs.manager, theirs.driver];
+  const screens = await Promise.all([...outsiders, ours.driver].map(screenOf));
+
+  await ours.staff.on(ours.order, accept);
+  await theirs.staff.on(theirs.order, addNote, { note: 'A later change.' });
+  await later.staff.on(later.order, addNote, { note: 'A later change.' });
+
+  for (const screen of screens) {
+    const own = screen === screens.at(-1) ? later.order : theirs.order;
+    await screen.hearsOf(own);
+    expect(screen.changed).toEqual([own.id]);
+  }
+});
+
+test('a token that is not ours is turned away', async () => {
+  const screen = await openLive(server.url, 'not-a-token');
+  expect(await screen.closed).toBe(4401);
+});
+
+test.each([
+  ['signing out', ({ customer }) => customer.call(signOut)],
+  ['expiry', () => server.clock.advanceMinutes(21 * 60)],
+])('%s ends the channel before the next change is told', async (_, end) => {
+  const cast = await anOrder(server);
+  const screen = await screenOf(cast.customer);
+  const change = {
+    orderId: cast.order.id,
+    customerId: cast.customer.id,
+    workshopId: cast.workshop.id,
+    driverIds: [],
+  };
+
+  await end(cast);
+  await server.db.raw('select pg_notify(?, ?)', ['order_changed', JSON.stringify(change)]);
+
+  expect(await screen.closed).toBe(4401);
+  expect(screen.changed).toEqual([]);
+});
+
+test('screens are sent away when the database connection is lost, and are served again after', async () => {
+  const { order, customer, staff } = await anOrder(server);
+  let screen = await screenOf(customer);
+
+  await server.db.raw(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and query like 'listen order%'`,
+  );
+  expect(await screen.closed).toBe(1013);
+
+  do screen = await sleep(100).then(() => screenOf(customer));
+  while (!screen.ready);
+  await staff.on(order, accept);
+  await screen.hearsOf(order);
+});

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { getMe, signOut, updateMe } from '@bike-repair/core/contract/accounts';
+import { listNotifications, readNotifications } from '@bike-repair/core/contract/notifications';
+import { accept, cancel, deliver, schedulePickup } from '@bike-repair/core/contract/order-actions';
+import { anAppointment, anOrder } from '#test/orders.js';
+import { aCustomer, aUser } from '#test/people.js';
+import { useServer } from '#test/use-server.js';
+import { checkReceipts } from './check-receipts.ts';
+
+// A token's name decides how the service treats it.
+const resultFor = (token) => /rejected|failed/.exec(token)?.[0] ?? 'sent';
+const server = useServer({
+  adapters: {
+    pushSender: {
+      send: async (pushes) =>
+        pushes.map(({ pushToken }) => ({
+          result: resultFor(pushToken),
+          ticket: `${pushToken} ${randomUUID()}`,
+        })),
+      receipts: async (tickets) =>
+        new Map(
+          tickets.map((ticket) => [ticket, ticket.includes('uninstalled') ? 'rejected' : 'sent']),
+        ),
+    },
+  },
+});
+
+async function aDevice(person, pushToken = randomUUID()) {
+  await person.call(updateMe, { body: { pushToken } });
+  return pushToken;
+}
+
+async function pushedTo(pushToken) {
+  await server.runJobs();
+  return server.pushes.filter((push) => push.pushToken === pushToken).map((push) => push.payload);
+}
+
+const titlesOf = async (person) =>
+  (await person.call(listNotifications)).items.map(({ title }) => title);
+
+test('a push goes out in the user’s language', async () => {
+  const customer = await aCustomer(server, { language: 'da' });
+  const { order, staff } = await anOrder(server, 'requested', { customer });
+  const phone = await aDevice(customer);
+
+  await staff.on(order, accept);
+
+  expect(await pushedTo(phone)).toEqual([
+    {
+      orderId: order.id,
+      status: 'accepted',
+      title: 'Bekræftet af værkstedet',
+      body: 'Blue city bike\nOrdren venter på et tidspunkt for afhentning.',
+    },
+  ]);
+});
+
+test('phone and tablet are both told, and signing out on one leaves the other', async () => {
+  const { order, customer, staff, driver } = await anOrder(server);
+  const onTablet = await aUser(server, { email: customer.email });
+  const [phone, tablet] = [await aDevice(customer), await aDevice(onTablet)];
+
+  await staff.on(order, accept);
+  await server.runJobs();
+  await customer.call(signOut);
+  await staff.on(order, schedulePickup, anAppointment(server, driver));
+
+  expect(await pushedTo(phone)).toHaveLength(1);
+  expect(await pushedTo(tablet)).toHaveLength(2);
+});
+
+test('a shared phone hears nothing of its last user, not even what was already queued', async () => {
+  const { order, customer, driver } = await anOrder(server, 'out_for_delivery');
+  const phone = await aDevice(customer);
+
+  await driver.on(order, deliver);
+  await aDevice(await aCustomer(server), phone);
+
+  expect(await pushedTo(phone)).toEqual([]);
+});
+
+test('a failed push is retried three times, without repeating it on the device that got it', async () => {
+  const { order, customer, staff } = await anOrder(server);
+  const broken = await aDevice(customer, `failed-${randomUUID()}`);
+  const working = await aDevice(await aUser(server, { email: customer.email }));
+
+  await staff.on(order, accept);
+  for (let round = 0; round < 5; round++) await server.runJobs();
+
+  expect(await pushedTo(broken)).toHaveLength(4);
+  expect(await pushedTo(working)).toHaveLength(1);
+});
+
+test.each(['rejected', 'uninstalled'])('a token that turns out %s is cleared', async (fate) => {
+  const { order, customer, staff } = await anOrder(server);
+  const pushToken = await aDevice(customer, `${fate}-${randomUUID()}`);
+  expect(await customer.call(getMe)).toMatchObject({ pushToken });
+
+  await staff.on(order, accept);
+  await server.runJobs();
+  server.clock.advanceMinutes(16);
+  await checkReceipts.run(server.services);
+
+  expect(await customer.call(getMe)).toMatchObject({ pushToken: null });
+});
+
+test('a new quote and a delivery are e-mailed as well, and nothing else is', async () => {
+  const { order, customer } = await anOrder(server, 'delivered');
+  await server.runJobs();
+
+  const mails = server.mails.filter(({ to }) => to === customer.email);
+  expect(mails.map(({ subject }) => subject).sort()).toEqual(['Bicycle delivered', 'New quote']);
+  expect(mails[0].link.url).toBe(`${server.url}/orders/${order.id}`);
+});
+
+test('staff are told of a new order and a payment, and the driver only of their legs', async () => {
+  const { staff, driver } = await anOrder(server, 'out_for_delivery');
+
+  expect(await titlesOf(staff)).toEqual(['Payment received', 'New order']);
+  expect(await titlesOf(driver)).toEqual(['A delivery for you', 'A pickup for you']);
+});
+
+test('a driver is told when a leg goes to someone else, or is cancelled', async () => {
+  const { order, customer, manager, staff, driver } = await anOrder(server, 'pickup_scheduled');
+
+  await manager.on(order, schedulePickup, anAppointment(server, staff));
+  await customer.on(order, cancel);
+
+  expect(await titlesOf(driver)).toEqual(['Taken off your run', 'A pickup for you']);
+  expect(await titlesOf(staff)).toContain('Taken off your run');
+});
+
+test('notifications are unread until the list has been seen', async () => {
+  const { customer } = await anOrder(server, 'accepted');
+  const states = async () => (await customer.call(listNotifications)).items.map(({ read }) => read);
+
+  expect(await states()).toEqual([false, false]);
+  await customer.call(readNotifications);
+  expect(await states()).toEqual([true, true]);
+});

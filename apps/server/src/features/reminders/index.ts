@@ -1,0 +1,4 @@
+import type { Feature } from '#platform/feature.ts';
+import { sendReminders } from './send-reminders.ts';
+
+export const reminders: Feature = { jobs: [sendReminders] };

@@ -1,0 +1,67 @@
+import { inEveryLanguage } from '@bike-repair/core/language';
+import { waitTexts } from '@bike-repair/core/messages/waits';
+import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { waitsForCustomer, type Wait } from '@bike-repair/core/rules/waiting-for';
+import { notify } from '#features/notifications/index.ts';
+import { lockOrder } from '#features/orders/index.ts';
+import { query, sql } from '#platform/database/query.ts';
+import type { Job } from '#platform/jobs.ts';
+import { inTransaction, type Services } from '#platform/services.ts';
+import { reminderTitle } from './messages.ts';
+
+const patienceHours: Partial<Record<Wait, number>> = {
+  acceptance: 2,
+  answer: 24,
+  return_choice: 24,
+  return_fee: 24,
+  collection: 72,
+};
+const decentHours = { from: '09:00', until: '19:00' };
+
+interface Overdue {
+  orderId: string;
+  waitingSince: string;
+}
+
+async function remind(services: Services, overdue: Overdue): Promise<void> {
+  const order = await lockOrder(services, overdue.orderId);
+  if (order.waitingSince !== overdue.waitingSince) return;
+  const first = await services
+    .db('reminders')
+    .insert(overdue)
+    .onConflict()
+    .ignore()
+    .returning('orderId');
+  if (first.length === 0) return;
+
+  const forCustomer = waitsForCustomer(order.waitingFor);
+  const subject = forCustomer ? order.bike.label : `#${order.number} ${order.bike.label}`;
+  await notify(services, {
+    orderId: order.id,
+    status: order.status,
+    title: reminderTitle,
+    body: inEveryLanguage((language) => `${subject}\n${waitTexts[order.waitingFor][language]}`),
+    ...(forCustomer ? { userIds: [order.customerId] } : { staffOf: order.workshopId }),
+    alsoByEmail: true,
+  });
+}
+
+/** One reminder for each wait that has grown long, in the workshop's daytime. */
+export const sendReminders: Job = {
+  name: 'send-reminders',
+  schedule: '*/10 * * * *',
+  async run(services) {
+    const now = services.clock.now();
+    const { time } = toWorkshopTime(now);
+    if (time < decentHours.from || time >= decentHours.until) return;
+
+    const overdue = await query<Overdue>(
+      services.db,
+      sql`select id as "orderId", "waitingSince" from orders o
+        where "waitingFor" <> 'nothing'
+          and "waitingSince" + (${patienceHours}::jsonb ->> "waitingFor")::int * interval '1 hour' <= ${now}
+          and not exists (select from reminders r where r."orderId" = o.id and r."waitingSince" = o."waitingSince")`,
+    );
+    for (const each of overdue) await inTransaction(services, (inside) => remind(inside, each));
+  },
+};
