@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../apps/server/test/test-server.js';
+import { serveTiles } from './tiles.js';
 
 export { expect };
 export * from '../../apps/server/test/orders.js';
@@ -23,9 +24,11 @@ export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this
     async ({}, use) => {
-      const server = await startTestServer();
+      const tiles = await serveTiles();
+      const server = await startTestServer({ config: { mapTiles: tiles.setting } });
       await use(server);
       await server.stop();
+      tiles.stop();
     },
     { scope: 'worker' },
   ],

@@ -76,3 +76,19 @@ export function anOrder(viewer, details) {
   const options = optionsFor(order, { id: viewer.id, role: roleOf(viewer) });
   return { ...order, ...options, waitingFor: waitingFor(order) };
 }
+
+export const workshopDetail = {
+  ...workshopCard,
+  skills: ['gears'],
+  openNow: true,
+  opensAt: null,
+  closesAt: null,
+  returnFeeOre: 25_000,
+  openingHours: 'Tu 09:00-17:00',
+  week: [
+    { date: '2027-03-30', spans: [{ start: time, end: '2027-03-30T15:00:00.000Z' }], note: null },
+  ],
+  offersPickup: true,
+  active: true,
+  bookable: true,
+};

@@ -21,6 +21,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (name) => void keychain.delete(name),
   };
 });
+jest.mock('react-native-maps', () => require('./native-map'));
 
 configure({ asyncUtilTimeout: 20_000 });
 

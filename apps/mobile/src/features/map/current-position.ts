@@ -16,12 +16,12 @@ async function findDevice(exact: boolean): Promise<Position | Localized> {
     accuracy: exact ? Location.Accuracy.High : Location.Accuracy.Balanced,
     maximumAge: 30_000,
   };
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const found = await Promise.race([
-    Location.getCurrentPositionAsync(options),
-    new Promise<undefined>((resolve) => (timer = setTimeout(resolve, patienceMs))),
-  ]).finally(() => clearTimeout(timer));
-  return found ? { lat: found.coords.latitude, lng: found.coords.longitude } : messages.notFound;
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(messages.notFound), patienceMs);
+    Location.getCurrentPositionAsync(options)
+      .finally(() => clearTimeout(timer))
+      .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }), reject);
+  });
 }
 
 /** `find` asks for permission if it must. `failure` says why no position came. */

@@ -4,6 +4,7 @@ import { waitsForCustomer } from '@bike-repair/core/rules/waiting-for';
 import { router } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import Plus from 'lucide-react-native/icons/plus';
+import { DraftNotice } from '@/features/booking';
 import { Invitations } from '@/features/team';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
@@ -34,6 +35,7 @@ export function OrdersScreen() {
       }
     >
       <Invitations />
+      <DraftNotice />
       <PagedList
         endpoint={listOrders}
         input={{}}

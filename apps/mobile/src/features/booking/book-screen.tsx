@@ -1,0 +1,66 @@
+import { getWorkshop } from '@bike-repair/core/contract/workshops';
+import { router, useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useState } from 'react';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Pending } from '@/ui/states';
+import { BookingForm } from './booking-form';
+import { changeDraft } from './draft';
+import { messages } from './messages';
+import type { PlacedOrder } from './use-place-order';
+
+/** Puts Orders under the order, so that going back does not lead into the booking again. */
+function openOrder({ id }: PlacedOrder) {
+  router.dismissTo('/orders');
+  router.push(`/orders/${id}`);
+}
+
+export function BookScreen() {
+  const { t } = useLanguage();
+  const { workshopId, bikeId } = useLocalSearchParams<{ workshopId: string; bikeId?: string }>();
+  const query = useApi(getWorkshop, { params: { id: workshopId } });
+  const [placed, setPlaced] = useState<PlacedOrder>();
+
+  useEffect(() => {
+    if (!bikeId) return;
+    changeDraft({ bikeId });
+    // Or a reload would undo a later choice of bicycle.
+    router.setParams({ bikeId: undefined });
+  }, [bikeId]);
+
+  function finish(order: PlacedOrder) {
+    setPlaced(order);
+    if (order.warnings.length === 0) openOrder(order);
+  }
+
+  if (placed) return <Placed order={placed} />;
+  if (query.data) return <BookingForm workshop={query.data} onPlaced={finish} />;
+  return (
+    <Screen title={t(messages.book)} backTo="/find">
+      <Pending query={query} />
+    </Screen>
+  );
+}
+
+function Placed({ order }: { order: PlacedOrder }) {
+  const { t } = useLanguage();
+  return (
+    <Screen
+      title={t(messages.book)}
+      subtitle={order.workshop.name}
+      footer={<Button label={t(messages.seeOrder)} onPress={() => openOrder(order)} />}
+    >
+      <Column>
+        <EmptyState icon={CircleCheck} title={t(messages.placed)} />
+        {order.warnings.map(({ code, message }) => (
+          <Notice key={code} tone="attention" text={message} />
+        ))}
+      </Column>
+    </Screen>
+  );
+}

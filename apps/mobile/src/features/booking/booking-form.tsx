@@ -1,0 +1,93 @@
+import type { WorkshopDetail } from '@bike-repair/core/contract/workshops';
+import { useEffect } from 'react';
+import { BikePicker } from '@/features/bikes';
+import { useOnline } from '@/platform/connection';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/list';
+import { ErrorNotice, Notice, OfflineNotice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { FieldNote, TextField } from '@/ui/text-field';
+import { changeDraft, useDraft } from './draft';
+import { HandoverSection } from './handover-section';
+import { messages, parts } from './messages';
+import { ReturnSection } from './return-section';
+import { SmallPrint } from './small-print';
+import { usePlaceOrder, type PlacedOrder } from './use-place-order';
+import { useTransportPlan } from './use-transport-plan';
+
+interface Props {
+  workshop: WorkshopDetail;
+  onPlaced: (order: PlacedOrder) => void;
+}
+
+export function BookingForm({ workshop, onPlaced }: Props) {
+  const { t, formats } = useLanguage();
+  const { id, name, opensAt } = workshop;
+  const online = useOnline();
+  const draft = useDraft();
+  const plan = useTransportPlan(workshop, draft);
+  const { errors, contact, ...order } = usePlaceOrder(id, draft, plan, onPlaced);
+  useEffect(() => changeDraft({ workshop: { id, name } }), [id, name]);
+
+  // The fields at fault may be scrolled out of sight.
+  const atFault = Object.entries(parts).flatMap(([part, label]) => (errors[part] ? t(label) : []));
+  const footer = (
+    <>
+      <OfflineNotice />
+      {online && <ErrorNotice error={order.error} />}
+      {atFault.length > 0 && <FieldNote error={t(messages.check(atFault.join(', ')))} />}
+      <Button
+        label={t(messages.placeOrder)}
+        busy={order.busy}
+        disabled={!online}
+        onPress={order.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t(messages.book)} subtitle={name} backTo={`/workshops/${id}`} footer={footer}>
+      {opensAt && <Notice text={t(messages.closedUntil(formats.dayAndTime(opensAt)))} />}
+      <Section title={t(parts.bike)}>
+        <BikePicker
+          value={draft.bikeId}
+          onChange={(bikeId) => changeDraft({ bikeId })}
+          error={errors.bike}
+        />
+        <TextField
+          multiline
+          label={t(messages.fault)}
+          placeholder={t(messages.faultExample)}
+          value={draft.fault ?? ''}
+          onChangeText={(fault) => changeDraft({ fault })}
+          error={errors.fault}
+        />
+      </Section>
+      <HandoverSection workshop={workshop} plan={plan} error={errors.pickupAddress} />
+      <ReturnSection plan={plan} error={errors.returnAddress} />
+      {order.asksContact && (
+        <Section title={t(messages.contact)}>
+          <TextField
+            label={t(parts.name)}
+            autoComplete="name"
+            autoCapitalize="words"
+            value={contact.name}
+            onChangeText={(text) => changeDraft({ name: text })}
+            error={errors.name}
+          />
+          <TextField
+            label={t(parts.phone)}
+            hint={t(messages.contactHint)}
+            autoComplete="tel"
+            inputMode="tel"
+            value={contact.phone}
+            onChangeText={(phone) => changeDraft({ phone })}
+            error={errors.phone}
+          />
+        </Section>
+      )}
+      <SmallPrint workshop={workshop} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { Inline } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { discardDraft, useDraft } from './draft';
+import { draftMessages as messages } from './draft-messages';
+
+/** Leads back to a booking that was begun and not sent. */
+export function DraftNotice() {
+  const { t } = useLanguage();
+  const { workshop, fault } = useDraft();
+  const [discarding, setDiscarding] = useState(false);
+  if (!workshop || !fault?.trim()) return null;
+  return (
+    <Notice tone="accent" icon={Pencil} text={t(messages.unsent(workshop.name))}>
+      <Inline wrap gap="l">
+        <Button
+          compact
+          kind="quiet"
+          label={t(messages.resume)}
+          onPress={() => router.push(`/book/${workshop.id}`)}
+        />
+        <Button
+          compact
+          kind="quiet"
+          label={t(messages.discard)}
+          onPress={() => setDiscarding(true)}
+        />
+      </Inline>
+      {discarding && (
+        <ConfirmSheet
+          danger
+          title={t(messages.discardTitle)}
+          text={fault}
+          confirmLabel={t(messages.discard)}
+          onConfirm={discardDraft}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,137 @@
+import type { Messages } from '@bike-repair/core/language';
+
+/** The parts of a booking that can be at fault, in the screen's order. */
+export const parts = {
+  bike: { en: 'Bicycle', da: 'Cykel', de: 'Fahrrad' },
+  fault: { en: 'Description', da: 'Beskrivelse', de: 'Beschreibung' },
+  pickupAddress: { en: 'Pickup address', da: 'Afhentningsadresse', de: 'Abholadresse' },
+  returnAddress: { en: 'Delivery address', da: 'Leveringsadresse', de: 'Lieferadresse' },
+  name: { en: 'Name', da: 'Navn', de: 'Name' },
+  phone: { en: 'Phone', da: 'Telefon', de: 'Telefon' },
+} satisfies Messages;
+
+export const messages = {
+  book: { en: 'Book a repair', da: 'Bestil reparation', de: 'Reparatur buchen' },
+  placeOrder: { en: 'Place order', da: 'Send bestilling', de: 'Auftrag abschicken' },
+  check: (what: string) => ({
+    en: `Check: ${what}`,
+    da: `Tjek: ${what}`,
+    de: `Bitte prüfen: ${what}`,
+  }),
+  closedUntil: (time: string) => ({
+    en: `The workshop opens ${time}. You can book now all the same.`,
+    da: `Værkstedet åbner ${time}. Du kan sagtens bestille nu.`,
+    de: `Die Werkstatt öffnet ${time} Uhr. Buchen kannst du schon jetzt.`,
+  }),
+  chooseBike: {
+    en: 'Choose a bicycle, or add one.',
+    da: 'Vælg en cykel, eller tilføj en.',
+    de: 'Wähle ein Fahrrad oder füge eins hinzu.',
+  },
+  chooseAddress: {
+    en: 'Choose an address, or add one.',
+    da: 'Vælg en adresse, eller tilføj en.',
+    de: 'Wähle eine Adresse oder füge eine hinzu.',
+  },
+  fault: { en: 'What needs doing?', da: 'Hvad skal der laves?', de: 'Was ist zu tun?' },
+  faultExample: {
+    en: 'For example: the chain slips in the top gears',
+    da: 'For eksempel: Kæden hopper i de høje gear',
+    de: 'Zum Beispiel: Die Kette springt in den hohen Gängen',
+  },
+  handover: { en: 'To the workshop', da: 'Til værkstedet', de: 'Zur Werkstatt' },
+  pickup: { en: 'Pick it up for me', da: 'Hent den hos mig', de: 'Abholen lassen' },
+  pickupText: (radius: string) => ({
+    en: `Within ${radius}, insured on the way`,
+    da: `Inden for ${radius}, forsikret undervejs`,
+    de: `Im Umkreis von ${radius}, unterwegs versichert`,
+  }),
+  dropOff: { en: 'I drop it off myself', da: 'Jeg afleverer selv', de: 'Selbst bringen' },
+  notOffered: {
+    en: 'Not offered by this workshop',
+    da: 'Tilbydes ikke af dette værksted',
+    de: 'Bietet diese Werkstatt nicht an',
+  },
+  tooFar: (distance: string, radius: string) => ({
+    en: `This address is ${distance} away, and the workshop picks up within ${radius}. Drop the bicycle off, or choose another address.`,
+    da: `Adressen ligger ${distance} væk, og værkstedet henter inden for ${radius}. Aflever selv cyklen, eller vælg en anden adresse.`,
+    de: `Die Adresse ist ${distance} entfernt, abgeholt wird im Umkreis von ${radius}. Bring das Fahrrad selbst oder wähle eine andere Adresse.`,
+  }),
+  pinIt: {
+    en: 'Closer than that? Pin the spot',
+    da: 'Er det tættere på? Sæt en nål',
+    de: 'Doch näher? Ort markieren',
+  },
+  pickupTime: { en: 'Pickup time', da: 'Afhentningstid', de: 'Abholzeit' },
+  day: { en: 'Day', da: 'Dag', de: 'Tag' },
+  suggestTime: {
+    en: 'Let the workshop suggest a time',
+    da: 'Lad værkstedet foreslå en tid',
+    de: 'Werkstatt schlägt eine Zeit vor',
+  },
+  windowHint: {
+    en: 'Tap a time if you prefer one.',
+    da: 'Tryk på en tid, hvis du har et ønske.',
+    de: 'Tippe auf eine Zeit, wenn du einen Wunsch hast.',
+  },
+  preferred: (window: string) => ({
+    en: `You ask for ${window}. The workshop confirms the time.`,
+    da: `Du ønsker ${window}. Værkstedet bekræfter tiden.`,
+    de: `Dein Wunsch: ${window} Uhr. Die Werkstatt bestätigt die Zeit.`,
+  }),
+  windowGone: (window: string) => ({
+    en: `${window} is no longer free. Choose another time, or the workshop suggests one.`,
+    da: `Tiden ${window} er ikke længere ledig. Vælg en anden, ellers foreslår værkstedet en.`,
+    de: `${window} Uhr ist nicht mehr frei. Wähle eine andere Zeit, sonst schlägt die Werkstatt eine vor.`,
+  }),
+  noWindows: {
+    en: 'There are no free times in the next two weeks.',
+    da: 'Der er ingen ledige tider de næste to uger.',
+    de: 'In den nächsten zwei Wochen ist keine Zeit frei.',
+  },
+  windowsUnknown: {
+    en: 'The free times could not be fetched.',
+    da: 'De ledige tider kunne ikke hentes.',
+    de: 'Die freien Zeiten konnten nicht geladen werden.',
+  },
+  wayBack: { en: 'Back to you', da: 'Tilbage til dig', de: 'Zurück zu dir' },
+  delivery: { en: 'Deliver it to me', da: 'Lever den til mig', de: 'Liefern lassen' },
+  toPickupAddress: {
+    en: 'To the pickup address',
+    da: 'Til afhentningsadressen',
+    de: 'An die Abholadresse',
+  },
+  toChosenAddress: {
+    en: 'To an address you choose',
+    da: 'Til en adresse, du vælger',
+    de: 'An eine Adresse deiner Wahl',
+  },
+  collect: { en: 'I collect it myself', da: 'Jeg henter selv', de: 'Selbst abholen' },
+  elsewhere: {
+    en: 'Deliver to another address',
+    da: 'Lever til en anden adresse',
+    de: 'An eine andere Adresse liefern',
+  },
+  contact: { en: 'How to reach you', da: 'Kontaktoplysninger', de: 'Deine Kontaktdaten' },
+  contactHint: {
+    en: 'So that the workshop can call. We ask only once.',
+    da: 'Så værkstedet kan ringe. Vi spørger kun én gang.',
+    de: 'Damit die Werkstatt anrufen kann. Wir fragen nur einmal.',
+  },
+  nothingToPay: {
+    en: 'Booking is free. You get a quote first, and pay only what you accept.',
+    da: 'Det er gratis at bestille. Du får først et tilbud og betaler kun det, du siger ja til.',
+    de: 'Die Buchung ist kostenlos. Du bekommst erst ein Angebot und zahlst nur, was du annimmst.',
+  },
+  feeIfDeclined: (fee: string) => ({
+    en: `If you decline, collect the bicycle for free or pay ${fee} for delivery.`,
+    da: `Siger du nej, kan du hente cyklen gratis eller betale ${fee} for levering.`,
+    de: `Lehnst du ab, holst du das Fahrrad kostenlos ab oder zahlst ${fee} für die Lieferung.`,
+  }),
+  placed: {
+    en: 'Your order is placed',
+    da: 'Din bestilling er sendt',
+    de: 'Dein Auftrag ist abgeschickt',
+  },
+  seeOrder: { en: 'See the order', da: 'Se ordren', de: 'Auftrag ansehen' },
+} satisfies Messages;

@@ -1,0 +1,59 @@
+import { addressText } from '@bike-repair/core/format';
+import House from 'lucide-react-native/icons/house';
+import Store from 'lucide-react-native/icons/store';
+import { AddressPicker } from '@/features/addresses';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Section } from '@/ui/list';
+import { changeDraft } from './draft';
+import type { SectionProps } from './handover-section';
+import { messages, parts } from './messages';
+
+export function ReturnSection({ plan, error }: Omit<SectionProps, 'workshop'>) {
+  const { t } = useLanguage();
+  const { returnAddress, asksReturnAddress } = plan;
+
+  function destination() {
+    if (!plan.canDeliver) return t(messages.notOffered);
+    if (!plan.picksUp || asksReturnAddress) return t(messages.toChosenAddress);
+    return returnAddress ? addressText(returnAddress) : t(messages.toPickupAddress);
+  }
+
+  return (
+    <Section title={t(messages.wayBack)}>
+      <Choice
+        hideLabel
+        label={t(messages.wayBack)}
+        options={[
+          {
+            value: 'delivery',
+            icon: House,
+            label: t(messages.delivery),
+            description: destination(),
+            disabled: !plan.canDeliver,
+          },
+          { value: 'self_collect', icon: Store, label: t(messages.collect) },
+        ]}
+        value={plan.delivers ? 'delivery' : 'self_collect'}
+        onChange={(returnMethod) => changeDraft({ returnMethod })}
+      />
+      {plan.delivers && !asksReturnAddress && (
+        <Button
+          compact
+          kind="quiet"
+          label={t(messages.elsewhere)}
+          onPress={() => changeDraft({ returnsElsewhere: true })}
+        />
+      )}
+      {asksReturnAddress && (
+        <AddressPicker
+          label={t(parts.returnAddress)}
+          value={returnAddress?.id}
+          onChange={(returnAddressId) => changeDraft({ returnAddressId })}
+          error={error}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import { listPickupWindows } from '@bike-repair/core/contract/workshops';
+import type { TimeSpan } from '@bike-repair/core/format';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Choice } from '@/ui/choice';
+import { Column } from '@/ui/layout';
+import { Spinner } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { FieldNote } from '@/ui/text-field';
+import { messages } from './messages';
+
+interface Props {
+  workshopId: string;
+  /** Without a window, the workshop suggests a time. */
+  value: TimeSpan | undefined;
+  onChange: (window: TimeSpan | undefined) => void;
+}
+
+const suggest = 'suggest';
+
+export function WindowPicker({ workshopId, value, onChange }: Props) {
+  const { t, formats } = useLanguage();
+  const [shownDay, setShownDay] = useState(value && formats.day(value.start));
+  // Windows run out as time passes, so an old answer is worse than none.
+  const { data, error } = useApi(
+    listPickupWindows,
+    { params: { id: workshopId } },
+    { transient: true, refreshInterval: 60_000 },
+  );
+  const windows = (data?.items ?? []).map((window) => ({ window, day: formats.day(window.start) }));
+  const days = [...new Set(windows.map(({ day }) => day))];
+  const day = days.find((each) => each === shownDay) ?? days[0];
+  const ofDay = windows.filter((each) => each.day === day).map(({ window }) => window);
+  const isGone = value && data?.items.every(({ start }) => start !== value.start);
+
+  function hint() {
+    if (value) return messages.preferred(formats.window(value));
+    if (data) return days.length > 0 ? messages.windowHint : messages.noWindows;
+    return messages.windowsUnknown;
+  }
+
+  return (
+    <Column gap="s">
+      <Text variant="label">{t(messages.pickupTime)}</Text>
+      {days.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+          <Choice
+            chips
+            hideLabel
+            label={t(messages.day)}
+            options={days.map((each) => ({ value: each, label: each }))}
+            value={day}
+            onChange={setShownDay}
+          />
+        </ScrollView>
+      )}
+      <Choice
+        chips
+        hideLabel
+        label={t(messages.pickupTime)}
+        options={[
+          ...ofDay.map((window) => ({ value: window.start, label: formats.hours(window) })),
+          { value: suggest, label: t(messages.suggestTime) },
+        ]}
+        value={value?.start ?? suggest}
+        onChange={(start) => onChange(ofDay.find((window) => window.start === start))}
+      />
+      {data || error ? (
+        <FieldNote
+          hint={t(hint())}
+          error={isGone ? t(messages.windowGone(formats.window(value))) : undefined}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,57 @@
+import { getPostcode } from '@bike-repair/core/contract/places';
+import { getWorkshop, searchWorkshops } from '@bike-repair/core/contract/workshops';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { openApp } from '@test/open-app';
+import { customer, workshopDetail } from '@test/samples';
+import Constants from 'expo-constants';
+import * as Location from 'expo-location';
+import { Linking, Platform, Share } from 'react-native';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 56.15123, longitude: 10.20987 } }),
+}));
+
+const answers = [
+  [searchWorkshops, { items: [{ ...workshopDetail, distanceKm: 1.2 }], next: null }],
+  [getWorkshop, workshopDetail],
+  [getPostcode, { code: '8000', place: 'Aarhus C', lat: 56.15, lng: 10.21 }],
+];
+
+function openFind({ status, hasGoogleMapsKey = true }) {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status });
+  Constants.expoConfig.extra = { hasGoogleMapsKey };
+  return openApp('/find', { user: customer, answers });
+}
+
+test('the phone’s position, rounded, finds workshops, and a marker opens one', async () => {
+  const server = await openFind({ status: 'granted' });
+  await fireEvent.press(await screen.findByLabelText('Test Cykler'));
+
+  expect(await screen.findByRole('button', { name: 'Book a repair' })).toBeOnTheScreen();
+  expect(server.sentTo(searchWorkshops)[0].url).toBe('/api/workshops?lat=56.151&lng=10.21');
+});
+
+test('without permission a postal code does, and without a key Android shows only the list', async () => {
+  await openFind({ status: 'denied', hasGoogleMapsKey: false });
+  await screen.findByText(/not allowed to use your location/);
+  await fireEvent.changeText(screen.getByLabelText('Postal code'), '8000');
+
+  expect(await screen.findByRole('link', { name: /Test Cykler/ })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Map')).toHaveLength(Platform.OS === 'ios' ? 1 : 0),
+  );
+});
+
+test('a stranger reads the hours, calls and shares the workshop’s link', async () => {
+  const dialer = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp('/workshops/workshop', { answers });
+
+  expect(await screen.findByText('09:00–17:00')).toBeOnTheScreen();
+  await userEvent.press(screen.getByRole('button', { name: /Call workshop/ }));
+  expect(dialer).toHaveBeenCalledWith('tel:+4500000002');
+  await userEvent.press(screen.getByRole('button', { name: 'Share' }));
+  expect(sheet.mock.calls[0][0].message).toBe('Test Cykler\n/workshops/workshop');
+});

@@ -1,0 +1,107 @@
+import type { Insurance } from '@bike-repair/core/contract/workshops';
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt finden' },
+  postalCode: { en: 'Postal code', da: 'Postnummer', de: 'Postleitzahl' },
+  country: { en: 'Country', da: 'Land', de: 'Land' },
+  useMyLocation: { en: 'Use my location', da: 'Brug min placering', de: 'Meinen Standort nutzen' },
+  nearYou: { en: 'Nearest to you', da: 'Tættest på dig', de: 'In deiner Nähe' },
+  near: (place: string) => ({
+    en: `Nearest to ${place}`,
+    da: `Tættest på ${place}`,
+    de: `In der Nähe von ${place}`,
+  }),
+  where: { en: 'Where is the bicycle?', da: 'Hvor er cyklen?', de: 'Wo ist das Fahrrad?' },
+  enterPostalCode: {
+    en: 'Enter a postal code to see the nearest workshops.',
+    da: 'Skriv et postnummer for at se de nærmeste værksteder.',
+    de: 'Gib eine Postleitzahl ein, um die nächsten Werkstätten zu sehen.',
+  },
+  skills: { en: 'Skills', da: 'Specialer', de: 'Leistungen' },
+  none: {
+    en: 'No workshop is listed yet',
+    da: 'Der er ingen værksteder endnu',
+    de: 'Noch keine Werkstatt eingetragen',
+  },
+  noneWithSkills: {
+    en: 'No workshop does all of this',
+    da: 'Intet værksted kan det hele',
+    de: 'Keine Werkstatt bietet all das an',
+  },
+  clearSkills: { en: 'Clear the filter', da: 'Ryd filteret', de: 'Filter zurücksetzen' },
+  map: { en: 'Map', da: 'Kort', de: 'Karte' },
+  searchedPlace: { en: 'Where you searched', da: 'Her søgte du', de: 'Dein Suchort' },
+  picksUp: { en: 'Pickup offered', da: 'Henter cyklen', de: 'Mit Abholung' },
+  dropOffOnly: { en: 'Drop-off only', da: 'Kun indlevering', de: 'Nur Abgabe vor Ort' },
+  openNow: { en: 'Open now', da: 'Åbent nu', de: 'Jetzt geöffnet' },
+  openUntil: (time: string) => ({
+    en: `Open until ${time}`,
+    da: `Åbent til ${time}`,
+    de: `Geöffnet bis ${time}`,
+  }),
+  opens: (time: string) => ({ en: `Opens ${time}`, da: `Åbner ${time}`, de: `Öffnet ${time}` }),
+  noFixedHours: { en: 'No fixed hours', da: 'Ingen fast åbningstid', de: 'Keine festen Zeiten' },
+  workshop: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
+  book: { en: 'Book a repair', da: 'Bestil reparation', de: 'Reparatur buchen' },
+  share: { en: 'Share', da: 'Del', de: 'Teilen' },
+  linkCopied: {
+    en: 'The link is copied.',
+    da: 'Linket er kopieret.',
+    de: 'Der Link wurde kopiert.',
+  },
+  call: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
+  notBookable: {
+    en: 'This workshop takes no bookings at the moment.',
+    da: 'Værkstedet tager ikke imod bestillinger for tiden.',
+    de: 'Diese Werkstatt nimmt zurzeit keine Buchungen an.',
+  },
+  openingHours: { en: 'Opening hours', da: 'Åbningstider', de: 'Öffnungszeiten' },
+  closed: { en: 'Closed', da: 'Lukket', de: 'Geschlossen' },
+  allDay: { en: 'All day', da: 'Hele døgnet', de: 'Durchgehend' },
+  allWeek: {
+    en: 'Open round the clock, every day.',
+    da: 'Åbent hele døgnet, alle dage.',
+    de: 'Täglich rund um die Uhr geöffnet.',
+  },
+  transport: {
+    en: 'Pickup and delivery',
+    da: 'Afhentning og levering',
+    de: 'Abholung und Lieferung',
+  },
+  picksUpWithin: (radius: string) => ({
+    en: `Picks up within ${radius}`,
+    da: `Henter inden for ${radius}`,
+    de: `Abholung im Umkreis von ${radius}`,
+  }),
+  inTheQuote: {
+    en: 'Transport is part of the quote. You pay only what you accept.',
+    da: 'Transporten indgår i tilbuddet. Du betaler kun det, du siger ja til.',
+    de: 'Der Transport ist Teil des Angebots. Du zahlst nur, was du annimmst.',
+  },
+  noPickup: {
+    en: 'You bring the bicycle to the workshop.',
+    da: 'Du afleverer selv cyklen på værkstedet.',
+    de: 'Du bringst das Fahrrad selbst zur Werkstatt.',
+  },
+  returnFee: (fee: string) => ({
+    en: `Return fee ${fee}`,
+    da: `Returgebyr ${fee}`,
+    de: `Rücklieferung ${fee}`,
+  }),
+  returnFeeText: {
+    en: 'Only if you decline the repair and want the bicycle delivered. Collecting it is free.',
+    da: 'Kun hvis du siger nej til reparationen og vil have cyklen leveret. Det er gratis selv at hente den.',
+    de: 'Nur wenn du die Reparatur ablehnst und das Fahrrad liefern lässt. Selbst abholen ist kostenlos.',
+  },
+  insured: {
+    en: 'Insured in transport',
+    da: 'Forsikret under transport',
+    de: 'Beim Transport versichert',
+  },
+  insuredBy: ({ insurer, policyNumber, cover }: Insurance) => ({
+    en: `${insurer}, policy ${policyNumber}. Cover: ${cover}`,
+    da: `${insurer}, police ${policyNumber}. Dækning: ${cover}`,
+    de: `${insurer}, Police ${policyNumber}. Deckung: ${cover}`,
+  }),
+} satisfies Messages;

@@ -1,0 +1,101 @@
+import { getWorkshop, type WorkshopDetail } from '@bike-repair/core/contract/workshops';
+import { addressText } from '@bike-repair/core/format';
+import { skillNames } from '@bike-repair/core/messages/vocabulary';
+import { router, useLocalSearchParams } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import Share from 'lucide-react-native/icons/share-2';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useState } from 'react';
+import { MapView } from '@/features/map';
+import { WorkshopPrices } from '@/features/price-list';
+import { refreshOpenScreens, useApi } from '@/platform/api/use-api';
+import { useTask } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { dial } from '@/platform/phone';
+import { useRole } from '@/platform/session';
+import { Badge } from '@/ui/badge';
+import { Button, IconButton } from '@/ui/button';
+import { Column, Inline } from '@/ui/layout';
+import { List, Row, Section } from '@/ui/list';
+import { ErrorNotice, Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Pending } from '@/ui/states';
+import { messages } from './messages';
+import { OpeningBadge } from './opening-badge';
+import { OpeningWeek } from './opening-week';
+import { shareLink } from './share-link';
+import { TransportTerms } from './transport-terms';
+
+/** Also the workshop's public page, so nothing here needs sign-in. */
+export function WorkshopScreen() {
+  const { t } = useLanguage();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApi(getWorkshop, { params: { id } });
+  if (query.data) return <Workshop workshop={query.data} />;
+  return (
+    <Screen title={t(messages.workshop)} backTo="/">
+      <Pending query={query} />
+    </Screen>
+  );
+}
+
+function Workshop({ workshop }: { workshop: WorkshopDetail }) {
+  const { t } = useLanguage();
+  const { id, name, phone, lat, lng } = workshop;
+  const mayBook = useRole() === 'customer' && workshop.bookable;
+  const [copied, setCopied] = useState(false);
+  const share = useTask(async () =>
+    setCopied((await shareLink(name, `/workshops/${id}`)) === 'copied'),
+  );
+
+  return (
+    <Screen
+      title={name}
+      subtitle={addressText({ ...workshop, line: workshop.address })}
+      backTo="/"
+      actions={<IconButton icon={Share} label={t(messages.share)} onPress={share.run} />}
+      onRefresh={() => refreshOpenScreens()}
+      footer={
+        mayBook && <Button label={t(messages.book)} onPress={() => router.push(`/book/${id}`)} />
+      }
+    >
+      <Column>
+        {copied && <Notice tone="good" text={t(messages.linkCopied)} />}
+        <ErrorNotice error={share.error} />
+        {!workshop.bookable && <Notice tone="attention" text={t(messages.notBookable)} />}
+        <OpeningBadge opening={workshop} />
+        <MapView
+          label={t(messages.map)}
+          height={170}
+          markers={[{ id, lat, lng, label: name, symbol: Wrench }]}
+          circle={
+            workshop.offersPickup ? { lat, lng, radiusKm: workshop.pickupRadiusKm } : undefined
+          }
+        />
+        <List>
+          <Row
+            role="button"
+            icon={Phone}
+            title={phone}
+            subtitle={t(messages.call)}
+            onPress={() => dial(phone)}
+          />
+        </List>
+      </Column>
+      {workshop.skills.length > 0 && (
+        <Section title={t(messages.skills)}>
+          <Inline wrap gap="xs">
+            {workshop.skills.map((skill) => (
+              <Badge key={skill} tone="accent" label={t(skillNames[skill])} />
+            ))}
+          </Inline>
+        </Section>
+      )}
+      <TransportTerms workshop={workshop} />
+      <Section title={t(messages.openingHours)}>
+        <OpeningWeek week={workshop.week} />
+      </Section>
+      <WorkshopPrices workshopId={id} />
+    </Screen>
+  );
+}
