@@ -1,0 +1,1 @@
+export { OnTheRoad } from './on-the-road';

@@ -1,0 +1,117 @@
+import type { Leg } from '@bike-repair/core/contract/orders';
+import type { Localized, Messages } from '@bike-repair/core/language';
+
+type ByLeg = Record<Leg['kind'], Localized>;
+
+export const underWayNames: ByLeg = {
+  pickup: { en: 'On the way', da: 'På vej', de: 'Unterwegs' },
+  return: { en: 'In the van', da: 'I bilen', de: 'Im Wagen' },
+};
+
+export const confirmLabels: ByLeg = {
+  pickup: { en: 'Confirm pickup', da: 'Bekræft afhentning', de: 'Abholung bestätigen' },
+  return: { en: 'Confirm delivery', da: 'Bekræft levering', de: 'Lieferung bestätigen' },
+};
+
+export const messages = {
+  run: { en: 'Run', da: 'Rute', de: 'Tour' },
+  dayBefore: { en: 'Previous day', da: 'Forrige dag', de: 'Vorheriger Tag' },
+  dayAfter: { en: 'Next day', da: 'Næste dag', de: 'Nächster Tag' },
+  seeTomorrow: { en: 'See tomorrow', da: 'Se i morgen', de: 'Morgen ansehen' },
+  backToToday: { en: 'Back to today', da: 'Tilbage til i dag', de: 'Zurück zu heute' },
+  noStops: { en: 'No stops this day', da: 'Ingen stop denne dag', de: 'Keine Stopps an diesem Tag' },
+  noStopsText: {
+    en: 'Pickups and deliveries show up here once they have a time and a driver.',
+    da: 'Afhentninger og leveringer dukker op her, når de har fået en tid og en chauffør.',
+    de: 'Abholungen und Lieferungen erscheinen hier, sobald sie eingeplant sind.',
+  },
+  progress: (done: number, all: number) => ({
+    en: `${done} of ${all} done`,
+    da: `${done} af ${all} klaret`,
+    de: `${done} von ${all} erledigt`,
+  }),
+  nextStop: { en: 'Next stop', da: 'Næste stop', de: 'Nächster Stopp' },
+  later: { en: 'After that', da: 'Derefter', de: 'Danach' },
+  done: { en: 'Done', da: 'Klaret', de: 'Erledigt' },
+  allDone: { en: 'That was the last stop', da: 'Det var sidste stop', de: 'Das war der letzte Stopp' },
+  overdue: { en: 'Overdue', da: 'Forsinket', de: 'Überfällig' },
+  map: { en: 'Map', da: 'Kort', de: 'Karte' },
+  call: { en: 'Call', da: 'Ring', de: 'Anrufen' },
+  callWorkshop: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
+  goNext: { en: 'Make next', da: 'Tag som næste', de: 'Vorziehen' },
+  setOut: { en: 'Set out', da: 'Kør af sted', de: 'Losfahren' },
+  load: (count: number) => ({
+    en: `Load all ${count} deliveries`,
+    da: `Læs alle ${count} leveringer`,
+    de: `Alle ${count} Lieferungen einladen`,
+  }),
+  loadText: {
+    en: 'Their customers are told that they are out for delivery.',
+    da: 'Kunderne får besked om, at cyklerne er ude til levering.',
+    de: 'Die Kunden erfahren, dass ihr Fahrrad in Zustellung ist.',
+  },
+  loaded: { en: 'They are in the van', da: 'De er i bilen', de: 'Sie sind im Wagen' },
+  shortest: { en: 'Take the shortest order', da: 'Tag den korteste rækkefølge', de: 'Kürzeste Reihenfolge nehmen' },
+  shortestText: (distance: string) => ({
+    en: `Saves about ${distance} by swapping stops whose windows overlap.`,
+    da: `Sparer ca. ${distance} ved at bytte om på stop, hvis tidsrum overlapper.`,
+    de: `Spart etwa ${distance}, indem Stopps mit überlappenden Zeitfenstern getauscht werden.`,
+  }),
+  share: { en: 'Share my position', da: 'Del min position', de: 'Meinen Standort teilen' },
+  shareText: {
+    en: 'Only with the customer you are driving to, while the app is open. No trail is kept.',
+    da: 'Kun med den kunde, du er på vej til, mens appen er åben. Din rute gemmes ikke.',
+    de: 'Nur mit dem nächsten Kunden und nur bei geöffneter App. Es wird kein Verlauf gespeichert.',
+  },
+  locationDenied: {
+    en: 'The app may not use your location. Allow it in your device’s settings, then try again.',
+    da: 'Appen må ikke bruge din position. Giv lov i enhedens indstillinger, og prøv igen.',
+    de: 'Die App darf deinen Standort nicht nutzen. Erlaube es in den Einstellungen und versuche es erneut.',
+  },
+  photo: { en: 'Photo', da: 'Foto', de: 'Foto' },
+  conditionPhoto: { en: 'Photo of the bicycle', da: 'Foto af cyklen', de: 'Foto des Fahrrads' },
+  placePhoto: { en: 'Photo of the place', da: 'Foto af stedet', de: 'Foto vom Ort' },
+  note: { en: 'Note, seen by the customer', da: 'Note, som kunden kan se', de: 'Notiz, für Kunden sichtbar' },
+  confirmNobodyHome: { en: 'Report and move on', da: 'Meld det, og kør videre', de: 'Melden und weiterfahren' },
+  whoseStops: { en: 'Whose stops', da: 'Hvis stop', de: 'Wessen Stopps' },
+  everyone: { en: 'All drivers', da: 'Alle chauffører', de: 'Alle Touren' },
+  mine: { en: 'My stops', da: 'Mine stop', de: 'Meine Stopps' },
+  move: { en: 'Move', da: 'Flyt', de: 'Verlegen' },
+  openJob: { en: 'Open job', da: 'Åbn opgave', de: 'Auftrag öffnen' },
+} satisfies Messages;
+
+export const queueMessages = {
+  waiting: (count: number) => ({
+    en: `${count} waiting to be sent`,
+    da: `${count} venter på at blive sendt`,
+    de: `${count} noch nicht gesendet`,
+  }),
+  waitingText: {
+    en: 'What waits is kept on this device, and goes out by itself when the app is open and has coverage.',
+    da: 'Det, der venter, er gemt på enheden og sendes af sig selv, når appen er åben og har dækning.',
+    de: 'Was wartet, bleibt auf diesem Gerät und wird gesendet, sobald die App offen ist und Empfang hat.',
+  },
+  allSent: { en: 'Nothing waiting', da: 'Intet venter', de: 'Nichts ausstehend' },
+  notSent: { en: 'Not sent yet', da: 'Ikke sendt endnu', de: 'Ungesendet' },
+  refused: {
+    en: 'This stop had been called off or moved. The workshop and the customer have been told. Ask the workshop what to do about the bicycle.',
+    da: 'Stoppet var aflyst eller flyttet. Værkstedet og kunden har fået besked. Spørg værkstedet, hvad der skal ske med cyklen.',
+    de: 'Der Stopp war abgesagt oder verlegt. Werkstatt und Kunde sind informiert. Frag die Werkstatt, was mit dem Fahrrad geschehen soll.',
+  },
+  calledOff: {
+    en: 'This stop has been called off or moved, so you need not go there.',
+    da: 'Stoppet er aflyst eller flyttet, så du behøver ikke køre derhen.',
+    de: 'Der Stopp wurde abgesagt oder verlegt. Du musst nicht hinfahren.',
+  },
+  stuck: (reason: string) => ({
+    en: `The workshop has not got this. It is kept here. ${reason}`,
+    da: `Værkstedet har ikke fået det her. Det er gemt på enheden. ${reason}`,
+    de: `Das ist nicht in der Werkstatt angekommen und bleibt hier gespeichert. ${reason}`,
+  }),
+  photoLost: {
+    en: 'This was sent without its photo, which could not be read.',
+    da: 'Det blev sendt uden fotoet, som ikke kunne læses.',
+    de: 'Das wurde ohne Foto gesendet, weil es nicht lesbar war.',
+  },
+  gotIt: { en: 'Got it', da: 'Forstået', de: 'Verstanden' },
+} satisfies Messages;

@@ -1,0 +1,48 @@
+import type { Stop } from '@bike-repair/core/contract/run';
+import { reportNames } from '@bike-repair/core/messages/legs';
+import Check from 'lucide-react-native/icons/check';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTask } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
+import { Column, Inline } from '@/ui/layout';
+import { ErrorNotice } from '@/ui/notice';
+import type { Handover } from './handover-sheet';
+import { messages } from './messages';
+import { queueReport } from './queue/queue';
+import { chosenStop } from './use-run';
+
+interface Props {
+  stop: Stop;
+  onArrive: (handover: Handover) => void;
+}
+
+/** The buttons for the next stop. None of them needs a connection. */
+export function StopActions({ stop, onArrive }: Props) {
+  const { t } = useLanguage();
+  const setOut = useTask(() => Promise.all([chosenStop.set(stop.id), queueReport(stop, 'set_out')]));
+  const names = reportNames[stop.kind];
+  const handedOver = { label: t(names.handed_over), onPress: () => onArrive({ stop, kind: 'handed_over' }) };
+  const nobodyHome = { label: t(names.nobody_home), onPress: () => onArrive({ stop, kind: 'nobody_home' }) };
+
+  return (
+    <>
+      <ErrorNotice error={setOut.error} />
+      <Inline>
+        {stop.state === 'scheduled' && (
+          <Column grow>
+            <Button kind="secondary" {...handedOver} />
+          </Column>
+        )}
+        <Column grow>
+          <Button kind="secondary" {...nobodyHome} />
+        </Column>
+      </Inline>
+      {stop.state === 'scheduled' ? (
+        <Button icon={Truck} label={t(messages.setOut)} onPress={setOut.run} />
+      ) : (
+        <Button icon={Check} {...handedOver} />
+      )}
+    </>
+  );
+}
