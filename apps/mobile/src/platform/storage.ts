@@ -1,9 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { onWriteElsewhere } from './other-tabs';
 
 /** The device's storage, read once at start-up, so that screens draw from it without waiting. */
 const useMirror = create<Record<string, string | undefined>>(() => ({}));
+
+// Or a tab that was left open would write its old copy over a driver's queue.
+onWriteElsewhere((key, text) => {
+  if (key.startsWith('user/')) useMirror.setState({ [key]: text });
+});
 
 export async function loadStorage(): Promise<void> {
   const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

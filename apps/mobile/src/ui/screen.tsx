@@ -1,6 +1,14 @@
 import { router, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
@@ -27,6 +35,8 @@ interface Props {
   onRefresh?: () => Promise<unknown>;
   /** Off for content that scrolls itself, such as a long list or a map. It then fills the screen. */
   scroll?: boolean;
+  /** The content goes back to its top when this changes. */
+  scrollKey?: string | undefined;
   wide?: boolean;
   /** For a second screen beside the main one, at desk width. */
   beside?: boolean;
@@ -80,7 +90,7 @@ export function Screen(props: Props) {
         {actions}
       </Inline>
       {scroll ? (
-        <Scroller onRefresh={onRefresh}>
+        <Scroller onRefresh={onRefresh} scrollKey={props.scrollKey}>
           <Column gap="xl" style={[column, styles.content, !footer && { marginBottom: bottom }]}>
             {props.children}
           </Column>
@@ -101,7 +111,15 @@ export function Screen(props: Props) {
   );
 }
 
-function Scroller({ onRefresh, children }: Pick<Props, 'onRefresh' | 'children'>) {
+function Scroller({
+  onRefresh,
+  scrollKey,
+  children,
+}: Pick<Props, 'onRefresh' | 'scrollKey' | 'children'>) {
+  const view = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (scrollKey) view.current?.scrollTo({ y: 0 });
+  }, [scrollKey]);
   const { accent } = useColors();
   const [refreshing, setRefreshing] = useState(false);
   function refresh() {
@@ -118,6 +136,7 @@ function Scroller({ onRefresh, children }: Pick<Props, 'onRefresh' | 'children'>
   );
   return (
     <ScrollView
+      ref={view}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && control}

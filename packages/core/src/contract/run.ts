@@ -56,7 +56,7 @@ export const listRuns = endpoint({
   response: v.object({ ...pageOf(driverDay).entries, date: v.string() }),
 });
 
-const driverReport = v.object({
+export const driverReport = v.object({
   kind: v.picklist(reportKinds),
   occurredAt: instant,
   photoId: v.nullish(id),

@@ -17,9 +17,20 @@ export function LoadDeliveries({ stops }: { stops: Stop[] }) {
   const title = t(messages.load(stops.length));
   return (
     <>
-      <Row role="button" icon={Truck} title={title} subtitle={t(messages.loadText)} onPress={() => setAsking(true)} />
+      <Row
+        role="button"
+        icon={Truck}
+        title={title}
+        subtitle={t(messages.loadText)}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
-        <ConfirmSheet title={title} confirmLabel={t(messages.loaded)} onConfirm={load} onClose={() => setAsking(false)}>
+        <ConfirmSheet
+          title={title}
+          confirmLabel={t(messages.loaded)}
+          onConfirm={load}
+          onClose={() => setAsking(false)}
+        >
           <List>
             {stops.map(({ id, bike, orderNumber, address }) => (
               <Row key={id} title={`#${orderNumber} ${bike.label}`} subtitle={address.line} />

@@ -19,7 +19,11 @@ export const messages = {
   dayAfter: { en: 'Next day', da: 'Næste dag', de: 'Nächster Tag' },
   seeTomorrow: { en: 'See tomorrow', da: 'Se i morgen', de: 'Morgen ansehen' },
   backToToday: { en: 'Back to today', da: 'Tilbage til i dag', de: 'Zurück zu heute' },
-  noStops: { en: 'No stops this day', da: 'Ingen stop denne dag', de: 'Keine Stopps an diesem Tag' },
+  noStops: {
+    en: 'No stops this day',
+    da: 'Ingen stop denne dag',
+    de: 'Keine Stopps an diesem Tag',
+  },
   noStopsText: {
     en: 'Pickups and deliveries show up here once they have a time and a driver.',
     da: 'Afhentninger og leveringer dukker op her, når de har fået en tid og en chauffør.',
@@ -33,7 +37,11 @@ export const messages = {
   nextStop: { en: 'Next stop', da: 'Næste stop', de: 'Nächster Stopp' },
   later: { en: 'After that', da: 'Derefter', de: 'Danach' },
   done: { en: 'Done', da: 'Klaret', de: 'Erledigt' },
-  allDone: { en: 'That was the last stop', da: 'Det var sidste stop', de: 'Das war der letzte Stopp' },
+  allDone: {
+    en: 'That was the last stop',
+    da: 'Det var sidste stop',
+    de: 'Das war der letzte Stopp',
+  },
   overdue: { en: 'Overdue', da: 'Forsinket', de: 'Überfällig' },
   map: { en: 'Map', da: 'Kort', de: 'Karte' },
   call: { en: 'Call', da: 'Ring', de: 'Anrufen' },
@@ -51,7 +59,11 @@ export const messages = {
     de: 'Die Kunden erfahren, dass ihr Fahrrad in Zustellung ist.',
   },
   loaded: { en: 'They are in the van', da: 'De er i bilen', de: 'Sie sind im Wagen' },
-  shortest: { en: 'Take the shortest order', da: 'Tag den korteste rækkefølge', de: 'Kürzeste Reihenfolge nehmen' },
+  shortest: {
+    en: 'Take the shortest order',
+    da: 'Tag den korteste rækkefølge',
+    de: 'Kürzeste Reihenfolge nehmen',
+  },
   shortestText: (distance: string) => ({
     en: `Saves about ${distance} by swapping stops whose windows overlap.`,
     da: `Sparer ca. ${distance} ved at bytte om på stop, hvis tidsrum overlapper.`,
@@ -71,8 +83,16 @@ export const messages = {
   photo: { en: 'Photo', da: 'Foto', de: 'Foto' },
   conditionPhoto: { en: 'Photo of the bicycle', da: 'Foto af cyklen', de: 'Foto des Fahrrads' },
   placePhoto: { en: 'Photo of the place', da: 'Foto af stedet', de: 'Foto vom Ort' },
-  note: { en: 'Note, seen by the customer', da: 'Note, som kunden kan se', de: 'Notiz, für Kunden sichtbar' },
-  confirmNobodyHome: { en: 'Report and move on', da: 'Meld det, og kør videre', de: 'Melden und weiterfahren' },
+  note: {
+    en: 'Note, seen by the customer',
+    da: 'Note, som kunden kan se',
+    de: 'Notiz, für Kunden sichtbar',
+  },
+  confirmNobodyHome: {
+    en: 'Report and move on',
+    da: 'Meld det, og kør videre',
+    de: 'Melden und weiterfahren',
+  },
   whoseStops: { en: 'Whose stops', da: 'Hvis stop', de: 'Wessen Stopps' },
   everyone: { en: 'All drivers', da: 'Alle chauffører', de: 'Alle Touren' },
   mine: { en: 'My stops', da: 'Mine stop', de: 'Meine Stopps' },

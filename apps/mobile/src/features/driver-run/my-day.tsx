@@ -27,7 +27,9 @@ export function MyDay({ day }: { day: Day }) {
     <>
       <Column gap="xs">
         <Inline spread wrap>
-          <Text variant="label">{t(messages.progress(finished.length, finished.length + open.length))}</Text>
+          <Text variant="label">
+            {t(messages.progress(finished.length, finished.length + open.length))}
+          </Text>
           <QueueStatus />
         </Inline>
         {next ? (
@@ -94,8 +96,13 @@ function FinishedStop({ stop }: { stop: RunStop }) {
     <Row
       title={stop.address.line}
       subtitle={`${t(outcome)} · ${formats.time(stop.endedAt ?? stop.end)}`}
-      trailing={stop.unsent && <Column><Badge tone="attention" label={t(queueMessages.notSent)} /></Column>}
+      trailing={
+        stop.unsent && (
+          <Column>
+            <Badge tone="attention" label={t(queueMessages.notSent)} />
+          </Column>
+        )
+      }
     />
   );
 }
-

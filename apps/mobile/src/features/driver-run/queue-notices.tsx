@@ -15,7 +15,14 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { size } from '@/ui/tokens';
 import { messages, queueMessages } from './messages';
-import { forgetRefusals, isWaiting, retryReport, updateReport, useQueue, type QueuedReport } from './queue/queue';
+import {
+  forgetRefusals,
+  isWaiting,
+  retryReport,
+  updateReport,
+  useQueue,
+  type QueuedReport,
+} from './queue/queue';
 
 function useSummary() {
   const { t, formats } = useLanguage();
@@ -32,13 +39,21 @@ export function QueueTroubles({ workshopPhone }: { workshopPhone: string | undef
   const refused = queue.filter(({ state }) => state === 'refused');
   const lastPerLeg = new Map(refused.map((report) => [report.legId, report]));
   const stuck = queue.filter(({ state }) => state === 'stuck');
-  const withoutPhoto = queue.filter((each) => each.state === 'sent' && each.hasPhoto && !each.photoId);
+  const withoutPhoto = queue.filter(
+    (each) => each.state === 'sent' && each.hasPhoto && !each.photoId,
+  );
 
   const actions = (label: string, onPress: () => unknown) => (
     <Inline wrap gap="l">
       <Button compact kind="quiet" label={label} onPress={onPress} />
       {workshopPhone && (
-        <Button compact kind="quiet" icon={Phone} label={t(messages.callWorkshop)} onPress={() => dial(workshopPhone)} />
+        <Button
+          compact
+          kind="quiet"
+          icon={Phone}
+          label={t(messages.callWorkshop)}
+          onPress={() => dial(workshopPhone)}
+        />
       )}
     </Inline>
   );
@@ -54,12 +69,22 @@ export function QueueTroubles({ workshopPhone }: { workshopPhone: string | undef
         );
       })}
       {stuck.map((report) => (
-        <Notice key={report.key} tone="danger" title={titleOf(report)} text={t(queueMessages.stuck(report.problem ?? ''))}>
+        <Notice
+          key={report.key}
+          tone="danger"
+          title={titleOf(report)}
+          text={t(queueMessages.stuck(report.problem ?? ''))}
+        >
           {actions(t(common.retry), () => retryReport(report))}
         </Notice>
       ))}
       {withoutPhoto.map((report) => (
-        <Notice key={report.key} tone="attention" title={titleOf(report)} text={t(queueMessages.photoLost)}>
+        <Notice
+          key={report.key}
+          tone="attention"
+          title={titleOf(report)}
+          text={t(queueMessages.photoLost)}
+        >
           {actions(t(queueMessages.gotIt), () => updateReport(report, { hasPhoto: false }))}
         </Notice>
       ))}
@@ -77,14 +102,23 @@ export function QueueStatus() {
   return (
     <Column role="status" style={{ minHeight: size.target, justifyContent: 'center' }}>
       {waiting.length > 0 ? (
-        <Button compact kind="quiet" icon={CloudUpload} label={label} onPress={() => setListed(true)} />
+        <Button
+          compact
+          kind="quiet"
+          icon={CloudUpload}
+          label={label}
+          onPress={() => setListed(true)}
+        />
       ) : (
         <Text variant="small" color="muted">
           {t(queueMessages.allSent)}
         </Text>
       )}
       {listed && (
-        <Sheet title={waiting.length > 0 ? label : t(queueMessages.allSent)} onClose={() => setListed(false)}>
+        <Sheet
+          title={waiting.length > 0 ? label : t(queueMessages.allSent)}
+          onClose={() => setListed(false)}
+        >
           <Text color="muted">{t(queueMessages.waitingText)}</Text>
           <List>
             {waiting.map((report) => (

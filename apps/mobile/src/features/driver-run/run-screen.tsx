@@ -56,8 +56,16 @@ export function RunScreen() {
       footer={next && <StopActions stop={next} onArrive={setHandover} />}
       actions={
         <>
-          <IconButton icon={ChevronLeft} label={t(messages.dayBefore)} onPress={() => setDaysAhead(daysAhead - 1)} />
-          <IconButton icon={ChevronRight} label={t(messages.dayAfter)} onPress={() => setDaysAhead(daysAhead + 1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t(messages.dayBefore)}
+            onPress={() => setDaysAhead(daysAhead - 1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t(messages.dayAfter)}
+            onPress={() => setDaysAhead(daysAhead + 1)}
+          />
         </>
       }
     >

@@ -13,7 +13,10 @@ import { useRun } from './use-run';
 export const consent = userValue('run/shares-position', v.picklist(['given', 'withdrawn']));
 
 const everyMs = 5000;
-const positionOf = ({ coords }: LocationObject) => ({ lat: coords.latitude, lng: coords.longitude });
+const positionOf = ({ coords }: LocationObject) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+});
 
 /**
  * Sends the newest position until the function that it returns is called. Positions are never
@@ -65,7 +68,7 @@ export function usePositionSharing(): void {
   useEffect(() => {
     if (answer !== 'withdrawn' || !online) return;
     call(stopSharingPosition, {}).then(
-      () => consent.get() === 'withdrawn' && consent.set(undefined),
+      () => (consent.get() === 'withdrawn' ? consent.set(undefined) : undefined),
       () => undefined,
     );
   }, [answer, online]);

@@ -20,10 +20,18 @@ interface Props {
 /** The buttons for the next stop. None of them needs a connection. */
 export function StopActions({ stop, onArrive }: Props) {
   const { t } = useLanguage();
-  const setOut = useTask(() => Promise.all([chosenStop.set(stop.id), queueReport(stop, 'set_out')]));
+  const setOut = useTask(() =>
+    Promise.all([chosenStop.set(stop.id), queueReport(stop, 'set_out')]),
+  );
   const names = reportNames[stop.kind];
-  const handedOver = { label: t(names.handed_over), onPress: () => onArrive({ stop, kind: 'handed_over' }) };
-  const nobodyHome = { label: t(names.nobody_home), onPress: () => onArrive({ stop, kind: 'nobody_home' }) };
+  const handedOver = {
+    label: t(names.handed_over),
+    onPress: () => onArrive({ stop, kind: 'handed_over' }),
+  };
+  const nobodyHome = {
+    label: t(names.nobody_home),
+    onPress: () => onArrive({ stop, kind: 'nobody_home' }),
+  };
 
   return (
     <>

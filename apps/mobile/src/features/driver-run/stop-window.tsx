@@ -19,9 +19,13 @@ export function StopWindow({ stop, date }: { stop: Stop; date: string }) {
   const names = reportNames[stop.kind];
   return (
     <Inline wrap>
-      <Text variant="heading">{dayOf(stop.start) === date ? formats.hours(stop) : formats.window(stop)}</Text>
+      <Text variant="heading">
+        {dayOf(stop.start) === date ? formats.hours(stop) : formats.window(stop)}
+      </Text>
       <Badge tone="accent" icon={icons[stop.kind]} label={t(legKindNames[stop.kind])} />
-      {isActiveLeg(stop) && dayOf(stop.end) < date && <Badge tone="attention" label={t(messages.overdue)} />}
+      {isActiveLeg(stop) && dayOf(stop.end) < date && (
+        <Badge tone="attention" label={t(messages.overdue)} />
+      )}
       {stop.state === 'under_way' && <Badge label={t(underWayNames[stop.kind])} />}
       {stop.state === 'done' && <Badge tone="good" label={t(names.handed_over)} />}
       {stop.state === 'failed' && <Badge label={t(names.nobody_home)} />}

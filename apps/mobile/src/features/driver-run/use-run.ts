@@ -28,7 +28,12 @@ function afterReport(stop: RunStop, { kind, state, occurredAt }: QueuedReport): 
   const unsent = stop.unsent || state === 'waiting' || state === 'stuck';
   if (!isActiveLeg(stop)) return { ...stop, unsent };
   if (kind === 'set_out') return { ...stop, unsent, state: 'under_way' };
-  return { ...stop, unsent, state: kind === 'handed_over' ? 'done' : 'failed', endedAt: occurredAt };
+  return {
+    ...stop,
+    unsent,
+    state: kind === 'handed_over' ? 'done' : 'failed',
+    endedAt: occurredAt,
+  };
 }
 
 /** A day's run as the driver knows it: the server's last word, and what they have done since. */
@@ -49,5 +54,8 @@ export function useRun(date?: string): Query<Day> {
   const finished = stops
     .filter((stop) => !isActiveLeg(stop))
     .sort((a, b) => (b.endedAt ?? '').localeCompare(a.endedAt ?? ''));
-  return { ...query, data: { ...run, open: nextStopFirst(open, chosenId), finished, takesShortest } };
+  return {
+    ...query,
+    data: { ...run, open: nextStopFirst(open, chosenId), finished, takesShortest },
+  };
 }

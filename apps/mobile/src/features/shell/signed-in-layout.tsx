@@ -2,9 +2,10 @@ import { getMe } from '@bike-repair/core/contract/accounts';
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { OnTheRoad } from '@/features/driver-run';
 import { useAccountLanguage } from '@/features/settings';
 import { useApi } from '@/platform/api/use-api';
-import { updateUser, useSession } from '@/platform/session';
+import { updateUser, useRole, useSession } from '@/platform/session';
 import { useColors, useIsDesk } from '@/ui/theme';
 import { SideBar } from './main-menu';
 
@@ -23,6 +24,7 @@ function ToSignIn() {
 function SignedIn() {
   const backgroundColor = useColors().ground;
   const desk = useIsDesk();
+  const inTeam = useRole() !== 'customer';
   const me = useApi(getMe, {}, { transient: true }).data;
   useEffect(() => {
     if (me) void updateUser(me);
@@ -31,6 +33,7 @@ function SignedIn() {
 
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
+      {inTeam && <OnTheRoad />}
       {desk && <SideBar />}
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
     </View>
