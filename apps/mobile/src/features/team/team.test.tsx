@@ -1,0 +1,26 @@
+import { listTeam, removeMember } from '@bike-repair/core/contract/team';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { openApp } from '@test/open-app';
+import { manager } from '@test/samples';
+
+const items = [
+  { id: 'driver', email: 'driver@example.com', name: null, role: 'driver', openLegs: 2 },
+  { id: manager.id, email: manager.email, name: 'Test Manager', role: 'manager', openLegs: 0 },
+];
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+
+test('removing a driver asks who takes over their trips', async () => {
+  const answers = [[listTeam, { items, next: null }], [removeMember]];
+  const server = await openApp('/workshop/team', { user: manager, answers });
+  await press('button', /driver@example.com/);
+  await press('button', 'Remove from the team');
+  expect(screen.getByText('Who takes over the 2 planned trips?')).toBeOnTheScreen();
+  await press('radio', 'Test Manager');
+  await press('button', 'Remove from the team');
+
+  await waitFor(() =>
+    expect(server.sentTo(removeMember)).toMatchObject([
+      { url: '/api/workshop/team/driver/remove', body: { successorId: manager.id } },
+    ]),
+  );
+});

@@ -1,0 +1,49 @@
+import { changeSettings, getSettings } from '@bike-repair/core/contract/workshop-settings';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { openApp } from '@test/open-app';
+import { manager, staff, workshopCard } from '@test/samples';
+
+const settings = {
+  ...workshopCard,
+  skills: ['gears'],
+  openingHours: 'Mo-Fr 09:00-17:00',
+  closedDates: [],
+  pickupsPerWindow: null,
+  pickupsPaused: false,
+  searchPaused: false,
+  vatNumber: null,
+  vatPercent: 25,
+  active: true,
+  missing: ['vatNumber'],
+  publicLink: 'https://example.com/workshops/workshop',
+};
+const answers = [
+  [getSettings, settings],
+  [changeSettings, settings],
+];
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+test('staff get a smaller menu, and can share the booking link', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp('/workshop', { user: staff, answers });
+  await press('Share the link');
+
+  expect(share).toHaveBeenCalledWith({ message: settings.publicLink });
+  expect(screen.getByText('Price list')).toBeOnTheScreen();
+  expect(screen.queryByText(/Figures|Pause pickups|Finish setting up/)).toBeNull();
+});
+
+test('a manager opens on Saturdays, with the time typed on a keypad that has no colon', async () => {
+  const server = await openApp('/workshop/hours', { user: manager, answers });
+  await press(/Saturday/);
+  await userEvent.press(screen.getByRole('switch', { name: /Open/ }));
+  await userEvent.paste(screen.getByLabelText('Closes'), '13,30');
+  await press('Save');
+
+  await waitFor(() =>
+    expect(server.sentTo(changeSettings).map(({ body }) => body)).toEqual([
+      { openingHours: 'Mo-Fr 09:00-17:00; Sa 09:00-13:30' },
+    ]),
+  );
+});
