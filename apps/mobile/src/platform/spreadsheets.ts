@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { newKey } from './api/idempotency-keys';
+import { download } from './downloads';
 
 /** Any type can be picked, because phones give CSV files many. Nothing if the user backs out. */
 export async function pickSpreadsheet(): Promise<Blob | Uint8Array | undefined> {
@@ -8,9 +10,9 @@ export async function pickSpreadsheet(): Promise<Blob | Uint8Array | undefined> 
   return asset && new File(asset.uri).bytes();
 }
 
-/** Offers the file to the share sheet, from where it can be saved or mailed. */
-export async function saveSpreadsheet(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  const file = new File(Paths.cache, `${name}.csv`);
-  await file.write(bytes);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+/** Offers a fresh export to the share sheet. It lies with the downloads, which sign-out erases. */
+export async function saveSpreadsheet(name: string, fetchBytes: () => Promise<Uint8Array<ArrayBuffer>>) {
+  const mimeType = 'text/csv';
+  const uri = await download({ id: newKey(), fileName: `${name}.csv`, mediaType: mimeType, fetchBytes });
+  await shareAsync(uri, { mimeType, UTI: 'public.comma-separated-values-text' });
 }

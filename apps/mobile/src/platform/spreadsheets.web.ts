@@ -5,9 +5,9 @@ export async function pickSpreadsheet(): Promise<Blob | undefined> {
   return assets?.[0]?.file;
 }
 
-export function saveSpreadsheet(name: string, bytes: Uint8Array<ArrayBuffer>): void {
+export async function saveSpreadsheet(name: string, fetchBytes: () => Promise<Uint8Array<ArrayBuffer>>) {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+  link.href = URL.createObjectURL(new Blob([await fetchBytes()], { type: 'text/csv' }));
   link.download = `${name}.csv`;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -28,10 +28,7 @@ export function FiguresScreen() {
   );
   const { from, to } = period;
   const query = useApi(getFigures, { query: { from, to } });
-  const download = useTask(async () => {
-    const bytes = await call(exportBookkeeping, { query: { from, to } });
-    await saveSpreadsheet(`${t(messages.bookkeeping)} ${from} ${to}`, bytes);
-  });
+  const download = useTask(() => saveSpreadsheet(`${t(messages.bookkeeping)} ${from} ${to}`, () => call(exportBookkeeping, { query: { from, to } })));
   const footer = (
     <>
       <ErrorNotice error={download.error} />

@@ -16,8 +16,8 @@ import { messages } from './messages';
 export function PriceFiles() {
   const { t } = useLanguage();
   const [counts, setCounts] = useState<Parameters<typeof messages.imported>[0]>();
-  const download = useTask(async () =>
-    saveSpreadsheet(t(messages.priceList), await call(exportPrices, {})),
+  const download = useTask(() =>
+    saveSpreadsheet(t(messages.priceList), () => call(exportPrices, {})),
   );
   const upload = useTask(async (body: Blob | Uint8Array) =>
     setCounts(await sendCommand(importPrices, { body })),

@@ -50,16 +50,6 @@ export const messages = {
   workOrPart: { en: 'Work or part', da: 'Arbejde eller del', de: 'Arbeit oder Teil' },
   price: { en: 'Price', da: 'Pris', de: 'Preis' },
   currency: { en: 'kr', da: 'kr.', de: 'DKK' },
-  invalidAmount: {
-    en: 'Write an amount above zero, such as 450 or 19.99.',
-    da: 'Skriv et beløb over nul, fx 450 eller 19,99.',
-    de: 'Gib einen Betrag über null an, etwa 450 oder 19,99.',
-  },
-  ambiguousAmount: {
-    en: 'Thousands or decimals? Write it as 1234 or as 1.23.',
-    da: 'Tusinder eller decimaler? Skriv det som 1234 eller 1,23.',
-    de: 'Tausender oder Dezimalstellen? Schreibe 1234 oder 1,23.',
-  },
   includeDelivery: { en: 'Include delivery', da: 'Medtag levering', de: 'Lieferung berechnen' },
   deliveryPrice: { en: 'Price of delivery', da: 'Pris for levering', de: 'Preis der Lieferung' },
   relation: { en: 'Send it as', da: 'Send det som', de: 'Senden als' },

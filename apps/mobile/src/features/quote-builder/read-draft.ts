@@ -1,20 +1,13 @@
 import { quoteItem, type QuoteItem } from '@bike-repair/core/contract/quotes';
+import { amountText } from '@bike-repair/core/contract/typed-numbers';
 import { validationIn } from '@bike-repair/core/contract/validation';
-import { formatsFor } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
-import { limits } from '@bike-repair/core/limits';
-import { fieldMessages } from '@bike-repair/core/messages/fields';
-import { parseAmount } from '@bike-repair/core/rules/money';
 import * as v from 'valibot';
 import type { Line } from './draft';
-import { messages } from './messages';
 
 export function readAmount(typed: string, language: Language): { ore?: number; error?: string } {
-  const ore = parseAmount(typed, language);
-  if (ore === 'ambiguous') return { error: messages.ambiguousAmount[language] };
-  if (ore === 'invalid' || ore === 0) return { error: messages.invalidAmount[language] };
-  if (ore <= limits.amountOre) return { ore };
-  return { error: fieldMessages.atMost(formatsFor(language).money(limits.amountOre))[language] };
+  const read = v.safeParse(amountText(language), typed, validationIn(language));
+  return read.success ? { ore: read.output } : { error: read.issues[0].message };
 }
 
 export const isBlank = ({ text, amount }: Line) => text.trim() === '' && amount.trim() === '';

@@ -4,6 +4,7 @@ import { skillNames } from '@bike-repair/core/messages/vocabulary';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ComponentType } from 'react';
+import { PaymentOnboarding } from '@/features/pay';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Badge } from '@/ui/badge';
@@ -85,7 +86,7 @@ function Details({ settings }: { settings: WorkshopSettings }) {
           {row('insurance', t(messages.insurance), insurance && Object.values(insurance))}
         </List>
       </Section>
-      <Section title={t(messages.money)}>
+      <Section title={t(messages.receipts)}>
         <List>
           {row(
             'vatNumber',
@@ -94,6 +95,7 @@ function Details({ settings }: { settings: WorkshopSettings }) {
           )}
         </List>
       </Section>
+      {manages && <PaymentOnboarding />}
       {Editor && <Editor settings={settings} onClose={() => setEditing(undefined)} />}
     </>
   );
