@@ -11,8 +11,16 @@ export async function pickSpreadsheet(): Promise<Blob | Uint8Array | undefined> 
 }
 
 /** Offers a fresh export to the share sheet. It lies with the downloads, which sign-out erases. */
-export async function saveSpreadsheet(name: string, fetchBytes: () => Promise<Uint8Array<ArrayBuffer>>) {
+export async function saveSpreadsheet(
+  name: string,
+  fetchBytes: () => Promise<Uint8Array<ArrayBuffer>>,
+) {
   const mimeType = 'text/csv';
-  const uri = await download({ id: newKey(), fileName: `${name}.csv`, mediaType: mimeType, fetchBytes });
+  const uri = await download({
+    id: newKey(),
+    fileName: `${name}.csv`,
+    mediaType: mimeType,
+    fetchBytes,
+  });
   await shareAsync(uri, { mimeType, UTI: 'public.comma-separated-values-text' });
 }

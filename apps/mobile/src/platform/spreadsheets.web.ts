@@ -5,7 +5,10 @@ export async function pickSpreadsheet(): Promise<Blob | undefined> {
   return assets?.[0]?.file;
 }
 
-export async function saveSpreadsheet(name: string, fetchBytes: () => Promise<Uint8Array<ArrayBuffer>>) {
+export async function saveSpreadsheet(
+  name: string,
+  fetchBytes: () => Promise<Uint8Array<ArrayBuffer>>,
+) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([await fetchBytes()], { type: 'text/csv' }));
   link.download = `${name}.csv`;

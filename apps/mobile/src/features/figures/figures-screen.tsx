@@ -28,7 +28,11 @@ export function FiguresScreen() {
   );
   const { from, to } = period;
   const query = useApi(getFigures, { query: { from, to } });
-  const download = useTask(() => saveSpreadsheet(`${t(messages.bookkeeping)} ${from} ${to}`, () => call(exportBookkeeping, { query: { from, to } })));
+  const download = useTask(() =>
+    saveSpreadsheet(`${t(messages.bookkeeping)} ${from} ${to}`, () =>
+      call(exportBookkeeping, { query: { from, to } }),
+    ),
+  );
   const footer = (
     <>
       <ErrorNotice error={download.error} />

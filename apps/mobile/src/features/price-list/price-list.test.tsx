@@ -10,16 +10,18 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   const files = new Map();
-  function File(...path) {
-    const uri = path.join('/');
-    return {
-      uri,
-      bytes: async () => files.get(uri),
-      write: async (bytes) => files.set(uri, bytes),
-    };
+  function File(uri) {
+    return { bytes: async () => files.get(uri) };
   }
-  return { files, File, Paths: { cache: 'file:///cache' } };
+  return { files, File };
 });
+jest.mock('@/platform/downloads', () => ({
+  async download({ fileName, fetchBytes }) {
+    const uri = `file:///cache/${fileName}`;
+    require('expo-file-system').files.set(uri, await fetchBytes());
+    return uri;
+  },
+}));
 
 const chain = { id: 'chain', names: { da: 'Kæde', en: null, de: null }, amountOre: 35_000 };
 const list = [listOwnPrices, { items: [chain], next: null }];
