@@ -5,7 +5,7 @@ type ByLeg = Record<Leg['kind'], Localized>;
 
 export const underWayNames: ByLeg = {
   pickup: { en: 'On the way', da: 'På vej', de: 'Unterwegs' },
-  return: { en: 'In the van', da: 'I bilen', de: 'Im Wagen' },
+  return: { en: 'In the van', da: 'I bilen', de: 'Eingeladen' },
 };
 
 export const confirmLabels: ByLeg = {
@@ -81,8 +81,9 @@ export const messages = {
     de: 'Die App darf deinen Standort nicht nutzen. Erlaube es in den Einstellungen und versuche es erneut.',
   },
   photo: { en: 'Photo', da: 'Foto', de: 'Foto' },
-  conditionPhoto: { en: 'Photo of the bicycle', da: 'Foto af cyklen', de: 'Foto des Fahrrads' },
-  placePhoto: { en: 'Photo of the place', da: 'Foto af stedet', de: 'Foto vom Ort' },
+  conditionPhoto: { en: 'Photo of the bicycle', da: 'Billede af cyklen', de: 'Foto des Fahrrads' },
+  removePhoto: { en: 'Remove photo', da: 'Fjern billede', de: 'Foto entfernen' },
+  placePhoto: { en: 'Photo of the place', da: 'Billede af stedet', de: 'Foto vom Ort' },
   note: {
     en: 'Note, seen by the customer',
     da: 'Note, som kunden kan se',

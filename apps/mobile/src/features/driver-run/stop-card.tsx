@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { Photo } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { Button } from '@/ui/button';
@@ -46,6 +47,7 @@ export function StopCard({ stop, date, isNext, children }: Props) {
             {joined(t(bikeTypeNames[bike.type]), bike.label, bike.brand)}
           </Text>
         </Column>
+        {bike.photoUrl && <Photo url={bike.photoUrl} label={bike.label} size={isNext ? 88 : 56} />}
       </Inline>
       {address.accessNotes && (
         <Inline top>

@@ -7,6 +7,7 @@ import { useDeferredValue, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { NewOrderSheet, type Decision } from '@/features/job';
 import { ScanSheet, scanTitle, tagNumberIn } from '@/features/tags';
+import { TransportAlerts } from '@/features/tracking';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { IconButton } from '@/ui/button';
@@ -54,8 +55,22 @@ export function Board({ wide, selectedId, onOpen }: Props) {
       );
     }
     if (!lanes) return <Pending query={board} />;
-    if (wide && !search && jobs.length > 0) return <BoardColumns lanes={lanes} />;
-    return <BoardList lanes={lanes} search={search} notices={null} onRefresh={board.refresh} />;
+    if (wide && !search && jobs.length > 0) {
+      return (
+        <>
+          <TransportAlerts />
+          <BoardColumns lanes={lanes} />
+        </>
+      );
+    }
+    return (
+      <BoardList
+        lanes={lanes}
+        search={search}
+        notices={<TransportAlerts />}
+        onRefresh={board.refresh}
+      />
+    );
   }
 
   const actions = (

@@ -1,5 +1,6 @@
-export { Photo, PhotoRow } from './photo';
+export type { PhotoSource } from './device';
+export { Photo, PhotoRow, Thumbnail } from './photo';
 export { AddPhotoButtons, PhotoField } from './photo-field';
 export { PhotoTray } from './photo-tray';
-export { pickPhoto, uploadPhoto, type PickedPhoto } from './pick-photo';
+export { pickPhoto, type PickedPhoto } from './pick-photo';
 export { usePhotoUploads } from './use-photo-uploads';

@@ -45,7 +45,7 @@ export function AddPhotoButtons({
   uploads,
   iconsOnly,
 }: {
-  uploads: PhotoUploads;
+  uploads: Pick<PhotoUploads, 'busy' | 'room' | 'add'>;
   iconsOnly?: boolean;
 }) {
   const { t } = useLanguage();

@@ -4,12 +4,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 const folder = () => new Directory(Paths.document, 'queued-photos');
 const fileOf = (name: string) => new File(folder(), `${name}.jpg`);
 
-export async function keepPhoto(name: string, uri: string): Promise<void> {
+export async function keepPhoto(name: string, bytes: Uint8Array): Promise<void> {
   folder().create({ idempotent: true });
-  await new File(uri).copy(fileOf(name));
+  await fileOf(name).write(bytes);
 }
 
-export async function readPhoto(name: string): Promise<Blob | Uint8Array | undefined> {
+export async function readPhoto(name: string): Promise<Uint8Array | undefined> {
   const file = fileOf(name);
   return file.exists ? await file.bytes() : undefined;
 }

@@ -3,14 +3,7 @@ import { del, get, set } from 'idb-keyval';
 // IndexedDB, because local storage ends at five megabytes, and a day's photos do not.
 const keyOf = (name: string) => `queued-photos/${name}`;
 
-export async function keepPhoto(name: string, uri: string): Promise<void> {
-  // As bytes, since Safari stores no Blob in a private window.
-  await set(keyOf(name), await (await fetch(uri)).arrayBuffer());
-}
-
-export async function readPhoto(name: string): Promise<Blob | Uint8Array | undefined> {
-  const bytes = await get<ArrayBuffer>(keyOf(name));
-  return bytes && new Uint8Array(bytes);
-}
-
+export const keepPhoto = (name: string, bytes: Uint8Array): Promise<void> =>
+  set(keyOf(name), bytes);
+export const readPhoto = (name: string): Promise<Uint8Array | undefined> => get(keyOf(name));
 export const dropPhoto = (name: string): Promise<void> => del(keyOf(name));

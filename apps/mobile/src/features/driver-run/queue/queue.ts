@@ -38,8 +38,8 @@ export const isWaiting = ({ state }: QueuedReport) => state === 'waiting';
 const isSpent = ({ state, occurredAt }: QueuedReport) =>
   state === 'sent' && dayjs().diff(occurredAt, 'day') >= 2;
 
-export interface Proof {
-  photoUri?: string | undefined;
+interface Proof {
+  photo?: Uint8Array | undefined;
   note?: string | null;
 }
 
@@ -53,11 +53,11 @@ export async function queueReport(stop: Stop, kind: ReportKind, proof: Proof = {
     kind,
     occurredAt: new Date().toISOString(),
     note: proof.note ?? null,
-    hasPhoto: proof.photoUri !== undefined,
+    hasPhoto: proof.photo !== undefined,
     state: 'waiting',
     retries: 0,
   };
-  if (proof.photoUri) await keepPhoto(report.key, proof.photoUri);
+  if (proof.photo) await keepPhoto(report.key, proof.photo);
   await stored.set([...readQueue().filter((each) => !isSpent(each)), report]);
 }
 

@@ -1,0 +1,19 @@
+import type { DamageReport } from '@bike-repair/core/contract/incidents';
+import { legKindNames } from '@bike-repair/core/messages/legs';
+import { PhotoRow } from '@/features/photos';
+import { useLanguage } from '@/platform/language';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+export function DamageDetails({ report }: { report: DamageReport }) {
+  const { t, formats } = useLanguage();
+  return (
+    <Column gap="s">
+      <Text variant="small" color="muted">
+        {`${t(legKindNames[report.legKind])} · ${formats.dayAndTime(report.createdAt)}`}
+      </Text>
+      <Text>{report.description}</Text>
+      <PhotoRow urls={report.photoUrls} />
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export { ReportDamage } from './report-damage';
+export { TransportAlerts } from './transport-alerts';
+export { Whereabouts } from './whereabouts';

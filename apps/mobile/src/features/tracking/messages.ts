@@ -1,0 +1,106 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const placeTitles = {
+  address: { en: 'At your address', da: 'På din adresse', de: 'An deiner Adresse' },
+  van: { en: 'In the van', da: 'I bilen', de: 'Im Transporter' },
+  workshop: { en: 'At the workshop', da: 'På værkstedet', de: 'In der Werkstatt' },
+} satisfies Messages;
+
+const stops = (count: number) => ({
+  en: count === 1 ? '1 stop' : `${count} stops`,
+  de: count === 1 ? '1 Stopp' : `${count} Stopps`,
+});
+
+export const messages = {
+  whereabouts: { en: 'Where the bicycle is', da: 'Her er cyklen', de: 'Wo das Fahrrad ist' },
+  youAreNext: { en: 'Your stop is next', da: 'Du er næste stop', de: 'Du bist als Nächstes dran' },
+  stopsBeforeYours: (count: number) => ({
+    en: `${stops(count).en} before yours`,
+    da: `${count} stop før dit`,
+    de: `Noch ${stops(count).de} vor dir`,
+  }),
+  stopsToWorkshop: (count: number) =>
+    count === 0
+      ? {
+          en: 'On its way to the workshop',
+          da: 'På vej til værkstedet',
+          de: 'Auf dem Weg zur Werkstatt',
+        }
+      : {
+          en: `${stops(count).en} to go before the workshop`,
+          da: `${count} stop tilbage før værkstedet`,
+          de: `Noch ${stops(count).de} bis zur Werkstatt`,
+        },
+  estimatedArrival: (time: string) => ({
+    en: `Estimated arrival about ${time}`,
+    da: `Anslået ankomst ca. kl. ${time}`,
+    de: `Geschätzte Ankunft gegen ${time}`,
+  }),
+  seenJustNow: {
+    en: 'Position from just now',
+    da: 'Position fra lige nu',
+    de: 'Standort von gerade eben',
+  },
+  seenAgo: (minutes: number) => ({
+    en: `Position from ${minutes} min ago`,
+    da: `Position fra for ${minutes} min. siden`,
+    de: `Standort von vor ${minutes} Min.`,
+  }),
+  theVan: { en: 'The van', da: 'Bilen', de: 'Der Transporter' },
+  vanMap: { en: 'Map of the van', da: 'Kort med bilen', de: 'Karte mit dem Transporter' },
+  callCustomer: { en: 'Call the customer', da: 'Ring til kunden', de: 'Kunden anrufen' },
+} satisfies Messages;
+
+export const damageMessages = {
+  damage: { en: 'Transport damage', da: 'Transportskade', de: 'Transportschaden' },
+  report: {
+    en: 'Report transport damage',
+    da: 'Anmeld transportskade',
+    de: 'Transportschaden melden',
+  },
+  reportText: {
+    en: 'The workshop gets your report together with the transport record, which names the insurer.',
+    da: 'Værkstedet får din anmeldelse sammen med transportbeviset, hvor forsikringen står.',
+    de: 'Die Werkstatt erhält deine Meldung mit dem Transportnachweis, in dem die Versicherung steht.',
+  },
+  whichTrip: { en: 'On which trip?', da: 'På hvilken tur?', de: 'Bei welcher Fahrt?' },
+  description: { en: 'What is damaged?', da: 'Hvad er beskadiget?', de: 'Was ist beschädigt?' },
+  photos: { en: 'Photos of the damage', da: 'Billeder af skaden', de: 'Fotos des Schadens' },
+  send: { en: 'Send report', da: 'Send anmeldelse', de: 'Meldung senden' },
+  awaitsAnswer: {
+    en: 'The workshop has the report, and has yet to answer.',
+    da: 'Værkstedet har fået anmeldelsen, men har ikke svaret endnu.',
+    de: 'Die Werkstatt hat die Meldung erhalten. Die Antwort steht noch aus.',
+  },
+  answer: { en: 'The workshop’s answer', da: 'Værkstedets svar', de: 'Antwort der Werkstatt' },
+  yourAnswer: {
+    en: 'Your answer to the customer',
+    da: 'Dit svar til kunden',
+    de: 'Deine Antwort an den Kunden',
+  },
+  sendAnswer: { en: 'Send answer', da: 'Send svar', de: 'Antwort senden' },
+} satisfies Messages;
+
+export const refusalMessages = {
+  title: {
+    en: 'Driven after a change of plan',
+    da: 'Kørt trods ændret plan',
+    de: 'Trotz Planänderung gefahren',
+  },
+  orderEnded: {
+    en: 'The order had ended before the driver heard of it. See that the owner has the bicycle, free of charge.',
+    da: 'Ordren var afsluttet, før chaufføren hørte om det. Sørg for, at ejeren får cyklen, uden beregning.',
+    de: 'Der Auftrag war schon beendet, als das gemeldet wurde. Sorge dafür, dass das Fahrrad kostenlos zurückkommt.',
+  },
+  planChanged: {
+    en: 'The stop had been called off or moved before the driver heard of it. Agree with the customer what happens now, free of charge. If the order goes on, a pickup counts as made.',
+    da: 'Stoppet var aflyst eller flyttet, før chaufføren hørte om det. Aftal med kunden, hvad der nu skal ske, uden beregning. Fortsætter ordren, tæller en afhentning som gennemført.',
+    de: 'Der Stopp war schon abgesagt oder verlegt. Kläre mit dem Kunden, wie es kostenlos weitergeht. Läuft der Auftrag weiter, gilt eine Abholung als erfolgt.',
+  },
+  backWithOwner: {
+    en: 'It is back with its owner',
+    da: 'Ejeren har cyklen igen',
+    de: 'Es ist zurück beim Kunden',
+  },
+  orderGoesOn: { en: 'The order goes on', da: 'Ordren fortsætter', de: 'Der Auftrag läuft weiter' },
+} satisfies Messages;

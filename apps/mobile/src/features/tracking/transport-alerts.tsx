@@ -1,0 +1,60 @@
+import { getTransportAlerts } from '@bike-repair/core/contract/incidents';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Row } from '@/ui/list';
+import { themed } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { AnswerDamageSheet } from './answer-damage-sheet';
+import { damageMessages, refusalMessages } from './messages';
+import { SettleSheet } from './settle-sheet';
+
+/** Refused handovers and damage reports, which stay until someone has dealt with them. */
+export function TransportAlerts() {
+  const { t } = useLanguage();
+  const styles = useStyles();
+  const [openId, setOpenId] = useState<string>();
+  const { refusedHandovers = [], damageReports = [] } = useApi(getTransportAlerts, {}).data ?? {};
+  const rows = [
+    ...refusedHandovers.map((alert) => ({ alert, icon: Truck, title: refusalMessages.title })),
+    ...damageReports.map((alert) => ({ alert, icon: TriangleAlert, title: damageMessages.damage })),
+  ];
+  if (rows.length === 0) return null;
+
+  const handover = refusedHandovers.find(({ id }) => id === openId);
+  const report = damageReports.find(({ id }) => id === openId);
+  const close = () => setOpenId(undefined);
+  return (
+    <>
+      <ScrollView nestedScrollEnabled style={styles.alerts}>
+        {rows.map(({ alert, icon, title }) => (
+          <Row
+            key={alert.id}
+            icon={icon}
+            color="attention"
+            title={t(title)}
+            subtitle={`#${alert.orderNumber} · ${alert.bikeLabel}`}
+            onPress={() => setOpenId(alert.id)}
+          />
+        ))}
+      </ScrollView>
+      {handover && <SettleSheet handover={handover} onClose={close} />}
+      {report && <AnswerDamageSheet report={report} onClose={close} />}
+    </>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  alerts: {
+    flexGrow: 0,
+    flexShrink: 0,
+    // Many alerts scroll among themselves, and leave the board in view.
+    maxHeight: 240,
+    paddingHorizontal: space.m,
+    borderRadius: radius.panel,
+    backgroundColor: colors.attentionWash,
+  },
+}));

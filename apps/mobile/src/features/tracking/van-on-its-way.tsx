@@ -1,0 +1,51 @@
+import type { AddressDetails } from '@bike-repair/core/contract/places';
+import type { Whereabouts } from '@bike-repair/core/contract/tracking';
+import dayjs from 'dayjs';
+import House from 'lucide-react-native/icons/house';
+import Truck from 'lucide-react-native/icons/truck';
+import { useEffect, useState } from 'react';
+import { MapView } from '@/features/map';
+import { useLanguage } from '@/platform/language';
+import { Row } from '@/ui/list';
+import { messages } from './messages';
+
+interface Props {
+  van: NonNullable<Whereabouts['van']>;
+  address: AddressDetails;
+}
+
+function useMinutesSince(time: string): number {
+  const [now, setNow] = useState(() => Date.now());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 10_000);
+    return () => clearInterval(timer);
+  }, []);
+  return dayjs(now).diff(time, 'minute');
+}
+
+export function VanOnItsWay({ van, address }: Props) {
+  const { t, formats } = useLanguage();
+  const minutes = useMinutesSince(van.seenAt);
+  const age = minutes < 1 ? messages.seenJustNow : messages.seenAgo(minutes);
+  const markers = [
+    {
+      id: 'stop',
+      lat: address.lat,
+      lng: address.lng,
+      symbol: House,
+      tone: 'muted',
+      label: address.line,
+    },
+    { id: 'van', lat: van.lat, lng: van.lng, symbol: Truck, label: t(messages.theVan) },
+  ] as const;
+  return (
+    <>
+      <Row
+        icon={Truck}
+        title={t(messages.estimatedArrival(formats.time(van.estimatedArrival)))}
+        subtitle={`${t(messages.youAreNext)} · ${t(age)}`}
+      />
+      <MapView label={t(messages.vanMap)} markers={markers} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import { getWhereabouts, type Whereabouts as Found } from '@bike-repair/core/contract/tracking';
+import { activeLeg, isInTheVan } from '@bike-repair/core/rules/order';
+import House from 'lucide-react-native/icons/house';
+import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
+import { useApi } from '@/platform/api/use-api';
+import { useLanguage } from '@/platform/language';
+import { Column } from '@/ui/layout';
+import { Row } from '@/ui/list';
+import { messages, placeTitles } from './messages';
+import { VanOnItsWay } from './van-on-its-way';
+
+const icons = { address: House, van: Truck, workshop: Store };
+
+/** The van's moves and its other stops are no changes to this order, so nothing announces them. */
+function askEveryMs(order: Order): number {
+  const leg = activeLeg(order);
+  if (leg?.state === 'under_way') return 5000;
+  return leg || isInTheVan(order.status) ? 30_000 : 0;
+}
+
+function stopsText({ status }: Order, { stopsToGo }: Found) {
+  if (stopsToGo === null) return undefined;
+  if (status === 'picked_up' || status === 'ready') return messages.stopsToWorkshop(stopsToGo);
+  return stopsToGo === 0 ? messages.youAreNext : messages.stopsBeforeYours(stopsToGo);
+}
+
+/** Where the bicycle is, with the van on a map while this stop is next. */
+export function Whereabouts({ order }: { order: Order }) {
+  const { t } = useLanguage();
+  const options = { transient: true, refreshInterval: askEveryMs(order) };
+  const found = useApi(getWhereabouts, { params: { id: order.id } }, options).data;
+  if (!found || found.place === 'owner' || found.place === 'unknown') return null;
+
+  const { place, van } = found;
+  const address = order.legs.at(-1)?.kind === 'return' ? order.returnAddress : order.pickupAddress;
+  const stops = stopsText(order, found);
+  const details = { address: address?.line, van: undefined, workshop: order.workshop.address };
+  return (
+    <Column role="region" aria-label={t(messages.whereabouts)} gap="s">
+      {van && address ? (
+        <VanOnItsWay van={van} address={address} />
+      ) : (
+        <Row
+          icon={icons[place]}
+          title={t(placeTitles[place])}
+          subtitle={[details[place], stops && t(stops)].filter(Boolean).join(' · ')}
+        />
+      )}
+    </Column>
+  );
+}
