@@ -1,7 +1,10 @@
+import { reportDamage } from '@bike-repair/core/contract/incidents';
+import { cancel } from '@bike-repair/core/contract/order-actions';
+import { sharePosition } from '@bike-repair/core/contract/tracking';
+import { aPhoto } from '../../apps/server/test/photos.js';
 import { checkScreen } from '../support/check-screen.js';
-import { aStop, press } from '../support/driving.js';
-import { aWorkshop, expect, test } from '../support/fixtures.js';
-import { report } from '../../apps/server/test/driving.js';
+import { aStop, north, press, report } from '../support/driving.js';
+import { anOrder, aWorkshop, expect, shown, test } from '../support/fixtures.js';
 
 async function aDay(server) {
   const workshop = await aWorkshop(server);
@@ -40,4 +43,53 @@ test(
 test(
   'Run of all drivers',
   checkScreen(async (server) => ({ person: (await aDay(server)).staff, path: '/run' })),
+);
+
+test(
+  'Order with the van on its way',
+  checkScreen(async (server) => {
+    const workshop = await aWorkshop(server);
+    const { order, leg, customer, driver } = await aStop(server, workshop, { km: 3 });
+    await report(server, driver, leg, 'set_out');
+    await driver.call(sharePosition, { body: { legId: leg.id, ...north(1), ageSeconds: 130 } });
+    const estimate = { en: 'Estimated arrival', da: 'Anslået ankomst', de: 'Geschätzte Ankunft' };
+    return {
+      person: customer,
+      path: `/orders/${order.id}`,
+      prepare: (page, t) => expect(shown(page, t(estimate))).toBeVisible(),
+    };
+  }),
+);
+
+test(
+  'Report transport damage',
+  checkScreen(async (server) => {
+    const { order, customer } = await anOrder(server, 'delivered');
+    const button = { en: 'Report transport damage', da: 'Anmeld transportskade', de: 'Transportschaden melden' };
+    return { person: customer, path: `/orders/${order.id}`, prepare: (page, t) => press(page, t(button)) };
+  }),
+);
+
+async function anInboxWithAlerts(server, alert) {
+  const { order, customer, workshop, driver, staff } = await anOrder(server, 'delivered');
+  const photos = [(await aPhoto(customer)).id];
+  await customer.on(order, reportDamage, { description: 'The top tube has a new scratch.', photos });
+  const cancelled = await aStop(server, workshop);
+  await cancelled.customer.on(cancelled.order, cancel);
+  await report(server, driver, cancelled.leg, 'handed_over', { photoId: (await aPhoto(driver)).id });
+  return { person: staff, path: '/inbox', prepare: (page, t) => shown(page, t(alert)).click() };
+}
+
+test(
+  'Refused handover',
+  checkScreen((server) =>
+    anInboxWithAlerts(server, { en: 'change of plan', da: 'ændret plan', de: 'Planänderung' }),
+  ),
+);
+
+test(
+  'Damage report for staff',
+  checkScreen((server) =>
+    anInboxWithAlerts(server, { en: 'Transport damage', da: 'Transportskade', de: 'Transportschaden' }),
+  ),
 );

@@ -1,9 +1,10 @@
 import { addBike } from '@bike-repair/core/contract/bikes';
 import { schedulePickup, scheduleReturn } from '@bike-repair/core/contract/order-actions';
-import { north } from '../../apps/server/test/driving.js';
+import { north, report } from '../../apps/server/test/driving.js';
+import { aPicture } from '../../apps/server/test/photos.js';
 import { aCustomer, anAddress, anAppointment, anOrder } from './fixtures.js';
 
-export { north };
+export { north, report };
 
 /** A stop on the workshop's driver's run, due now, so many kilometres north of the workshop. */
 export async function aStop(server, workshop, details = {}) {
@@ -22,3 +23,10 @@ export async function aStop(server, workshop, details = {}) {
 
 /** A button by its whole name, since "Collected" and "Set out" also occur in longer ones. */
 export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+export async function addPhoto(page, colour) {
+  const buffer = await aPicture({ colour }).jpeg().toBuffer();
+  const choosing = page.waitForEvent('filechooser');
+  await press(page, 'Add photo');
+  await (await choosing).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}

@@ -8,6 +8,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { StatusBadge, Timeline, useOrder } from '@/features/orders';
+import { ReportDamage } from '@/features/tracking';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { IconButton } from '@/ui/button';
@@ -82,6 +83,7 @@ function Job({ order }: { order: Order }) {
       <Section title={t(messages.transport)}>
         <Trips order={order} />
       </Section>
+      <ReportDamage order={order} />
       <Timeline order={order} />
     </>
   );
