@@ -2,7 +2,15 @@ import { cancel } from '@bike-repair/core/contract/order-actions';
 import { getPhoto, photoIdIn } from '@bike-repair/core/contract/photos';
 import sharp from 'sharp';
 import { addPhoto, aStop, north, press } from './support/driving.js';
-import { anOrder, aWorkshop, expect, keptForOffline, shown, tap, test } from './support/fixtures.js';
+import {
+  anOrder,
+  aWorkshop,
+  expect,
+  keptForOffline,
+  shown,
+  tap,
+  test,
+} from './support/fixtures.js';
 
 const onTheRoad = (km) => ({ latitude: north(km).lat, longitude: north(km).lng });
 const fromNow = (minutes) => new Date(Date.now() + minutes * 60_000);
@@ -41,11 +49,18 @@ async function redOf(customer, photoUrl) {
   return (await sharp(body).raw().toBuffer())[0];
 }
 
-test('fourteen stops, half of them without coverage, while a customer follows the van', async ({ server, open }) => {
+test('fourteen stops, half of them without coverage, while a customer follows the van', async ({
+  server,
+  open,
+}) => {
   const workshop = await aWorkshop(server);
   const stops = await fourteenStops(server, workshop);
   const last = stops.at(-1);
-  const device = { serviceWorkers: 'allow', permissions: ['geolocation'], geolocation: onTheRoad(0) };
+  const device = {
+    serviceWorkers: 'allow',
+    permissions: ['geolocation'],
+    geolocation: onTheRoad(0),
+  };
   const page = await open(workshop.driver, '/run', device);
   const phone = page.context();
   await keptForOffline(page);
@@ -73,7 +88,9 @@ test('fourteen stops, half of them without coverage, while a customer follows th
   const backAt = Date.now();
   await phone.setOffline(false);
   await tap(page, 'Settings', 'link');
-  await expect.poll(async () => (await stops[10].read()).status, { timeout: 30_000 }).toBe('picked_up');
+  await expect
+    .poll(async () => (await stops[10].read()).status, { timeout: 30_000 })
+    .toBe('picked_up');
   await tap(page, 'Run', 'link');
 
   await phone.setGeolocation(onTheRoad(stops[12].km));
@@ -108,7 +125,10 @@ test('fourteen stops, half of them without coverage, while a customer follows th
   expect(await server.db('photos').where({ ownerId: workshop.driver.id })).toHaveLength(14);
 });
 
-test('a bicycle collected after a cancellation stays on the board until it is back', async ({ server, open }) => {
+test('a bicycle collected after a cancellation stays on the board until it is back', async ({
+  server,
+  open,
+}) => {
   const { order, customer, driver, staff } = await aStop(server, await aWorkshop(server));
   const run = await open(driver, '/run');
   await press(run, 'Collected');
@@ -126,7 +146,9 @@ test('a bicycle collected after a cancellation stays on the board until it is ba
 });
 
 test('staff move a stop to another driver', async ({ server, open }) => {
-  const { staff, manager, read } = await aStop(server, await aWorkshop(server), { line: 'Ringvej 1' });
+  const { staff, manager, read } = await aStop(server, await aWorkshop(server), {
+    line: 'Ringvej 1',
+  });
   const page = await open(staff, '/run');
 
   await press(page, 'Move: Ringvej 1');
@@ -137,7 +159,10 @@ test('staff move a stop to another driver', async ({ server, open }) => {
   expect((await read()).driverId).toBe(manager.id);
 });
 
-test('damage is reported with a photo, and reaches the workshop with the record', async ({ server, open }) => {
+test('damage is reported with a photo, and reaches the workshop with the record', async ({
+  server,
+  open,
+}) => {
   const { order, customer, staff } = await anOrder(server, 'delivered');
   const page = await open(customer, `/orders/${order.id}`);
   await press(page, 'Report transport damage');

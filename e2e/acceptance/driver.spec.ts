@@ -15,7 +15,7 @@ test('Delivered notice', async ({ server, open }) => {
   await server.runJobs();
   expect(server.pushes).toContainEqual(
     expect.objectContaining({
-      token: `ExponentPushToken[${customer.id}]`,
+      pushToken: `ExponentPushToken[${customer.id}]`,
       payload: expect.objectContaining({ orderId: order.id, status: 'delivered' }),
     }),
   );

@@ -65,18 +65,31 @@ test(
   'Report transport damage',
   checkScreen(async (server) => {
     const { order, customer } = await anOrder(server, 'delivered');
-    const button = { en: 'Report transport damage', da: 'Anmeld transportskade', de: 'Transportschaden melden' };
-    return { person: customer, path: `/orders/${order.id}`, prepare: (page, t) => press(page, t(button)) };
+    const button = {
+      en: 'Report transport damage',
+      da: 'Anmeld transportskade',
+      de: 'Transportschaden melden',
+    };
+    return {
+      person: customer,
+      path: `/orders/${order.id}`,
+      prepare: (page, t) => press(page, t(button)),
+    };
   }),
 );
 
 async function anInboxWithAlerts(server, alert) {
   const { order, customer, workshop, driver, staff } = await anOrder(server, 'delivered');
   const photos = [(await aPhoto(customer)).id];
-  await customer.on(order, reportDamage, { description: 'The top tube has a new scratch.', photos });
+  await customer.on(order, reportDamage, {
+    description: 'The top tube has a new scratch.',
+    photos,
+  });
   const cancelled = await aStop(server, workshop);
   await cancelled.customer.on(cancelled.order, cancel);
-  await report(server, driver, cancelled.leg, 'handed_over', { photoId: (await aPhoto(driver)).id });
+  await report(server, driver, cancelled.leg, 'handed_over', {
+    photoId: (await aPhoto(driver)).id,
+  });
   return { person: staff, path: '/inbox', prepare: (page, t) => shown(page, t(alert)).click() };
 }
 
@@ -90,6 +103,10 @@ test(
 test(
   'Damage report for staff',
   checkScreen((server) =>
-    anInboxWithAlerts(server, { en: 'Transport damage', da: 'Transportskade', de: 'Transportschaden' }),
+    anInboxWithAlerts(server, {
+      en: 'Transport damage',
+      da: 'Transportskade',
+      de: 'Transportschaden',
+    }),
   ),
 );
