@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { getSettings } from '@bike-repair/core/contract/workshop-settings';
 import {
   aCustomer,
@@ -10,6 +9,7 @@ import {
   tap,
   test,
 } from './support/fixtures.js';
+import { downloaded } from './support/workshop.js';
 
 const type = (page, label, text) =>
   page.getByRole('textbox', { name: label, exact: true }).fill(text);
@@ -17,11 +17,6 @@ const type = (page, label, text) =>
 async function save(page, label = 'Save') {
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function downloaded(page, button) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
-  return readFile(await download.path(), 'utf8');
 }
 
 test('a new manager fills in what is missing, and sets the week’s hours', async ({

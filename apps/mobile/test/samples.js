@@ -92,3 +92,19 @@ export const workshopDetail = {
   active: true,
   bookable: true,
 };
+
+/** That order on the workshop's board. */
+export const aJobCard = (order) => ({
+  ...order,
+  waitingSince: order.updatedAt,
+  needsNewQuote: false,
+  hasNewMessage: false,
+  repairStarted: order.repairStartedAt !== null,
+  customerName: order.contact.name,
+  customerPhone: order.contact.phone,
+  bikeLabel: order.bike.label,
+  bikeBrand: order.bike.brand,
+  bikeType: order.bike.type,
+  faultStart: order.fault,
+  nextLeg: null,
+});

@@ -30,6 +30,8 @@ export function holdForms(work: Promise<unknown>): Promise<unknown> {
   return work.finally(() => arriving.delete(work));
 }
 
+export const valuesHaveArrived = (): Promise<unknown> => Promise.all(arriving);
+
 /** A form checked by the contract's own schema. The server's refusals land at their fields too. */
 export function useForm<Values extends FieldValues, Output>(
   schema: v.GenericSchema<Values, Output>,
@@ -58,7 +60,7 @@ export function useForm<Values extends FieldValues, Output>(
   }
 
   const { run, busy, error } = useTask(async () => {
-    await Promise.all(arriving);
+    await valuesHaveArrived();
     await fields.handleSubmit(send)();
   });
   return { control: fields.control, fields, submit: () => run(), busy, error };

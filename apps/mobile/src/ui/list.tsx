@@ -112,7 +112,10 @@ export function AmountLine({
   return (
     <Inline spread top gap="l" style={{ paddingVertical: space.m }}>
       <Text variant={variant}>{label}</Text>
-      <Text variant={variant} style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
+      <Text
+        variant={variant}
+        style={{ flexShrink: 0, fontVariant: ['lining-nums', 'tabular-nums'] }}
+      >
         {amount}
       </Text>
     </Inline>

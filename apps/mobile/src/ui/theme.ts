@@ -1,7 +1,11 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { palettes, size, type Colors } from './tokens';
 
-const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+// One listener for the app. `useColorScheme` adds one for each component, and misses changes on the web.
+const currentScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+const useScheme = create<keyof typeof palettes>(currentScheme);
+Appearance.addChangeListener(() => useScheme.setState(currentScheme(), true));
 
 export const useColors = (): Colors => palettes[useScheme()];
 

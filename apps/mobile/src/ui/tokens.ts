@@ -61,12 +61,16 @@ export const size = {
   deskFrom: 900,
 } as const;
 
-const serif = Platform.select({ web: 'YoungSerif, Georgia, serif', default: 'YoungSerif' });
+const serif: TextStyle = {
+  fontFamily: Platform.select({ web: 'YoungSerif, Georgia, serif', default: 'YoungSerif' }),
+  // Its old-style figures make order #1011 read as #IOII.
+  fontVariant: ['lining-nums'],
+};
 
 export const typeScale = {
-  display: { fontFamily: serif, fontSize: 30, lineHeight: 38 },
-  title: { fontFamily: serif, fontSize: 23, lineHeight: 30 },
-  heading: { fontFamily: serif, fontSize: 18, lineHeight: 24 },
+  display: { ...serif, fontSize: 30, lineHeight: 38 },
+  title: { ...serif, fontSize: 23, lineHeight: 30 },
+  heading: { ...serif, fontSize: 18, lineHeight: 24 },
   body: { fontSize: 16, lineHeight: 23 },
   strong: { fontSize: 16, lineHeight: 23, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },

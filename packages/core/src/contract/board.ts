@@ -17,6 +17,8 @@ const jobCard = v.object({
   waitingSince: timestamp,
   /** An open quote no longer fits the return, so it is really the workshop that is waited for. */
   needsNewQuote: v.boolean(),
+  /** The customer wrote last, and the caller has not read it. */
+  hasNewMessage: v.boolean(),
   repairStarted: v.boolean(),
   closeReason: v.nullable(v.string()),
   customerName: v.nullable(v.string()),

@@ -1,71 +1,57 @@
 import type { JobCard } from '@bike-repair/core/contract/board';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
+import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { Column, Rule } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
-import { FinishedJobs } from './finished-jobs';
+import { BoardNotices } from './board-notices';
 import { JobRow } from './job-row';
 import { LaneCounts } from './lane-counts';
 import { LaneHeading } from './lane-heading';
 import type { Lane, LaneName } from './lanes';
 import { messages } from './messages';
 
-interface Props {
-  lanes: Lane[];
-  search: string;
-  notices: ReactNode;
-  onRefresh: () => Promise<unknown>;
-}
-
 const keyOf = (item: Lane | JobCard) => ('jobs' in item ? item.name : item.id);
 const renderItem = ({ item }: { item: Lane | JobCard }) =>
   'jobs' in item ? <LaneHeading lane={item} /> : <JobRow job={item} />;
 
-/** The board as one list, of which only the rows in view are drawn. A search looks in every lane. */
-export function BoardList({ lanes, search, notices, onRefresh }: Props) {
+/** The board as one list, of which only the rows in view are drawn. */
+export function BoardList({ lanes }: { lanes: Lane[] }) {
   const { t } = useLanguage();
-  const refresh = useTask(onRefresh);
-  const [chosen, setChosen] = useState<LaneName>();
-  const shown = search ? undefined : chosen;
+  const refresh = useTask(() => refreshOpenScreens());
+  const [shown, setShown] = useState<LaneName>();
   const items = lanes
     .filter(({ name, jobs }) => jobs.length > 0 && (!shown || name === shown))
     .flatMap((lane) => [lane, ...lane.jobs]);
 
   const header = (
     <Column>
-      {notices}
-      <LaneCounts lanes={lanes} shown={shown} onShow={setChosen} />
+      <BoardNotices />
+      <LaneCounts lanes={lanes} shown={shown} onShow={setShown} />
     </Column>
   );
-  const empty =
-    search || shown ? (
-      <Text color="muted" role="status" style={{ paddingVertical: space.l }}>
-        {t(search ? messages.noMatch : messages.nothingHere)}
-      </Text>
-    ) : (
-      <EmptyState icon={Inbox} title={t(messages.noJobs)} text={t(messages.noJobsText)} />
-    );
-
+  const empty = shown ? (
+    <EmptyState icon={Inbox} title={t(messages.nothingHere)} />
+  ) : (
+    <EmptyState icon={Inbox} title={t(messages.noJobs)} text={t(messages.noJobsText)} />
+  );
   return (
     <FlatList
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
       ItemSeparatorComponent={Rule}
-      ListHeaderComponent={search ? undefined : header}
+      ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      ListFooterComponent={search ? <FinishedJobs search={search} /> : undefined}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={5}
     />
   );
 }

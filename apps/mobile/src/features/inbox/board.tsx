@@ -1,4 +1,4 @@
-import { getBoard, longestSearch } from '@bike-repair/core/contract/board';
+import { getBoard, longestSearch, type JobCard } from '@bike-repair/core/contract/board';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Archive from 'lucide-react-native/icons/archive';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -7,19 +7,21 @@ import { useDeferredValue, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { NewOrderSheet, type Decision } from '@/features/job';
 import { ScanSheet, scanTitle, tagNumberIn } from '@/features/tags';
-import { TransportAlerts } from '@/features/tracking';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { IconButton } from '@/ui/button';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Pending } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { BoardColumns } from './board-columns';
 import { BoardList } from './board-list';
+import { BoardNotices } from './board-notices';
 import { FinishedJobs } from './finished-jobs';
 import { RowHandlers } from './job-row';
 import { lanesOf } from './lanes';
 import { messages } from './messages';
+import { SearchResults } from './search-results';
 
 interface Props {
   /** Whether there is room for the lanes side by side. */
@@ -36,7 +38,7 @@ export function Board({ wide, selectedId, onOpen }: Props) {
   const [sheet, setSheet] = useState<Decision | 'scan'>();
   const search = useDeferredValue(typed.trim());
   const jobs = board.data?.items;
-  const lanes = jobs && lanesOf(jobs, search);
+  const searching = search !== '' || showsFinished;
   const closeSheet = () => setSheet(undefined);
 
   function openTypedNumber() {
@@ -44,33 +46,6 @@ export function Board({ wide, selectedId, onOpen }: Props) {
     if (!job) return;
     setTyped('');
     onOpen(job.id);
-  }
-
-  function content() {
-    if (showsFinished) {
-      return (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <FinishedJobs search={search} />
-        </ScrollView>
-      );
-    }
-    if (!lanes) return <Pending query={board} />;
-    if (wide && !search && jobs.length > 0) {
-      return (
-        <>
-          <TransportAlerts />
-          <BoardColumns lanes={lanes} />
-        </>
-      );
-    }
-    return (
-      <BoardList
-        lanes={lanes}
-        search={search}
-        notices={<TransportAlerts />}
-        onRefresh={board.refresh}
-      />
-    );
   }
 
   const actions = (
@@ -105,9 +80,31 @@ export function Board({ wide, selectedId, onOpen }: Props) {
         onChangeText={setTyped}
         onSubmitEditing={openTypedNumber}
       />
-      <RowHandlers value={{ selectedId, onOpen, onDecide: setSheet }}>{content()}</RowHandlers>
+      <RowHandlers value={{ selectedId, onOpen, onDecide: setSheet }}>
+        {/* Hidden, not removed: drawing the lanes again after each search would take long. */}
+        <Column grow style={searching && { display: 'none' }}>
+          {jobs ? <Lanes jobs={jobs} wide={wide} /> : <Pending query={board} />}
+        </Column>
+        {searching && (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {!showsFinished && jobs && <SearchResults search={search} jobs={jobs} />}
+            <FinishedJobs search={search} />
+          </ScrollView>
+        )}
+      </RowHandlers>
       {sheet === 'scan' && <ScanSheet onFound={onOpen} onClose={closeSheet} />}
       {sheet && sheet !== 'scan' && <NewOrderSheet {...sheet} onClose={closeSheet} />}
     </Screen>
+  );
+}
+
+function Lanes({ jobs, wide }: { jobs: JobCard[]; wide: boolean }) {
+  const lanes = lanesOf(jobs);
+  if (!wide || jobs.length === 0) return <BoardList lanes={lanes} />;
+  return (
+    <>
+      <BoardNotices />
+      <BoardColumns lanes={lanes} />
+    </>
   );
 }

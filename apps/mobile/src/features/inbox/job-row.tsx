@@ -25,7 +25,7 @@ interface Handlers {
 export const RowHandlers = createContext<Handlers>({});
 
 export function JobRow({ job }: { job: JobCard }) {
-  const { formats } = useLanguage();
+  const { t, formats } = useLanguage();
   const { selectedId, onOpen } = use(RowHandlers);
   const styles = useStyles();
   const { id, nextLeg } = job;
@@ -47,6 +47,7 @@ export function JobRow({ job }: { job: JobCard }) {
             {[formats.window(nextLeg), nextLeg.driverName].filter(Boolean).join(' · ')}
           </Text>
         )}
+        {job.hasNewMessage && <Badge tone="attention" label={t(messages.newMessage)} />}
         <Inline spread wrap gap="xs" style={styles.state}>
           <WaitBadge job={job} />
           <Age since={job.waitingSince} />
@@ -88,7 +89,12 @@ function Decide({ job: { id, number } }: { job: JobCard }) {
 }
 
 const useStyles = themed((colors) => ({
-  selected: { backgroundColor: colors.accentWash, paddingHorizontal: space.m },
+  selected: {
+    paddingHorizontal: space.m,
+    borderLeftWidth: 3,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
   link: { gap: space.xxs, paddingVertical: space.m },
   state: { marginTop: space.xs },
   decide: { paddingBottom: space.m },

@@ -1,8 +1,7 @@
 import type { JobCard } from '@bike-repair/core/contract/board';
-import { matcherFor } from '@bike-repair/core/rules/job-search';
 import type { Wait } from '@bike-repair/core/rules/waiting-for';
 
-export const laneNames = ['new', 'fetch', 'quote', 'customer', 'repair', 'return'] as const;
+const laneNames = ['new', 'fetch', 'quote', 'customer', 'repair', 'return'] as const;
 export type LaneName = (typeof laneNames)[number];
 
 export interface Lane {
@@ -31,14 +30,9 @@ const laneOfWait: Record<Wait, LaneName | undefined> = {
 
 const laneOf = (job: JobCard) => (job.needsNewQuote ? 'quote' : laneOfWait[job.waitingFor]);
 
-/** The jobs that a search finds, by who is waited for. */
-export function lanesOf(jobs: readonly JobCard[], search: string): Lane[] {
-  const matches = matcherFor(search);
-  const found = jobs.filter((job) =>
-    matches([job.number, job.customerName, job.customerPhone, job.bikeLabel, job.bikeBrand]),
-  );
-  return laneNames.map((name) => ({ name, jobs: found.filter((job) => laneOf(job) === name) }));
-}
+/** The open jobs, by who is waited for. */
+export const lanesOf = (jobs: readonly JobCard[]): Lane[] =>
+  laneNames.map((name) => ({ name, jobs: jobs.filter((job) => laneOf(job) === name) }));
 
 const deskWork: readonly Wait[] = ['acceptance', 'pickup_time', 'quote', 'release', 'return_time'];
 

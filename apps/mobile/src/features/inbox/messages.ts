@@ -6,13 +6,13 @@ export const laneTitles: Record<LaneName, Localized> = {
   new: { en: 'New', da: 'Nye', de: 'Neu' },
   fetch: { en: 'To fetch', da: 'Skal hentes', de: 'Abholen' },
   quote: { en: 'To quote', da: 'Skal have tilbud', de: 'Angebot fällig' },
-  customer: { en: 'Waiting for the customer', da: 'Venter på kunden', de: 'Wartet auf Kundschaft' },
+  customer: { en: 'Waiting for the customer', da: 'Venter på kunden', de: 'Wartet auf Kunden' },
   repair: { en: 'In repair', da: 'Under reparation', de: 'In Reparatur' },
   return: { en: 'To return', da: 'Skal retur', de: 'Ausliefern' },
 };
 
 export const waitLabels: Record<Exclude<Wait, 'nothing'>, Localized> = {
-  acceptance: { en: 'Needs an answer', da: 'Mangler svar', de: 'Antwort fehlt' },
+  acceptance: { en: 'Unanswered', da: 'Mangler svar', de: 'Antwort fehlt' },
   dropoff: { en: 'To be dropped off', da: 'Skal afleveres', de: 'Wird gebracht' },
   pickup_time: { en: 'Needs a time', da: 'Mangler en tid', de: 'Termin fehlt' },
   pickup: { en: 'Pickup planned', da: 'Afhentning planlagt', de: 'Abholung geplant' },
@@ -43,6 +43,7 @@ export const messages = {
     de: count === 1 ? '1 offener Auftrag' : `${count} offene Aufträge`,
   }),
   needsNewQuote: { en: 'Replace the quote', da: 'Erstat tilbuddet', de: 'Angebot ersetzen' },
+  newMessage: { en: 'New message', da: 'Ny besked', de: 'Neue Nachricht' },
   onTheStand: { en: 'On the stand', da: 'I gang', de: 'In Arbeit' },
   minutes: (count: number) => ({ en: `${count} min`, da: `${count} min.`, de: `${count} Min.` }),
   hours: (count: number) => ({ en: `${count} h`, da: `${count} t.`, de: `${count} Std.` }),
@@ -58,7 +59,7 @@ export const messages = {
     da: 'Ingen åben opgave passer.',
     de: 'Kein offener Auftrag passt.',
   },
-  nothingHere: { en: 'Nothing waits here.', da: 'Intet venter her.', de: 'Hier wartet nichts.' },
+  nothingHere: { en: 'Nothing waits here', da: 'Intet venter her', de: 'Hier wartet nichts' },
   finished: { en: 'Finished', da: 'Afsluttede', de: 'Abgeschlossen' },
   showFinished: { en: 'Finished jobs', da: 'Afsluttede opgaver', de: 'Abgeschlossene Aufträge' },
   noneFinished: {

@@ -4,15 +4,21 @@ import { waitTexts } from '@bike-repair/core/messages/waits';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
-import QrCode from 'lucide-react-native/icons/qr-code';
+import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
+import { ServiceHistory } from '@/features/bikes';
+import { ConversationLink } from '@/features/conversation';
+import { DocumentList } from '@/features/documents';
 import { StatusBadge, Timeline, useOrder } from '@/features/orders';
+import { PaymentList } from '@/features/pay';
+import { PhotoRow } from '@/features/photos';
+import { QuoteList } from '@/features/quotes';
 import { ReportDamage } from '@/features/tracking';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { IconButton } from '@/ui/button';
-import { Column, Panel } from '@/ui/layout';
+import { Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -36,7 +42,7 @@ export function JobDetail({ id, onClose }: Props) {
     <>
       {order && (
         <IconButton
-          icon={QrCode}
+          icon={Tag}
           label={t(messages.tag)}
           onPress={() => router.push(`/jobs/${id}/tag`)}
         />
@@ -76,15 +82,21 @@ function Job({ order }: { order: Order }) {
       </Panel>
       <Section title={t(messages.fault)}>
         <Text selectable>{order.fault}</Text>
+        {order.bike.photoUrl && <PhotoRow urls={[order.bike.photoUrl]} />}
       </Section>
-      <Column gap="none">
+      <List>
         <Customer contact={order.contact} />
-      </Column>
+        <ConversationLink order={order} />
+      </List>
+      <QuoteList order={order} />
       <Section title={t(messages.transport)}>
         <Trips order={order} />
       </Section>
       <ReportDamage order={order} />
+      <PaymentList order={order} />
+      <DocumentList order={order} />
       <Timeline order={order} />
+      <ServiceHistory bikeId={order.bikeId} />
     </>
   );
 }
@@ -92,17 +104,15 @@ function Job({ order }: { order: Order }) {
 function Customer({ contact: { name, phone, email } }: Pick<Order, 'contact'>) {
   const { t } = useLanguage();
   return (
-    <List>
-      <Row
-        icon={UserRound}
-        title={name ?? t(messages.customer)}
-        subtitle={[phone, email].filter(Boolean).join('\n')}
-        trailing={
-          phone && (
-            <IconButton icon={Phone} label={t(messages.call(phone))} onPress={() => dial(phone)} />
-          )
-        }
-      />
-    </List>
+    <Row
+      icon={UserRound}
+      title={name ?? t(messages.customer)}
+      subtitle={[phone, email].filter(Boolean).join('\n')}
+      trailing={
+        phone && (
+          <IconButton icon={Phone} label={t(messages.call(phone))} onPress={() => dial(phone)} />
+        )
+      }
+    />
   );
 }

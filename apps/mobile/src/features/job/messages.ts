@@ -11,7 +11,7 @@ export const messages = {
     da: `Ring til ${phone}`,
     de: `${phone} anrufen`,
   }),
-  customer: { en: 'Customer', da: 'Kunde', de: 'Kundschaft' },
+  customer: { en: 'Customer', da: 'Kunde', de: 'Kunde' },
   fault: { en: 'Fault', da: 'Fejl', de: 'Defekt' },
   transport: { en: 'Transport', da: 'Transport', de: 'Transport' },
   pickup: { en: 'Pickup', da: 'Afhentning', de: 'Abholung' },
@@ -68,7 +68,7 @@ export const messages = {
   collectionCodeHint: {
     en: 'The four digits that the customer’s app shows.',
     da: 'De fire cifre, som kundens app viser.',
-    de: 'Die vier Ziffern aus der App der Kundschaft.',
+    de: 'Die vier Ziffern aus der App des Kunden.',
   },
   noCode: {
     en: 'The customer has no code',

@@ -56,12 +56,12 @@ export const taskLabels = {
 const forTheDriver = {
   en: 'You confirm this in the driver’s place, and the customer is told.',
   da: 'Du bekræfter på chaufførens vegne, og kunden får besked.',
-  de: 'Du bestätigst das stellvertretend, und die Kundschaft wird benachrichtigt.',
+  de: 'Du bestätigst das stellvertretend, und der Kunde wird benachrichtigt.',
 };
 const endsTheOrder = {
   en: 'This ends the order. The customer reads your reason.',
   da: 'Det afslutter ordren. Kunden kan læse din begrundelse.',
-  de: 'Damit endet der Auftrag. Die Kundschaft liest deine Begründung.',
+  de: 'Damit endet der Auftrag. Der Kunde liest deine Begründung.',
 };
 
 /** What a step brings about, said before it is taken. */
@@ -71,7 +71,7 @@ export const consequences = {
   close: {
     en: 'This ends the order for good, and withdraws open quotes. The customer reads your reason.',
     da: 'Det afslutter ordren endeligt og trækker åbne tilbud tilbage. Kunden kan læse din begrundelse.',
-    de: 'Damit endet der Auftrag endgültig, und offene Angebote verfallen. Die Kundschaft liest deine Begründung.',
+    de: 'Damit endet der Auftrag endgültig, und offene Angebote verfallen. Der Kunde liest deine Begründung.',
   },
   'no-repair': {
     en: 'The bicycle goes back as booked, free of charge. Your reason becomes the customer’s report.',
@@ -81,7 +81,7 @@ export const consequences = {
   'fail-attempt': {
     en: 'The customer is told, and the trip needs a new time.',
     da: 'Kunden får besked, og turen skal have et nyt tidspunkt.',
-    de: 'Die Kundschaft wird benachrichtigt, und die Fahrt braucht einen neuen Termin.',
+    de: 'Der Kunde wird benachrichtigt, und die Fahrt braucht einen neuen Termin.',
   },
   'decline-quote': {
     en: 'For a customer who phoned, or who never answers. It cannot be undone.',
@@ -91,7 +91,7 @@ export const consequences = {
   note: {
     en: 'Such as “waiting for parts”. It goes on the timeline, and the customer is told.',
     da: 'Fx “venter på reservedele”. Den vises i forløbet, og kunden får besked.',
-    de: 'Etwa „Ersatzteile bestellt“. Das erscheint im Verlauf, und die Kundschaft wird benachrichtigt.',
+    de: 'Etwa „Ersatzteile bestellt“. Das erscheint im Verlauf, und der Kunde wird benachrichtigt.',
   },
   'switch-to-dropoff': {
     en: 'The customer brings the bicycle instead. It cannot be changed back to pickup.',
@@ -101,7 +101,7 @@ export const consequences = {
   'mark-ready': {
     en: 'The customer is told that the bicycle is ready. No more quotes can be sent.',
     da: 'Kunden får besked om, at cyklen er klar. Der kan ikke sendes flere tilbud.',
-    de: 'Die Kundschaft erfährt, dass das Fahrrad fertig ist. Weitere Angebote sind dann nicht möglich.',
+    de: 'Der Kunde erfährt, dass das Fahrrad fertig ist. Weitere Angebote sind dann nicht möglich.',
   },
   'pick-up': forTheDriver,
   dispatch: forTheDriver,

@@ -1,6 +1,7 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { Price } from '@bike-repair/core/contract/price-list';
 import { quoteItem, type Quote, type QuoteItem } from '@bike-repair/core/contract/quotes';
+import { writeDecimal } from '@bike-repair/core/contract/typed-numbers';
 import type { Language } from '@bike-repair/core/language';
 import * as v from 'valibot';
 import { userValue } from '@/platform/user-storage';
@@ -31,11 +32,8 @@ export const savedDraft = (order: Order, replacesId = 'new') =>
 /** What this user last charged for delivery, which is most likely what they charge next. */
 export const lastDeliveryOre = userValue('last-delivery', v.number());
 
-/** An amount for a field: without thousands separators, so that it reads back the same in any language. */
-export function typedAmount(ore: number, language: Language): string {
-  const amount = (ore / 100).toFixed(ore % 100 === 0 ? 0 : 2);
-  return language === 'en' ? amount : amount.replace('.', ',');
-}
+export const typedAmount = (ore: number, language: Language): string =>
+  writeDecimal((ore / 100).toFixed(ore % 100 === 0 ? 0 : 2), language);
 
 const lineOf = (item: QuoteItem, key: number, language: Language): Line => ({
   key,

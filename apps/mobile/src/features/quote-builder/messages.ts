@@ -30,7 +30,11 @@ export const messages = {
     da: count === 1 ? '1 linje' : `${count} linjer`,
     de: count === 1 ? '1 Position' : `${count} Positionen`,
   }),
-  withDelivery: { en: 'and delivery', da: 'og levering', de: 'und Lieferung' },
+  withDelivery: (amount: string) => ({
+    en: `+ ${amount} delivery`,
+    da: `+ ${amount} for levering`,
+    de: `+ ${amount} Lieferung`,
+  }),
   addLine: { en: 'Type a line', da: 'Skriv en linje', de: 'Position eingeben' },
   lineText: (number: number) => ({
     en: `Line ${number}`,

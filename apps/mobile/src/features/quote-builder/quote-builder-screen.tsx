@@ -71,7 +71,10 @@ function QuoteBuilder({ order, replacesId }: { order: Order; replacesId: string 
       )}
       <Inline spread aria-live="polite">
         <Text color="muted">
-          {[t(messages.lineCount(lineCount)), delivery.included && t(messages.withDelivery)]
+          {[
+            t(messages.lineCount(lineCount)),
+            delivery.included && t(messages.withDelivery(formats.money(delivery.ore))),
+          ]
             .filter(Boolean)
             .join(' ')}
         </Text>

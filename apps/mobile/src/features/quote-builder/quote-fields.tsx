@@ -2,6 +2,7 @@ import type { Order } from '@bike-repair/core/contract/orders';
 import { limits } from '@bike-repair/core/limits';
 import { isOpen } from '@bike-repair/core/rules/order';
 import Plus from 'lucide-react-native/icons/plus';
+import { PhotoField } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -71,6 +72,12 @@ export function QuoteFields({ order, quote, showErrors }: Props) {
           />
         )}
       </Column>
+      <PhotoField
+        label={t(messages.photos)}
+        max={limits.photosPerQuote}
+        value={quote.draft.photoIds}
+        onChange={(photoIds) => change({ photoIds })}
+      />
     </>
   );
 }

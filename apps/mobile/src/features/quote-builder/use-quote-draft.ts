@@ -2,6 +2,7 @@ import type { Order } from '@bike-repair/core/contract/orders';
 import { sendQuote } from '@bike-repair/core/contract/quotes';
 import { isOpen } from '@bike-repair/core/rules/order';
 import { sendCommand } from '@/platform/api/use-command';
+import { valuesHaveArrived } from '@/platform/form';
 import { useLanguage } from '@/platform/language';
 import { useUserValue } from '@/platform/user-storage';
 import { deliveryRule } from './delivery';
@@ -34,12 +35,13 @@ export function useQuoteDraft(order: Order, replacesId: string | undefined) {
   const items = lines.flatMap(({ item }) => item ?? []);
 
   async function send() {
+    await valuesHaveArrived();
     await sendCommand(sendQuote, {
       params: { id: order.id },
       body: {
         items,
         deliveryIncludedOre,
-        photos: draft.photoIds,
+        photos: saved.get()?.photoIds,
         replaces: relation.replaces?.id,
         alternativeTo: relation.alternativeTo?.id,
       },
@@ -52,7 +54,7 @@ export function useQuoteDraft(order: Order, replacesId: string | undefined) {
     draft,
     change: (changes: Partial<Draft>) => void saved.set({ ...(saved.get() ?? draft), ...changes }),
     relation,
-    delivery: { ...rule, amount, error },
+    delivery: { ...rule, amount, ore: deliveryIncludedOre, error },
     lineCount: lines.length,
     totalOre: lines.reduce((sum, { ore }) => sum + ore, deliveryIncludedOre),
     complete: items.length > 0 && items.length === lines.length && !error,

@@ -5,6 +5,7 @@ import {
   getBoard,
   getJobByNumber,
 } from '@bike-repair/core/contract/board';
+import { markMessagesRead, sendMessage } from '@bike-repair/core/contract/messages';
 import * as action from '@bike-repair/core/contract/order-actions';
 import { anAppointment, anOrder } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';
@@ -54,6 +55,19 @@ describe('the board', () => {
 
     await customer.on(order, action.chooseReturn, { returnMethod: 'self_collect' });
     expect((await staff.call(getBoard)).items[0].needsNewQuote).toBe(true);
+  });
+
+  test('marks a customer’s message until one has read it, or anyone has answered', async () => {
+    const { order, customer, staff, manager } = await anOrder(server);
+    const isMarkedFor = async (person) => (await person.call(getBoard)).items[0].hasNewMessage;
+    const message = await customer.on(order, sendMessage, { text: 'Is it ready by Friday?' });
+
+    await staff.on(order, markMessagesRead, { messageId: message.id });
+    await staff.on(order, sendMessage, { text: 'Do we have the parts?', internal: true });
+    expect([await isMarkedFor(staff), await isMarkedFor(manager)]).toEqual([false, true]);
+
+    await staff.on(order, sendMessage, { text: 'Yes.' });
+    expect(await isMarkedFor(manager)).toBe(false);
   });
 
   test('is closed to customers and drivers', async () => {

@@ -1,5 +1,6 @@
 import type { JobCard } from '@bike-repair/core/contract/board';
 import { misfitQuotes, type QuotedOrder } from '@bike-repair/core/rules/quotes';
+import { customerHasWritten } from '#features/conversation/index.ts';
 import { orderScope } from '#platform/auth/scope.ts';
 import { jsonList, jsonRow, query, sql, type Sql } from '#platform/database/query.ts';
 import type { CallerContext } from '#platform/http/route.ts';
@@ -22,7 +23,8 @@ const columns = sql`o.id, o.number, o.status, o."waitingFor", iso(o."waitingSinc
 export async function jobCards({ db, caller }: CallerContext, selection: Sql): Promise<JobCard[]> {
   const rows = await query<Row>(
     db,
-    sql`select ${columns} from orders o where ${orderScope(caller)} and ${selection}`,
+    sql`select ${columns}, ${customerHasWritten(caller)} as "hasNewMessage"
+      from orders o where ${orderScope(caller)} and ${selection}`,
   );
   return rows.map(({ quoted, ...card }) => ({
     ...card,

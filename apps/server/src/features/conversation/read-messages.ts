@@ -16,6 +16,12 @@ export const messageColumns = sql`m.id, m."authorId", m."from", m.internal, m.te
 const readableBy = (caller: Caller) =>
   sql`messages m where m."orderId" = o.id and (${isStaff(caller.role)} or not m.internal)`;
 
+/** Whether the customer of `orders o` has the last word, and the caller has yet to read it. */
+export const customerHasWritten = (caller: Caller) =>
+  sql`coalesce((select m."from" = 'customer' and not exists (select from message_bookmarks
+      where "orderId" = o.id and "userId" = ${caller.id} and "readUpTo" >= m.sequence)
+    from ${readableBy(caller)} and not m.internal order by m.sequence desc limit 1), false)`;
+
 export const readRoutes = [
   route(listMessages, async ({ db, caller, params, query: paging }) => {
     const [found] = await query<{ rows: (Message & { sequence: number })[]; unread: number }>(
