@@ -7,6 +7,10 @@ import { Linking } from 'react-native';
 import { openApp } from '@test/open-app';
 import { aJobCard, anOrder, staff } from '@test/samples';
 
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `bikerepair://${path}`,
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({
   CameraView: require('react-native').View,
