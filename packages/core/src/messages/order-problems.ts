@@ -19,6 +19,11 @@ export const orderProblems = {
     da: 'Returgebyret er betalt eller ved at blive det, så der kan ikke sendes et nyt tilbud.',
     de: 'Die Rückliefergebühr ist bezahlt oder in Zahlung. Ein neues Angebot ist nicht möglich.',
   }),
+  notBookable: problem(409, 'workshop_not_bookable', {
+    en: 'This workshop takes no bookings at the moment.',
+    da: 'Værkstedet tager ikke imod bestillinger for tiden.',
+    de: 'Diese Werkstatt nimmt zurzeit keine Buchungen an.',
+  }),
   noDelivery: problem(422, 'delivery_not_offered', {
     en: 'This workshop does not deliver bicycles. Choose self collection.',
     da: 'Værkstedet leverer ikke cykler. Vælg egen afhentning.',

@@ -1,6 +1,8 @@
 import { getWorkshop } from '@bike-repair/core/contract/workshops';
+import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState } from 'react';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
@@ -39,10 +41,20 @@ export function BookScreen() {
   }
 
   if (placed) return <Placed order={placed} />;
-  if (query.data) return <BookingForm workshop={query.data} onPlaced={finish} />;
+  if (query.data?.bookable) return <BookingForm workshop={query.data} onPlaced={finish} />;
   return (
     <Screen title={t(messages.book)} backTo="/find">
-      <Pending query={query} />
+      {query.data ? (
+        <EmptyState icon={Store} title={t(orderProblems.notBookable.text)}>
+          <Button
+            kind="secondary"
+            label={t(messages.findAnother)}
+            onPress={() => router.dismissTo('/find')}
+          />
+        </EmptyState>
+      ) : (
+        <Pending query={query} />
+      )}
     </Screen>
   );
 }

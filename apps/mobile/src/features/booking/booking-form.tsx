@@ -15,6 +15,7 @@ import { ReturnSection } from './return-section';
 import { SmallPrint } from './small-print';
 import { usePlaceOrder, type PlacedOrder } from './use-place-order';
 import { useTransportPlan } from './use-transport-plan';
+import { WindowPicker } from './window-picker';
 
 interface Props {
   workshop: WorkshopDetail;
@@ -65,6 +66,13 @@ export function BookingForm({ workshop, onPlaced }: Props) {
         />
       </Section>
       <HandoverSection workshop={workshop} plan={plan} error={errors.pickupAddress} />
+      {plan.picksUp && (
+        <WindowPicker
+          workshopId={id}
+          value={plan.window}
+          onChange={(window) => changeDraft({ window: window && { ...window, workshopId: id } })}
+        />
+      )}
       <ReturnSection plan={plan} error={errors.returnAddress} />
       {order.asksContact && (
         <Section title={t(messages.contact)}>

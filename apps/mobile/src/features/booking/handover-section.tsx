@@ -8,88 +8,81 @@ import { AddressForm, AddressPicker } from '@/features/addresses';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
+import { Column } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { changeDraft } from './draft';
 import { messages, parts } from './messages';
 import type { TransportPlan } from './use-transport-plan';
-import { WindowPicker } from './window-picker';
 
-export interface SectionProps {
+interface Props {
   workshop: WorkshopDetail;
   plan: TransportPlan;
   error: string | undefined;
 }
 
-export function HandoverSection({ workshop, plan, error }: SectionProps) {
+export function HandoverSection({ workshop, plan, error }: Props) {
   const { t, formats } = useLanguage();
   const [pinning, setPinning] = useState(false);
   const { pickupAddress, tooFarKm } = plan;
   const radius = formats.distance(workshop.pickupRadiusKm);
   return (
     <Section title={t(messages.handover)}>
-      <Choice
-        hideLabel
-        label={t(messages.handover)}
-        options={[
-          {
-            value: 'pickup',
-            icon: Truck,
-            label: t(messages.pickup),
-            description: t(
-              workshop.offersPickup ? messages.pickupText(radius) : messages.notOffered,
-            ),
-            disabled: !plan.canPickUp,
-          },
-          {
-            value: 'self_dropoff',
-            icon: Store,
-            label: t(messages.dropOff),
-            description: addressText({ ...workshop, line: workshop.address }),
-          },
-        ]}
-        value={plan.picksUp ? 'pickup' : 'self_dropoff'}
-        onChange={(handover) => changeDraft({ handover })}
-      />
-      {tooFarKm !== undefined && (
-        <Notice tone="attention" text={t(messages.tooFar(formats.distance(tooFarKm), radius))}>
-          {pickupAddress?.placedBy !== 'pin' && (
-            <Button
-              compact
-              kind="quiet"
-              icon={MapPin}
-              label={t(messages.pinIt)}
-              onPress={() => setPinning(true)}
-            />
-          )}
-        </Notice>
-      )}
-      {(plan.picksUp || tooFarKm !== undefined) && (
-        <AddressPicker
-          label={t(parts.pickupAddress)}
-          pickupBy={workshop}
-          value={pickupAddress?.id}
-          onChange={(pickupAddressId) => changeDraft({ pickupAddressId, handover: 'pickup' })}
-          error={error}
+      <Column gap="l">
+        <Choice
+          hideLabel
+          label={t(messages.handover)}
+          options={[
+            {
+              value: 'pickup',
+              icon: Truck,
+              label: t(messages.pickup),
+              description: t(
+                workshop.offersPickup ? messages.pickupText(radius) : messages.notOffered,
+              ),
+              disabled: !plan.canPickUp,
+            },
+            {
+              value: 'self_dropoff',
+              icon: Store,
+              label: t(messages.dropOff),
+              description: addressText({ ...workshop, line: workshop.address }),
+            },
+          ]}
+          value={plan.picksUp ? 'pickup' : 'self_dropoff'}
+          onChange={(handover) => changeDraft({ handover })}
         />
-      )}
-      {plan.picksUp && (
-        <WindowPicker
-          workshopId={workshop.id}
-          value={plan.window}
-          onChange={(window) =>
-            changeDraft({ window: window && { ...window, workshopId: workshop.id } })
-          }
-        />
-      )}
-      {pinning && (
-        <AddressForm
-          withMap
-          address={pickupAddress}
-          pickupBy={workshop}
-          onClose={() => setPinning(false)}
-        />
-      )}
+        {tooFarKm !== undefined && (
+          <Notice tone="attention" text={t(messages.tooFar(formats.distance(tooFarKm), radius))}>
+            {pickupAddress?.placedBy !== 'pin' && (
+              <Button
+                compact
+                kind="quiet"
+                icon={MapPin}
+                label={t(messages.pinIt)}
+                onPress={() => setPinning(true)}
+              />
+            )}
+          </Notice>
+        )}
+        {(plan.picksUp || tooFarKm !== undefined) && (
+          <AddressPicker
+            label={t(parts.pickupAddress)}
+            pickupBy={workshop}
+            value={pickupAddress?.id}
+            onChange={(pickupAddressId) => changeDraft({ pickupAddressId, handover: 'pickup' })}
+            error={error}
+          />
+        )}
+        {pinning && (
+          <AddressForm
+            withMap
+            address={pickupAddress}
+            pickupBy={workshop}
+            onClose={() => setPinning(false)}
+          />
+        )}
+      </Column>
     </Section>
   );
 }

@@ -12,6 +12,7 @@ export const parts = {
 
 export const messages = {
   book: { en: 'Book a repair', da: 'Bestil reparation', de: 'Reparatur buchen' },
+  findAnother: { en: 'Find another', da: 'Find et andet', de: 'Andere Werkstatt finden' },
   placeOrder: { en: 'Place order', da: 'Send bestilling', de: 'Auftrag abschicken' },
   check: (what: string) => ({
     en: `Check: ${what}`,

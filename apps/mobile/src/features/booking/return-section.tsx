@@ -5,12 +5,13 @@ import { AddressPicker } from '@/features/addresses';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
+import { Column } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { changeDraft } from './draft';
-import type { SectionProps } from './handover-section';
 import { messages, parts } from './messages';
+import type { TransportPlan } from './use-transport-plan';
 
-export function ReturnSection({ plan, error }: Omit<SectionProps, 'workshop'>) {
+export function ReturnSection({ plan, error }: { plan: TransportPlan; error: string | undefined }) {
   const { t } = useLanguage();
   const { returnAddress, asksReturnAddress } = plan;
 
@@ -22,38 +23,40 @@ export function ReturnSection({ plan, error }: Omit<SectionProps, 'workshop'>) {
 
   return (
     <Section title={t(messages.wayBack)}>
-      <Choice
-        hideLabel
-        label={t(messages.wayBack)}
-        options={[
-          {
-            value: 'delivery',
-            icon: House,
-            label: t(messages.delivery),
-            description: destination(),
-            disabled: !plan.canDeliver,
-          },
-          { value: 'self_collect', icon: Store, label: t(messages.collect) },
-        ]}
-        value={plan.delivers ? 'delivery' : 'self_collect'}
-        onChange={(returnMethod) => changeDraft({ returnMethod })}
-      />
-      {plan.delivers && !asksReturnAddress && (
-        <Button
-          compact
-          kind="quiet"
-          label={t(messages.elsewhere)}
-          onPress={() => changeDraft({ returnsElsewhere: true })}
+      <Column gap={asksReturnAddress ? 'l' : 'xs'}>
+        <Choice
+          hideLabel
+          label={t(messages.wayBack)}
+          options={[
+            {
+              value: 'delivery',
+              icon: House,
+              label: t(messages.delivery),
+              description: destination(),
+              disabled: !plan.canDeliver,
+            },
+            { value: 'self_collect', icon: Store, label: t(messages.collect) },
+          ]}
+          value={plan.delivers ? 'delivery' : 'self_collect'}
+          onChange={(returnMethod) => changeDraft({ returnMethod })}
         />
-      )}
-      {asksReturnAddress && (
-        <AddressPicker
-          label={t(parts.returnAddress)}
-          value={returnAddress?.id}
-          onChange={(returnAddressId) => changeDraft({ returnAddressId })}
-          error={error}
-        />
-      )}
+        {plan.delivers && !asksReturnAddress && (
+          <Button
+            compact
+            kind="quiet"
+            label={t(messages.elsewhere)}
+            onPress={() => changeDraft({ returnsElsewhere: true })}
+          />
+        )}
+        {asksReturnAddress && (
+          <AddressPicker
+            label={t(parts.returnAddress)}
+            value={returnAddress?.id}
+            onChange={(returnAddressId) => changeDraft({ returnAddressId })}
+            error={error}
+          />
+        )}
+      </Column>
     </Section>
   );
 }

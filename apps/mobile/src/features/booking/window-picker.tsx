@@ -5,9 +5,9 @@ import { ScrollView } from 'react-native';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Choice } from '@/ui/choice';
-import { Column } from '@/ui/layout';
+import { Rule } from '@/ui/layout';
+import { Section } from '@/ui/list';
 import { Spinner } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { FieldNote } from '@/ui/text-field';
 import { messages } from './messages';
 
@@ -42,8 +42,7 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
   }
 
   return (
-    <Column gap="s">
-      <Text variant="label">{t(messages.pickupTime)}</Text>
+    <Section title={t(messages.pickupTime)}>
       {days.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled">
           <Choice
@@ -56,6 +55,7 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
           />
         </ScrollView>
       )}
+      {days.length > 0 && <Rule />}
       <Choice
         chips
         hideLabel
@@ -75,6 +75,6 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
       ) : (
         <Spinner />
       )}
-    </Column>
+    </Section>
   );
 }

@@ -9,6 +9,7 @@ import { Chip } from '@/ui/choice';
 import { Column, Inline } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Pending, Spinner } from '@/ui/states';
+import { useIsDesk } from '@/ui/theme';
 import { messages } from './messages';
 import { PlaceField } from './place-field';
 import { Results } from './results';
@@ -16,6 +17,7 @@ import { useSearchPlace, type SearchPlace } from './use-search-place';
 
 export function FindScreen() {
   const { t } = useLanguage();
+  const desk = useIsDesk();
   const place = useSearchPlace();
   const [wanted, setWanted] = useState<Skill[]>([]);
   const toggle = (skill: Skill) =>
@@ -25,8 +27,8 @@ export function FindScreen() {
     <Screen wide title={t(messages.findWorkshop)} onRefresh={() => refreshOpenScreens()}>
       <Column>
         <PlaceField place={place} />
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          <Inline role="group" aria-label={t(messages.skills)}>
+        <ScrollView horizontal={!desk} keyboardShouldPersistTaps="handled">
+          <Inline wrap={desk} role="group" aria-label={t(messages.skills)}>
             {skills.map((skill) => (
               <Chip
                 key={skill}

@@ -51,11 +51,6 @@ export const messages = {
     de: 'Der Link wurde kopiert.',
   },
   call: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
-  notBookable: {
-    en: 'This workshop takes no bookings at the moment.',
-    da: 'Værkstedet tager ikke imod bestillinger for tiden.',
-    de: 'Diese Werkstatt nimmt zurzeit keine Buchungen an.',
-  },
   openingHours: { en: 'Opening hours', da: 'Åbningstider', de: 'Öffnungszeiten' },
   closed: { en: 'Closed', da: 'Lukket', de: 'Geschlossen' },
   allDay: { en: 'All day', da: 'Hele døgnet', de: 'Durchgehend' },

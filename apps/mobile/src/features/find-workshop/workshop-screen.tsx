@@ -1,5 +1,6 @@
 import { getWorkshop, type WorkshopDetail } from '@bike-repair/core/contract/workshops';
 import { addressText } from '@bike-repair/core/format';
+import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { skillNames } from '@bike-repair/core/messages/vocabulary';
 import { router, useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
@@ -62,7 +63,7 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
       <Column>
         {copied && <Notice tone="good" text={t(messages.linkCopied)} />}
         <ErrorNotice error={share.error} />
-        {!workshop.bookable && <Notice tone="attention" text={t(messages.notBookable)} />}
+        {!workshop.bookable && <Notice tone="attention" text={t(orderProblems.notBookable.text)} />}
         <OpeningBadge opening={workshop} />
         <MapView
           label={t(messages.map)}

@@ -14,6 +14,9 @@ interface Props extends CanvasProps {
   tiles: { url: string; attribution: string };
 }
 
+const markerMargin = size.target / 2;
+const zoomButtonsWidth = size.target + 12;
+
 /** Leaflet takes its attribution as HTML. */
 const asHtml = (text: string) =>
   Object.assign(document.createElement('span'), { textContent: text }).innerHTML;
@@ -45,12 +48,11 @@ export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailab
       .on('load', () => drawn || giveUp())
       .addTo(created);
 
-    // A screen that was left stays in the page with no size.
-    const resized = new ResizeObserver(
-      ([box]) => box?.contentRect.width && created.invalidateSize(),
-    );
+    // A screen that was left stays in the page with no size, and nothing can be fitted into that.
+    const resized = new ResizeObserver(([box]) => {
+      if (box?.contentRect.width) setMap(created.invalidateSize());
+    });
     resized.observe(container.current);
-    setMap(created);
     return () => {
       resized.disconnect();
       created.remove();
@@ -59,8 +61,11 @@ export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailab
 
   const { south, west, north, east } = bounds;
   useEffect(() => {
-    const padding = L.point(size.target / 2, size.target / 2);
-    map?.fitBounds(L.latLngBounds([south, west], [north, east]), { padding, animate: false });
+    map?.fitBounds(L.latLngBounds([south, west], [north, east]), {
+      paddingTopLeft: [markerMargin, markerMargin],
+      paddingBottomRight: [markerMargin + zoomButtonsWidth, markerMargin],
+      animate: false,
+    });
   }, [map, south, west, north, east]);
 
   const { lat, lng, radiusKm } = circle ?? { lat: 0, lng: 0, radiusKm: 0 };

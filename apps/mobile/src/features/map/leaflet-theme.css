@@ -4,7 +4,7 @@
 }
 
 .leaflet-container[data-scheme='dark'] .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) saturate(0.4) brightness(0.9);
+  filter: invert(1) hue-rotate(180deg) saturate(0.4) contrast(0.8) brightness(1.1);
 }
 
 .leaflet-container .leaflet-control-attribution.leaflet-control {

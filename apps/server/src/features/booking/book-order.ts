@@ -76,7 +76,7 @@ export const bookOrderRoute = route(bookOrder, async (context) => {
   const { db, clock, caller, body } = context;
   const contact = await contactWithinLimit(context);
   const workshop = await findWorkshop(context, body.workshopId, 'workshopId');
-  if (!workshop.bookable) refuse(bookingProblems.notBookable, 'workshopId');
+  if (!workshop.bookable) refuse(orderProblems.notBookable, 'workshopId');
   const { label, type, brand, photoUrl, photoId } = await findOwnBike(
     context,
     body.bikeId,

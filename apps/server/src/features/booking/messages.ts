@@ -4,11 +4,6 @@ import { limits } from '@bike-repair/core/limits';
 import { problem } from '@bike-repair/core/problem';
 
 export const bookingProblems = {
-  notBookable: problem(409, 'workshop_not_bookable', {
-    en: 'This workshop takes no bookings at the moment.',
-    da: 'Værkstedet tager ikke imod bestillinger for tiden.',
-    de: 'Diese Werkstatt nimmt zurzeit keine Buchungen an.',
-  }),
   noPickup: problem(422, 'pickup_not_offered', {
     en: 'This workshop does not pick up bicycles at the moment. You can drop yours off.',
     da: 'Værkstedet henter ikke cykler for tiden. Du kan selv aflevere din.',
