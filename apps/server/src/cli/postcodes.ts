@@ -1,17 +1,10 @@
-import { readFile, stat } from 'node:fs/promises';
-import { limits } from '@bike-repair/core/limits';
 import { Command } from 'commander';
 import { importPostcodes, readGeoNames } from '#features/places/index.ts';
-import { OperatorError } from '#platform/operator-error.ts';
+import { readImportFile } from './import-file.ts';
 import { dataOption, withServices, type DataOption } from './with-services.ts';
 
 async function importFile(file: string, options: DataOption) {
-  const found = await stat(file);
-  if (found.isDirectory()) throw new OperatorError(`${file} is a folder. Name a file in it.`);
-  if (found.size > limits.importFileBytes) {
-    throw new OperatorError(`${file} is over the limit of ${limits.importFileBytes / 2 ** 20} MB.`);
-  }
-  const { codes, skipped } = readGeoNames(await readFile(file));
+  const { codes, skipped } = readGeoNames(await readImportFile(file));
   await withServices(options, (services) => importPostcodes(services, codes));
   console.log(`Postal codes imported: ${codes.length}`);
   if (skipped.companies > 0)

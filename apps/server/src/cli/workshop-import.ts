@@ -1,5 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
-import { limits } from '@bike-repair/core/limits';
 import { Command, Option } from 'commander';
 import {
   importWorkshops,
@@ -10,6 +8,7 @@ import {
 import { InvalidInput } from '#platform/http/problems.ts';
 import { OperatorError } from '#platform/operator-error.ts';
 import { Faults } from '#platform/spreadsheet/index.ts';
+import { readImportFile } from './import-file.ts';
 import { dataOption, withServices, type DataOption } from './with-services.ts';
 
 function explainFaults(error: unknown): never {
@@ -32,13 +31,7 @@ export const importFile = new Command('import')
   .argument('<file>', `UTF-8, with the columns ${workshopColumns.join(', ')}`)
   .addOption(dataOption())
   .action(async (file: string, options: DataOption) => {
-    const stats = await stat(file);
-    if (stats.isDirectory()) throw new OperatorError(`${file} is a folder. Name a CSV file.`);
-    if (stats.size > limits.importFileBytes) {
-      const limit = `${limits.importFileBytes / 2 ** 20} MB`;
-      throw new OperatorError(`${file} is too large. The limit is ${limit}: split it in parts.`);
-    }
-    const bytes = await readFile(file);
+    const bytes = await readImportFile(file);
     const { unknownColumns, ...outcome } = await withServices(options, (services) =>
       importWorkshops(services, bytes),
     ).catch(explainFaults);

@@ -14,6 +14,8 @@ const parse = (text: string, country: Country) =>
   new OpeningHours(text, { lat: 0, lon: 0, address: { country_code: country, state: '' } });
 
 const anyMonday = '2027-02-01';
+// Some faults show only in a year with a very early or a very late Easter.
+const testingDates = ['2035-01-01', '2035-12-31', '2038-01-01', '2038-12-31'];
 
 const withoutRemarks = (text: string) => text.replace(/"[^"]*"/g, '');
 
@@ -58,8 +60,7 @@ export function openingHoursFault(text: string, country: Country): Localized | u
   const unsupported = /\b(SH|sunrise|sunset|dawn|dusk)\b|:\d\d\+/i.exec(withoutRemarks(text));
   if (unsupported) return hoursFaults.unsupported(unsupported[1] ?? '+');
   try {
-    // Some faults show only once a date is looked up.
-    readHours(text, country)(anyMonday);
+    testingDates.forEach(readHours(text, country));
     return undefined;
   } catch (fault) {
     // The library throws the text as far as it could read, then an arrow and its own words.

@@ -109,6 +109,7 @@ describe('opening hours', () => {
     ['Mo-Fr 09:00-17:00; Sa 25:00-26:00', 'Sa 25:00”'],
     ['Mo-Fr 09:00-17:00; SH off', '“SH” cannot be used'],
     ['Mo-Fr 10:00+', '“+” cannot be used'],
+    ['Mo-Fr 09:00-17:00; easter +270 days off', 'Write them like this'],
     ['', 'cannot be read'],
   ])('%j is refused, saying where', (text, fault) => {
     expect(openingHoursFault(text, 'dk').en).toContain(fault);
