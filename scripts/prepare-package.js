@@ -3,7 +3,13 @@ import { bundleServer } from './build/server.js';
 import { buildWebApp } from './build/web-app.js';
 import { useDependencies } from './setup/dependencies.js';
 import { useNode } from './setup/node.js';
-import { root } from './setup/run.js';
+import { fail, root } from './setup/run.js';
+
+// npm would link the global folder to its temporary clone, and then delete the clone.
+const { _PACOTE_NO_PREPARE_: fromGit, npm_config_global, npm_config_install_links } = process.env;
+if (fromGit && npm_config_global && !npm_config_install_links) {
+  fail('To install globally from git, add --install-links.');
+}
 
 // npm runs `prepare` to pack and to install from git, but also after each install in a checkout.
 const { npm_command, INIT_CWD = root } = process.env;

@@ -48,6 +48,8 @@ const environment = v.object({
   PRIVACY_URL: webAddress('your privacy notice'),
   WITHDRAWAL_URL: webAddress('your notice on the right of withdrawal'),
 
+  // Expo's library reads this one by itself.
+  EXPO_BASE_URL: v.optional(webAddress("a stand-in for Expo's push service")),
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
   PHONE_APP_ID: v.optional(
     matching(/^[\w-]+(\.[\w-]+)+$/, "the store app's id, as dk.example.app"),

@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { getMe, redeemCode, requestCode } from '@bike-repair/core/contract/accounts';
 import { addBike } from '@bike-repair/core/contract/bikes';
+import { accept } from '@bike-repair/core/contract/order-actions';
 import { getService } from '@bike-repair/core/contract/service';
 import { limits } from '@bike-repair/core/limits';
 import { features } from '#features/index.ts';
@@ -8,7 +9,9 @@ import { enqueue } from '#platform/jobs.ts';
 import { bikeRepair, eventually, productionEnvironment, startServe } from '#test/cli.js';
 import { clientFor } from '#test/client.js';
 import { createDatabase, servicesFor } from '#test/database.js';
-import { aCustomer } from '#test/people.js';
+import { openLive } from '#test/live.js';
+import { anOrder } from '#test/orders.js';
+import { aCustomer, aWorkshop } from '#test/people.js';
 import { anEmail } from '#test/sign-in.js';
 import { startSmtpServer } from '#test/smtp.js';
 
@@ -109,6 +112,21 @@ describe('two copies', () => {
       Array.from({ length: 16 }, (_, turn) => askForCode(turn % 2 ? first : second, email)),
     );
     expect(answers.filter(({ status }) => status === 204)).toHaveLength(limits.codesPerAddress);
+  });
+
+  test('a screen on one hears of a change made on the other', async () => {
+    const copy = { url: first.url, services, db: services.db, clock: services.clock };
+    const workshop = await aWorkshop(copy, {
+      paymentAccountId: 'acct_1',
+      paymentAccountReady: true,
+    });
+    const { order, customer, staff } = await anOrder(copy, 'requested', { workshop });
+    const screen = await openLive(second.url, customer.token);
+
+    await staff.on(order, accept);
+    await screen.hearsOf(order);
+    expect(screen.changed).toContain(order.id);
+    screen.close();
   });
 
   test('jobs wait for a worker, and status says so', async () => {

@@ -41,7 +41,8 @@ export function succeeded(program: ChildProcess): Promise<void> {
   return new Promise((resolve, reject) => {
     createInterface(program.stderr as Readable).on('line', (line) => {
       if (line.includes('ready to accept connections')) resolve();
-      complaint = /(?:FATAL|error|exec): +(.*)/.exec(line)?.[1] ?? complaint;
+      complaint =
+        /(?:FATAL|^initdb|exec): +(?!hint|removing)(?:error: )?(.*)/.exec(line)?.[1] ?? complaint;
     });
     program.once('error', reject).once('close', (code) => {
       if (code === 0) resolve();
