@@ -12,6 +12,19 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
+  requestPermissionsAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[phone]' })),
+  unregisterForNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
@@ -22,6 +35,11 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('react-native-maps', () => require('./native-map'));
+
+globalThis.location = { origin: 'http://127.0.0.1' };
+globalThis.WebSocket = class {
+  close() {}
+};
 
 configure({ asyncUtilTimeout: 20_000 });
 

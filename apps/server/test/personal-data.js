@@ -42,7 +42,7 @@ export async function aLongTimeCustomer(server) {
   const customer = { ...user, ...clientFor(server.url, token) };
   const digits = randomInt(100_000, 1_000_000);
   const phone = `+45 00${digits}`;
-  await customer.call(updateMe, { body: { name: `Name ${mark}`, phone } });
+  await customer.call(updateMe, { body: { name: `Name ${mark}`, phone, pushToken: mark } });
 
   const workshop = await aWorkshop(server);
   const { manager, staff, driver } = workshop;
@@ -83,6 +83,7 @@ export async function aLongTimeCustomer(server) {
   await manager.call(refundPayment, refund);
   await manager.call(invite, { body: { email, role: 'driver' } });
   await photoBy(customer);
+  await server.db('reminders').insert({ orderId: order.id, waitingSince: order.createdAt });
   const { documents } = await read();
   for (const document of documents) await customer.on(document, getDocument);
 

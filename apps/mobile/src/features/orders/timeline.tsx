@@ -3,6 +3,7 @@ import { describeEvent } from '@bike-repair/core/messages/events';
 import { stepTitles } from '@bike-repair/core/messages/steps';
 import dayjs from 'dayjs';
 import { View } from 'react-native';
+import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
 import { Column, Inline } from '@/ui/layout';
 import { Section } from '@/ui/list';
@@ -58,6 +59,7 @@ function Entry({
         <Text variant={newest ? 'strong' : 'body'}>{t(stepTitles[event.step])}</Text>
         {detail ? <Text variant="small">{detail}</Text> : null}
         {event.note ? <Text variant="small">{event.note}</Text> : null}
+        {event.photoUrl ? <PhotoRow urls={[event.photoUrl]} /> : null}
         <Text variant="small" color="muted">
           {times.filter(Boolean).join(' · ')}
         </Text>

@@ -1,7 +1,8 @@
 import { router, usePathname } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '@/features/notifications';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Emblem } from '@/ui/badge';
@@ -31,6 +32,20 @@ function useTabs() {
   }));
 }
 
+function Unread({ tab, style }: { tab: Tab; style?: ViewProps['style'] }) {
+  const { t } = useLanguage();
+  const styles = useStyles();
+  const count = useUnreadCount();
+  if (tab !== 'notifications' || count === 0) return null;
+  return (
+    <View role="img" aria-label={t(messages.unread(count))} style={[styles.unread, style]}>
+      <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1}>
+        {count > 9 ? '9+' : count}
+      </Text>
+    </View>
+  );
+}
+
 export function TabBar() {
   const { t } = useLanguage();
   const styles = useStyles();
@@ -49,6 +64,7 @@ export function TabBar() {
           <Text variant="caption" color={color} maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
+          <Unread tab={tab} style={styles.corner} />
         </Touchable>
       ))}
     </View>
@@ -73,6 +89,7 @@ export function SideBar() {
             <Text variant="strong" color={color}>
               {label}
             </Text>
+            <Unread tab={tab} />
           </Inline>
         </Touchable>
       ))}
@@ -89,6 +106,15 @@ const useStyles = themed((colors) => ({
   },
   tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.s },
   oval: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.oval },
+  unread: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: 1,
+    borderRadius: radius.oval,
+    backgroundColor: colors.accent,
+  },
+  corner: { position: 'absolute', top: space.xs, left: '54%' },
   current: { backgroundColor: colors.accentWash },
   side: {
     width: 232,

@@ -9,6 +9,11 @@ export const messages = {
   run: { en: 'Run', da: 'Rute', de: 'Tour' },
   workshop: { en: 'Workshop', da: 'Værksted', de: 'Betrieb' },
   notifications: { en: 'Updates', da: 'Nyt', de: 'Neues' },
+  unread: (count: number) => ({
+    en: `${count} unread`,
+    da: `${count} ulæste`,
+    de: `${count} ungelesen`,
+  }),
   settings: { en: 'Settings', da: 'Profil', de: 'Profil' },
   demo: {
     en: 'Demo: no money moves.',

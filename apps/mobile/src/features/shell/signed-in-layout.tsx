@@ -3,6 +3,8 @@ import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { OnTheRoad } from '@/features/driver-run';
+import { useLiveUpdates } from '@/features/live';
+import { usePush } from '@/features/notifications';
 import { useAccountLanguage } from '@/features/settings';
 import { useApi } from '@/platform/api/use-api';
 import { updateUser, useRole, useSession } from '@/platform/session';
@@ -30,6 +32,8 @@ function SignedIn() {
     if (me) void updateUser(me);
   }, [me]);
   useAccountLanguage();
+  useLiveUpdates();
+  usePush();
 
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>

@@ -1,0 +1,1 @@
+export { ChangeReturn } from './change-return';

@@ -1,0 +1,53 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  title: {
+    en: 'How should it come back?',
+    da: 'Hvordan skal den retur?',
+    de: 'Wie soll es zurückkommen?',
+  },
+  free: (address: string) => ({
+    en: `Free, at ${address}`,
+    da: `Gratis, på ${address}`,
+    de: `Kostenlos: ${address}`,
+  }),
+  forFee: (fee: string) => ({
+    en: `For a fixed ${fee}`,
+    da: `For et fast gebyr på ${fee}`,
+    de: `Pauschal ${fee}`,
+  }),
+  inQuote: {
+    en: 'The price is part of the quote.',
+    da: 'Prisen indgår i tilbuddet.',
+    de: 'Der Preis ist Teil des Angebots.',
+  },
+  noExtraCost: {
+    en: 'At no further cost.',
+    da: 'Uden yderligere betaling.',
+    de: 'Ohne weitere Kosten.',
+  },
+  askWorkshop: {
+    en: 'Only the workshop can arrange this now.',
+    da: 'Kun værkstedet kan aftale det nu.',
+    de: 'Das kann jetzt nur die Werkstatt einrichten.',
+  },
+  notOffered: {
+    en: 'This workshop does not deliver.',
+    da: 'Værkstedet leverer ikke.',
+    de: 'Diese Werkstatt liefert nicht.',
+  },
+  deliverTo: { en: 'Deliver to', da: 'Lever til', de: 'Liefern an' },
+  otherAddress: { en: 'Another address', da: 'En anden adresse', de: 'Andere Adresse' },
+  quoteStands: {
+    en: 'The paid quote stands: its delivery is not refunded.',
+    da: 'Det betalte tilbud står ved magt: Leveringen refunderes ikke.',
+    de: 'Das bezahlte Angebot bleibt bestehen: Die Lieferung wird nicht erstattet.',
+  },
+  feeRefunded: {
+    en: 'The return fee is refunded.',
+    da: 'Returgebyret bliver refunderet.',
+    de: 'Die Rückliefergebühr wird erstattet.',
+  },
+  confirm: { en: 'Confirm', da: 'Bekræft', de: 'Bestätigen' },
+  toPayment: { en: 'Continue to payment', da: 'Fortsæt til betaling', de: 'Weiter zur Zahlung' },
+} satisfies Messages;

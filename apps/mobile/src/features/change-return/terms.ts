@@ -1,0 +1,27 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import type { Formats } from '@bike-repair/core/format';
+import type { Localized } from '@bike-repair/core/language';
+import { deliveryIsPaid } from '@bike-repair/core/rules/order';
+import { messages } from './messages';
+
+/** After every quote was declined, delivery has a price of its own. */
+export const deliveryCostsFee = (order: Order): boolean =>
+  order.returnFee !== 'paid' &&
+  order.quotes.length > 0 &&
+  !deliveryIsPaid(order) &&
+  (order.status === 'awaiting_return_choice' || order.status === 'ready_for_collection');
+
+export function deliveryTerms(order: Order, formats: Formats): Localized {
+  if (!order.workshop.insurance) return messages.notOffered;
+  if (!order.returnChoices.includes('delivery')) return messages.askWorkshop;
+  if (deliveryCostsFee(order)) return messages.forFee(formats.money(order.returnFeeOre));
+  const settled =
+    order.returnFee === 'paid' || deliveryIsPaid(order) || order.status.startsWith('ready');
+  return settled ? messages.noExtraCost : messages.inQuote;
+}
+
+/** What becomes of money that was paid for a delivery that is now given up. */
+export function collectionTerms(order: Order): Localized | undefined {
+  if (order.returnFee === 'paid') return messages.feeRefunded;
+  return deliveryIsPaid(order) ? messages.quoteStands : undefined;
+}

@@ -1,0 +1,70 @@
+import {
+  listNotifications,
+  readNotifications,
+  type Notification,
+} from '@bike-repair/core/contract/notifications';
+import { router, useIsFocused } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { useEffect, useState } from 'react';
+import { orderPathFor } from '@/features/orders';
+import { refreshOpenScreens } from '@/platform/api/use-api';
+import { sendCommand } from '@/platform/api/use-command';
+import { useLanguage } from '@/platform/language';
+import { useRole } from '@/platform/session';
+import { Badge } from '@/ui/badge';
+import { Row } from '@/ui/list';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { messages } from './messages';
+import { PushOffer } from './push-offer';
+import { useUnreadCount } from './use-unread-count';
+
+export function NotificationsScreen() {
+  const { t } = useLanguage();
+  const focused = useIsFocused();
+  const unread = useUnreadCount();
+  useEffect(() => {
+    // Without a network they stay unread, which is true enough.
+    if (focused && unread > 0) sendCommand(readNotifications, {}).catch(() => undefined);
+  }, [focused, unread]);
+
+  return (
+    <Screen title={t(messages.updates)} onRefresh={() => refreshOpenScreens()}>
+      <PushOffer />
+      <PagedList
+        // What was new stays marked until the tab is left.
+        key={String(focused)}
+        endpoint={listNotifications}
+        input={{}}
+        row={(notification) => <NotificationRow notification={notification} />}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title={t(messages.nothingYet)}
+            text={t(messages.nothingYetText)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function NotificationRow({ notification }: { notification: Notification }) {
+  const { t, formats } = useLanguage();
+  const role = useRole();
+  const [isNew] = useState(!notification.read);
+  return (
+    <Row
+      title={notification.title}
+      trailing={isNew && <Badge tone="attention" label={t(messages.unread)} />}
+      onPress={() => router.navigate(orderPathFor(role, notification.orderId))}
+    >
+      <Text variant="small">{notification.body}</Text>
+      <Text variant="small" color="muted">
+        {formats.dayAndTime(notification.createdAt)}
+      </Text>
+    </Row>
+  );
+}

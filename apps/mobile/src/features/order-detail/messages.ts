@@ -1,0 +1,76 @@
+import type { Messages } from '@bike-repair/core/language';
+
+export const messages = {
+  order: { en: 'Order', da: 'Ordre', de: 'Auftrag' },
+  number: (number: number) => ({
+    en: `Order #${number}`,
+    da: `Ordre #${number}`,
+    de: `Auftrag #${number}`,
+  }),
+  call: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
+  seeQuote: { en: 'See the quote', da: 'Se tilbuddet', de: 'Angebot ansehen' },
+  chooseReturn: { en: 'Choose return', da: 'Vælg returnering', de: 'Rückgabe wählen' },
+  changeReturn: { en: 'Change return', da: 'Skift returnering', de: 'Rückgabe ändern' },
+  pay: (amount: string) => ({
+    en: `Pay ${amount}`,
+    da: `Betal ${amount}`,
+    de: `${amount} bezahlen`,
+  }),
+  followPayment: { en: 'See the payment', da: 'Se betalingen', de: 'Zahlung ansehen' },
+  bookAgain: { en: 'Book again', da: 'Bestil igen', de: 'Erneut buchen' },
+  findAnother: {
+    en: 'Find another workshop',
+    da: 'Find et andet værksted',
+    de: 'Andere Werkstatt suchen',
+  },
+  cancel: { en: 'Cancel order', da: 'Annuller ordren', de: 'Auftrag stornieren' },
+  cancelQuestion: {
+    en: 'Cancel this order?',
+    da: 'Vil du annullere ordren?',
+    de: 'Diesen Auftrag stornieren?',
+  },
+  cancelText: {
+    en: 'It costs nothing, and cannot be undone.',
+    da: 'Det koster ikke noget og kan ikke fortrydes.',
+    de: 'Das kostet nichts und lässt sich nicht rückgängig machen.',
+  },
+  keep: { en: 'Keep the order', da: 'Behold ordren', de: 'Auftrag behalten' },
+  code: { en: 'Collection code', da: 'Afhentningskode', de: 'Abholcode' },
+  codeText: {
+    en: 'Show it at the counter.',
+    da: 'Vis den ved disken.',
+    de: 'Zeige ihn an der Theke vor.',
+  },
+  transport: { en: 'There and back', da: 'Ud og hjem', de: 'Hin und zurück' },
+  pickup: { en: 'Pickup', da: 'Afhentning', de: 'Abholung' },
+  dropoff: { en: 'You drop it off', da: 'Du afleverer selv', de: 'Du bringst es selbst' },
+  delivery: { en: 'Delivery', da: 'Levering', de: 'Lieferung' },
+  collection: { en: 'You collect it', da: 'Du henter selv', de: 'Du holst es selbst ab' },
+  wished: (window: string) => ({
+    en: `Asked for: ${window}`,
+    da: `Ønsket: ${window}`,
+    de: `Gewünscht: ${window}`,
+  }),
+  insured: {
+    en: 'Insured during transport',
+    da: 'Forsikret under transport',
+    de: 'Beim Transport versichert',
+  },
+  policy: (insurer: string, policy: string, cover: string) => ({
+    en: `${insurer}, policy ${policy}. Cover: ${cover}`,
+    da: `${insurer}, police ${policy}. Dækning: ${cover}`,
+    de: `${insurer}, Police ${policy}. Deckung: ${cover}`,
+  }),
+  fault: { en: 'What you told the workshop', da: 'Din beskrivelse', de: 'Deine Beschreibung' },
+  workshop: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
+  stage: (name: string, step: number, of: number) => ({
+    en: `Step ${step} of ${of}: ${name}`,
+    da: `Trin ${step} af ${of}: ${name}`,
+    de: `Schritt ${step} von ${of}: ${name}`,
+  }),
+  booked: { en: 'Booked', da: 'Bestilt', de: 'Gebucht' },
+  arrived: { en: 'Arrived', da: 'Ankommet', de: 'Vor Ort' },
+  quoted: { en: 'Quote', da: 'Tilbud', de: 'Angebot' },
+  repaired: { en: 'Repair', da: 'Reparation', de: 'Reparatur' },
+  returned: { en: 'Back', da: 'Retur', de: 'Zurück' },
+} satisfies Messages;

@@ -1,0 +1,82 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Store from 'lucide-react-native/icons/store';
+import { useState } from 'react';
+import { ChangeReturn } from '@/features/change-return';
+import { ConversationLink } from '@/features/conversation';
+import { DocumentList } from '@/features/documents';
+import { PushOffer } from '@/features/notifications';
+import { orderPathFor, Timeline, useOrder } from '@/features/orders';
+import { PaymentList } from '@/features/pay';
+import { QuoteList } from '@/features/quotes';
+import { useLanguage } from '@/platform/language';
+import { useRole } from '@/platform/session';
+import { List, Row, Section } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { CancelOrder } from './cancel-order';
+import { Journey } from './journey';
+import { MainAction } from './main-action';
+import { messages } from './messages';
+import { SituationPanel } from './situation-panel';
+
+/** Links in e-mails lead here, whoever got them. */
+export function OrderScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const role = useRole();
+  return role === 'customer' ? <OrderDetail id={id} /> : <Redirect href={orderPathFor(role, id)} />;
+}
+
+function OrderDetail({ id }: { id: string }) {
+  const { t } = useLanguage();
+  const query = useOrder(id);
+  const order = query.data;
+  const [choosing, setChoosing] = useState(false);
+  const chooseReturn = () => setChoosing(true);
+  return (
+    <Screen
+      title={order?.bike.label ?? t(messages.order)}
+      subtitle={order && t(messages.number(order.number))}
+      backTo="/orders"
+      onRefresh={query.refresh}
+      footer={order && <MainAction order={order} onChooseReturn={chooseReturn} />}
+    >
+      <Loaded query={query}>
+        {(loaded) => <Sections order={loaded} onChangeReturn={chooseReturn} />}
+      </Loaded>
+      {order && choosing && <ChangeReturn order={order} onClose={() => setChoosing(false)} />}
+    </Screen>
+  );
+}
+
+function Sections({ order, onChangeReturn }: { order: Order; onChangeReturn: () => void }) {
+  const { t } = useLanguage();
+  const { workshop } = order;
+  return (
+    <>
+      <SituationPanel order={order} />
+      {order.waitingFor !== 'nothing' && <PushOffer />}
+      <QuoteList order={order} />
+      <Timeline order={order} />
+      <Journey order={order} onChangeReturn={onChangeReturn} />
+      <PaymentList order={order} />
+      <DocumentList order={order} />
+      <Section title={t(messages.workshop)}>
+        <List>
+          <Row
+            icon={Store}
+            title={workshop.name}
+            subtitle={workshop.phone}
+            onPress={() => router.push(`/workshops/${workshop.id}`)}
+          />
+          <ConversationLink order={order} />
+        </List>
+      </Section>
+      <Section title={t(messages.fault)}>
+        <Text selectable>{order.fault}</Text>
+      </Section>
+      <CancelOrder order={order} />
+    </>
+  );
+}

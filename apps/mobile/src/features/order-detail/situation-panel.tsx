@@ -1,0 +1,43 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import { StatusBadge } from '@/features/orders';
+import { useLanguage } from '@/platform/language';
+import { Column, Inline, Panel, Rule } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { messages } from './messages';
+import { whatIsNext, whereItIs } from './situation';
+import { Stages } from './stages';
+
+/** Where the bicycle is, and what happens next. */
+export function SituationPanel({ order }: { order: Order }) {
+  const { t, formats } = useLanguage();
+  return (
+    <Panel gap="l">
+      <Column gap="s" aria-live="polite">
+        <StatusBadge order={order} />
+        <Text variant="title">{t(whereItIs(order))}</Text>
+        <Text color="muted">{t(whatIsNext(order, formats))}</Text>
+      </Column>
+      {!order.closeReason && <Stages status={order.status} />}
+      {order.waitingFor === 'collection' && (
+        <>
+          <Rule />
+          <Inline spread>
+            <Column grow gap="none">
+              <Text variant="strong">{t(messages.code)}</Text>
+              <Text variant="small" color="muted">
+                {t(messages.codeText)}
+              </Text>
+            </Column>
+            <Text
+              variant="display"
+              color="accent"
+              style={{ letterSpacing: 4, fontVariant: ['lining-nums'] }}
+            >
+              {order.collectionCode}
+            </Text>
+          </Inline>
+        </>
+      )}
+    </Panel>
+  );
+}
