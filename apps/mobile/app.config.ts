@@ -121,7 +121,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_KEY }],
     [
       '@stripe/stripe-react-native',
-      { merchantIdentifier: env.APPLE_MERCHANT_ID ?? [], enableGooglePay: true },
+      { merchantIdentifier: env.EXPO_PUBLIC_APPLE_MERCHANT_ID ?? [], enableGooglePay: true },
     ],
   ],
   extra: {

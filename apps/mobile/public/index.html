@@ -29,7 +29,7 @@
         hyphens: auto;
         hyphenate-limit-chars: 14 4 4;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid light-dark(#6b2150, #eba9cd);
         outline-offset: 2px;
       }

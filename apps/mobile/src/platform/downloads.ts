@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { currentUser } from './session';
 
 export interface Download {
@@ -23,6 +24,11 @@ export async function download({ id, fileName, fetchBytes }: Download): Promise<
   draft.writeSync(bytes);
   draft.moveSync(file, { overwrite: true });
   return file.uri;
+}
+
+/** Hands a file to the user: through the share sheet, or as a browser's download. */
+export async function saveDownload(file: Download): Promise<void> {
+  await shareAsync(await download(file), { mimeType: file.mediaType });
 }
 
 export function eraseDownloads(): void {

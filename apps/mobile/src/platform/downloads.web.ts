@@ -12,6 +12,11 @@ export async function download({ id, fileName, mediaType, fetchBytes }: Download
   return url;
 }
 
+export async function saveDownload(file: Download): Promise<void> {
+  const href = await download(file);
+  Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
+}
+
 export function eraseDownloads(): void {
   for (const url of urls.values()) URL.revokeObjectURL(url);
   urls.clear();

@@ -1,9 +1,9 @@
 // The app's mark, drawn around (0, 0). Sign in shows it, and the icons are rendered from it.
 
-const ring = (x: number, y: number, rx: number, ry = rx) =>
+export const ring = (x: number, y: number, rx: number, ry = rx) =>
   `M${x - rx} ${y}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0`;
 
-const spokes = (x: number, y: number, radius: number) =>
+export const spokes = (x: number, y: number, radius: number) =>
   Array.from({ length: 14 }, (_, spoke) => {
     const angle = (spoke * Math.PI) / 7;
     return `M${x} ${y}l${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`;

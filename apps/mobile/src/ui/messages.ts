@@ -2,6 +2,7 @@ import type { Localized, Messages } from '@bike-repair/core/language';
 
 /** Words that many screens share. */
 export const common = {
+  appName: { en: 'Bicycle Repair', da: 'Cykelreparation', de: 'Fahrradreparatur' },
   back: { en: 'Back', da: 'Tilbage', de: 'Zurück' },
   close: { en: 'Close', da: 'Luk', de: 'Schließen' },
   cancel: { en: 'Cancel', da: 'Annuller', de: 'Abbrechen' },

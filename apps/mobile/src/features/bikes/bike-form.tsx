@@ -5,8 +5,10 @@ import {
   updateBike,
   type Bike,
 } from '@bike-repair/core/contract/bikes';
+import { photoIdIn } from '@bike-repair/core/contract/photos';
 import { bikeTypeNames } from '@bike-repair/core/messages/vocabulary';
 import { Controller } from 'react-hook-form';
+import { PhotoField } from '@/features/photos';
 import { sendCommand } from '@/platform/api/use-command';
 import { useForm } from '@/platform/form';
 import { useLanguage } from '@/platform/language';
@@ -26,7 +28,12 @@ interface Props {
 /** A sheet that saves a bicycle. Render it to open it. */
 export function BikeForm({ bike, onSaved, onClose }: Props) {
   const { t } = useLanguage();
-  const start = { label: bike?.label ?? '', type: bike?.type ?? 'city', brand: bike?.brand ?? '' };
+  const start = {
+    label: bike?.label ?? '',
+    type: bike?.type ?? 'city',
+    brand: bike?.brand ?? '',
+    photoId: bike?.photoUrl ? photoIdIn(bike.photoUrl) : null,
+  };
   const form = useForm(bikeInput, start, async (body) => {
     const saved = await (bike
       ? sendCommand(updateBike, { params: { id: bike.id }, body })
@@ -69,6 +76,19 @@ export function BikeForm({ bike, onSaved, onClose }: Props) {
         label={t(common.optional(t(messages.brand)))}
         autoCapitalize="words"
         autoComplete="off"
+      />
+      <Controller
+        control={form.control}
+        name="photoId"
+        render={({ field, fieldState }) => (
+          <PhotoField
+            max={1}
+            label={t(common.optional(t(messages.photo)))}
+            value={field.value ? [field.value] : []}
+            onChange={([id]) => field.onChange(id ?? null)}
+            error={fieldState.error?.message}
+          />
+        )}
       />
     </FormSheet>
   );

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { Photo } from '@/features/photos';
 import { refreshOpenScreens, useApi } from '@/platform/api/use-api';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
@@ -46,6 +47,7 @@ export function BikeScreen() {
       }
       footer={<BookButton bikeId={id} />}
     >
+      {bike.photoUrl ? <Photo url={bike.photoUrl} label={t(messages.photo)} size={176} /> : null}
       <ServiceHistory bikeId={id} />
       {sheet === 'edit' && <BikeForm bike={bike} onClose={close} />}
       {sheet === 'delete' && (

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { Photo } from '@/features/photos';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Emblem } from '@/ui/badge';
@@ -32,7 +33,13 @@ export function BikesScreen() {
           <Row
             title={bike.label}
             subtitle={describeBike(bike, language)}
-            leading={<Emblem icon={Bike} />}
+            leading={
+              bike.photoUrl ? (
+                <Photo url={bike.photoUrl} label={t(messages.photo)} size={48} enlarges={false} />
+              ) : (
+                <Emblem icon={Bike} />
+              )
+            }
             onPress={() => router.push(`/settings/bikes/${bike.id}`)}
           />
         )}

@@ -23,6 +23,7 @@ import { Text } from '@/ui/text';
 import { ContactSheet } from './contact-sheet';
 import { CreditsSheet } from './credits-sheet';
 import { DeleteAccountSheet } from './delete-account-sheet';
+import { ExportRow } from './export-row';
 import { LanguageChoice } from './language-choice';
 import { useLegalLinks } from './legal-links';
 import { messages } from './messages';
@@ -66,6 +67,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={t(messages.yourData)}>
         <List>
+          <ExportRow />
           <Row
             role="button"
             icon={Trash}

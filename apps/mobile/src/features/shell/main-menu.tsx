@@ -8,6 +8,7 @@ import { useRole } from '@/platform/session';
 import { Emblem } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { Text } from '@/ui/text';
 import { themed } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -79,7 +80,7 @@ export function SideBar() {
       <Inline style={styles.brand}>
         <Emblem icon={Bike} size={36} />
         <Text variant="heading" color="accent">
-          {t(messages.appName)}
+          {t(common.appName)}
         </Text>
       </Inline>
       {useTabs().map(({ tab, label, current, color, link }) => (

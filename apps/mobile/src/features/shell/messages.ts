@@ -1,7 +1,6 @@
 import type { Messages } from '@bike-repair/core/language';
 
 export const messages = {
-  appName: { en: 'Bicycle Repair', da: 'Cykelreparation', de: 'Fahrradreparatur' },
   menu: { en: 'Main menu', da: 'Hovedmenu', de: 'Hauptmenü' },
   orders: { en: 'Orders', da: 'Ordrer', de: 'Aufträge' },
   find: { en: 'Find', da: 'Find', de: 'Suchen' },

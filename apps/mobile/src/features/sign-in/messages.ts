@@ -4,12 +4,12 @@ import { limits } from '@bike-repair/core/limits';
 export const messages = {
   signIn: { en: 'Sign in', da: 'Log ind', de: 'Anmelden' },
   promise: {
-    en: 'Your bicycle, fetched, fixed and brought home.',
+    en: 'Your bicycle: fetched, fixed and brought home.',
     da: 'Din cykel hentet, ordnet og bragt hjem.',
     de: 'Dein Rad: abgeholt, repariert, zurück bei dir.',
   },
   howItWorks: {
-    en: 'New or returning, all you need is a code that we e-mail you.',
+    en: 'New here or coming back, all you need is the code that we send you.',
     da: 'Uanset om du er ny her, skal du kun bruge en kode, som vi mailer til dig.',
     de: 'Ob neu hier oder nicht: Du brauchst nur einen Code, den wir dir mailen.',
   },

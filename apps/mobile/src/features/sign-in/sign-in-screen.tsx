@@ -72,7 +72,7 @@ function SmallPrint() {
       <Rule />
       <Column gap="xs" style={styles.centred}>
         <LanguageChoice />
-        <Inline wrap style={styles.links}>
+        <Inline wrap gap="none" style={styles.links}>
           {links.map(({ title, open }) => (
             <Touchable key={title} role="link" onPress={open}>
               <Text variant="small" color="muted" style={styles.link}>
@@ -94,6 +94,6 @@ const useStyles = themed((colors) => ({
   deskSide: { flex: 1, justifyContent: 'center' },
   form: { width: '100%', maxWidth: 420 },
   centred: { alignItems: 'center' },
-  links: { justifyContent: 'center', columnGap: space.l, rowGap: 0 },
-  link: { textDecorationLine: 'underline' },
+  links: { justifyContent: 'center' },
+  link: { paddingHorizontal: space.s, textDecorationLine: 'underline' },
 }));

@@ -1,6 +1,9 @@
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
-import { badge } from '@/ui/head-badge';
+import { badge, ring, spokes } from '@/ui/head-badge';
 import { useColors } from '@/ui/theme';
+import { palettes } from '@/ui/tokens';
+
+const lamplight = palettes.dark.attention;
 
 const homes = [
   // A stepped gable with a door, then a pointed one.
@@ -18,8 +21,7 @@ const windows = [
   'M66 132h11v14H66zM84 132h11v14H84zM66 156h11v14H66zM84 156h11v14H84z',
   'M268 152h46v24h-46z',
 ].join('');
-const wheelsInTheWindow =
-  'M272 164a8 8 0 1 0 16 0a8 8 0 1 0-16 0M294 164a8 8 0 1 0 16 0a8 8 0 1 0-16 0M280 160v8M276 164h8M302 160v8M298 164h8';
+const wheelsInTheWindow = [280, 302].map((x) => ring(x, 164, 8.5) + spokes(x, 164, 8)).join('');
 const journey = 'M34 62C44 30 76 22 104 38M256 38c28-14 50 6 52 42';
 const arrowheads = 'M30 55l3 9 8-5M302 75l6 7 5-8';
 
@@ -36,11 +38,12 @@ export function StreetDrawing() {
       strokeLinejoin="round"
     >
       <G stroke={colors.accent} strokeWidth={1.3}>
-        <Path d={windows} fill={colors.attentionWash} />
-        <Path d={homes + workshop + wheelsInTheWindow + arrowheads + 'M1 184h358'} />
+        <Path d={windows} fill={lamplight} />
+        <Path d={homes + workshop + arrowheads + 'M1 184h358'} />
+        <Path d={wheelsInTheWindow} stroke={palettes.light.accent} strokeWidth={0.6} />
         <Path d={journey} strokeDasharray="0.1 6" strokeWidth={2} />
       </G>
-      <G transform="translate(180 98) scale(0.74)">
+      <G transform="translate(180 95) scale(0.71)">
         <Ellipse
           rx={badge.rx + 7}
           ry={badge.ry + 7}

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useLanguage } from '@/platform/language';
+import { common } from '@/ui/messages';
 import { Text } from '@/ui/text';
 import { themed, useIsDesk } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -24,6 +25,9 @@ export function Welcome() {
   if (typing && !desk) return null;
   return (
     <View style={[styles.welcome, desk && styles.beside]}>
+      <Text variant="label" color="accent" style={styles.name}>
+        {t(common.appName)}
+      </Text>
       <View aria-hidden style={[styles.drawing, desk && styles.largeDrawing]}>
         <StreetDrawing />
       </View>
@@ -50,6 +54,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.accentWash,
   },
   beside: { flex: 1, gap: space.xxl, padding: space.xxl },
+  name: { textTransform: 'uppercase', letterSpacing: 3 },
   drawing: { width: '100%', maxWidth: 380, aspectRatio: 360 / 196 },
   largeDrawing: { maxWidth: 600 },
 }));
