@@ -9,6 +9,7 @@ import { PushOffer } from '@/features/notifications';
 import { orderPathFor, Timeline, useOrder } from '@/features/orders';
 import { PaymentList } from '@/features/pay';
 import { QuoteList } from '@/features/quotes';
+import { ReportDamage, Whereabouts } from '@/features/tracking';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { List, Row, Section } from '@/ui/list';
@@ -56,10 +57,12 @@ function Sections({ order, onChangeReturn }: { order: Order; onChangeReturn: () 
   return (
     <>
       <SituationPanel order={order} />
+      <Whereabouts order={order} />
       {order.waitingFor !== 'nothing' && <PushOffer />}
       <QuoteList order={order} />
       <Timeline order={order} />
       <Journey order={order} onChangeReturn={onChangeReturn} />
+      <ReportDamage order={order} />
       <PaymentList order={order} />
       <DocumentList order={order} />
       <Section title={t(messages.workshop)}>
