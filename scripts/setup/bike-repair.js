@@ -5,9 +5,14 @@ import { handOver, root } from './run.js';
 // Node runs TypeScript as it is, but not under node_modules, so the package ships a bundle.
 const main = join(root, 'apps/server', isCheckout ? 'src/cli/main.ts' : 'dist/cli/main.js');
 
+// Left to themselves, V8 and glibc hold on to twice the memory that a busy server needs.
+const heapLimits = ['--max-semi-space-size=8', '--max-old-space-size=512'];
+const allocator = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '131072' };
+
 /** The channel tells the server when we are gone, even if we were killed. */
 export const runBikeRepair = (args, { input = 'inherit' } = {}) =>
-  handOver(['node', main, ...args], {
+  handOver(['node', ...heapLimits, main, ...args], {
+    env: allocator,
     cwd: process.cwd(),
     stdio: [input, 'inherit', 'inherit', 'ipc'],
   });

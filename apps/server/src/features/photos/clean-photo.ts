@@ -19,10 +19,13 @@ async function checkHeader(path: string): Promise<void> {
   const start = (await buffer(createReadStream(path, { end: 11 }))).toString('latin1');
   if (heic.test(start)) refuse(photoProblems.heic, 'body');
   if (!readable.test(start)) refuse(photoProblems.unknownFormat, 'body');
-  const { width, height } = await sharp(path, { limitInputPixels: false })
+  const { width, height, isProgressive, format } = await sharp(path, { limitInputPixels: false })
     .metadata()
     .catch(() => refuse(photoProblems.damaged, 'body'));
   if (width * height > limits.photoPixels) refuse(photoProblems.tooManyPixels, 'body');
+  if ((isProgressive || format === 'webp') && width * height > limits.wholePhotoPixels) {
+    refuse(photoProblems.tooManyPixelsForFormat, 'body');
+  }
 }
 
 // Phones write harmless oddities into their JPEGs, which the default would refuse.

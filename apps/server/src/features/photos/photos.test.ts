@@ -67,6 +67,11 @@ test.each([
     /50 megapixels/,
     () => aPicture({ width: 10_000, height: 5001 }).jpeg({ optimiseCoding: false }).toBuffer(),
   ],
+  [
+    'a progressive JPEG over 16 megapixels',
+    /16 megapixels/,
+    () => aPicture({ width: 4000, height: 4001 }).jpeg({ progressive: true }).toBuffer(),
+  ],
 ])('%s is refused with the cause, and nothing is kept', async (_, cause, makeBody) => {
   const customer = await aCustomer(server);
   const before = await storedFiles();
