@@ -15,7 +15,8 @@ create index on notifications ("orderId");
 
 -- A device outlives its session's expiry, so that pushes go on until the user signs out.
 create table devices (
-  "pushToken" text primary key,
+  id uuid primary key default gen_random_uuid(),
+  "pushToken" text not null unique,
   "userId" uuid not null references users,
   "sessionId" uuid not null
 );
@@ -24,10 +25,10 @@ create index on devices ("userId");
 -- Pushes that the service has taken, but not yet said the fate of.
 create table push_tickets (
   id text primary key,
-  "pushToken" text not null references devices on delete cascade,
+  "deviceId" uuid not null references devices on delete cascade,
   "sentAt" timestamptz not null
 );
-create index on push_tickets ("pushToken");
+create index on push_tickets ("deviceId");
 
 create table reminders (
   "orderId" uuid not null references orders on delete cascade,

@@ -4,6 +4,7 @@ import { bikes } from './bikes/index.ts';
 import { board } from './board/index.ts';
 import { booking } from './booking/index.ts';
 import { conversation } from './conversation/index.ts';
+import { demo } from './demo/index.ts';
 import { documents } from './documents/index.ts';
 import { figures } from './figures/index.ts';
 import { incidents } from './incidents/index.ts';
@@ -32,6 +33,7 @@ export const features: readonly Feature[] = [
   board,
   booking,
   conversation,
+  demo,
   documents,
   figures,
   incidents,

@@ -45,3 +45,11 @@ export const messages = {
     de: 'Gespeicherte Aufträge zeigen',
   },
 } satisfies Messages;
+
+export const demoMessages = {
+  title: { en: 'Or try the demo as', da: 'Eller prøv demoen som', de: 'Oder teste die Demo als' },
+  customer: { en: 'Customer', da: 'Kunde', de: 'Kundschaft' },
+  manager: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
+  driver: { en: 'Driver', da: 'Chauffør', de: 'Fahrdienst' },
+  otherManager: { en: 'Another workshop', da: 'Et andet værksted', de: 'Andere Werkstatt' },
+} satisfies Messages;

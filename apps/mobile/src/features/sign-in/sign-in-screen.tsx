@@ -12,6 +12,7 @@ import { themed, useIsDesk } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { CodeStep } from './code-step';
+import { DemoAccounts } from './demo-accounts';
 import { EmailStep } from './email-step';
 import { destinationIn } from './enter';
 import { messages } from './messages';
@@ -56,6 +57,7 @@ export function SignInScreen() {
                 onSent={(to) => setStep({ email: to, sent: true })}
               />
             )}
+            {!sent && <DemoAccounts />}
             <SmallPrint />
           </Column>
         </View>

@@ -10,15 +10,15 @@ export const checkReceipts: Job = {
   async run(services) {
     const { db, clock, pushSender } = services;
     const now = dayjs(clock.now());
-    const due = await query<{ id: string; pushToken: string }>(
+    const due = await query<{ id: string; deviceId: string }>(
       db,
-      sql`select id, "pushToken" from push_tickets where "sentAt" < ${now.subtract(15, 'minute').toDate()}`,
+      sql`select id, "deviceId" from push_tickets where "sentAt" < ${now.subtract(15, 'minute').toDate()}`,
     );
     const receipts = await pushSender.receipts(due.map(({ id }) => id));
     const dead = due.filter(({ id }) => receipts.get(id) === 'rejected');
     await clearTokens(
       services,
-      dead.map(({ pushToken }) => pushToken),
+      dead.map(({ deviceId }) => deviceId),
     );
     await query(
       db,

@@ -19,5 +19,5 @@ export async function setPushToken(
   await db('devices')
     .insert({ pushToken, userId: caller.id, sessionId: caller.sessionId })
     .onConflict('pushToken')
-    .merge();
+    .merge(['userId', 'sessionId']);
 }

@@ -37,7 +37,7 @@ export async function notify({ db, clock }: Services, notice: Notice): Promise<v
         returning id, "userId"
       )
       select (graphile_worker.add_job(${pushNotifications.name}, json_build_object('retries', 0,
-          'targets', json_agg(json_build_object('notificationId', id, 'pushToken', "pushToken"))))).id
+          'targets', json_agg(json_build_object('notificationId', told.id, 'deviceId', devices.id))))).id
         from told join devices using ("userId") having count(*) > 0
       union all
       select (graphile_worker.add_job(${mailNotification.name}, json_build_object('id', id))).id

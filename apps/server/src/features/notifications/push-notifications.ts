@@ -6,25 +6,26 @@ import type { Services } from '#platform/services.ts';
 
 interface Target {
   notificationId: string;
-  pushToken: string;
+  deviceId: string;
 }
 
 const retryAfterSeconds = [10, 60, 300];
 
-export const clearTokens = ({ db }: Services, pushTokens: string[]) =>
-  query(db, sql`delete from devices where "pushToken" = any(${pushTokens})`);
+export const clearTokens = ({ db }: Services, deviceIds: string[]) =>
+  query(db, sql`delete from devices where id = any(${deviceIds})`);
 
 /** Leaves out a device that has since been signed out of, or passed to someone else. */
 async function pushesFor({ db }: Services, targets: Target[]) {
-  const rows = await query<Target & PushPayload>(
+  const rows = await query<Target & PushPayload & { pushToken: string }>(
     db,
-    sql`select target.*, n."orderId", n.status, n.title, n.body
-      from json_to_recordset(${JSON.stringify(targets)}) target ("notificationId" uuid, "pushToken" text)
+    sql`select target.*, d."pushToken", n."orderId", n.status, n.title, n.body
+      from json_to_recordset(${JSON.stringify(targets)}) target ("notificationId" uuid, "deviceId" uuid)
       join notifications n on n.id = target."notificationId"
-      join devices d on d."pushToken" = target."pushToken" and d."userId" = n."userId"`,
+      join devices d on d.id = target."deviceId" and d."userId" = n."userId"`,
   );
-  return rows.map(({ notificationId, pushToken, ...payload }) => ({
+  return rows.map(({ notificationId, deviceId, pushToken, ...payload }) => ({
     notificationId,
+    deviceId,
     pushToken,
     payload,
   }));
@@ -36,15 +37,15 @@ export const pushNotifications: Job<{ targets: Target[]; retries: number }> = {
   async run(services, { targets, retries }) {
     const pushes = await pushesFor(services, targets);
     const results = await services.pushSender.send(pushes).catch(() => []);
-    const outcomes = pushes.map(({ notificationId, pushToken }, index) => ({
-      target: { notificationId, pushToken },
+    const outcomes = pushes.map(({ notificationId, deviceId }, index) => ({
+      target: { notificationId, deviceId },
       result: results[index]?.result ?? 'failed',
       ticket: results[index]?.ticket,
     }));
     const targetsThat = (result: string) =>
       outcomes.filter((outcome) => outcome.result === result).map(({ target }) => target);
 
-    const rejected = targetsThat('rejected').map(({ pushToken }) => pushToken);
+    const rejected = targetsThat('rejected').map(({ deviceId }) => deviceId);
     if (rejected.length > 0) await clearTokens(services, rejected);
 
     const tickets = outcomes.flatMap(({ ticket, target }) => (ticket ? { ticket, ...target } : []));
@@ -61,8 +62,8 @@ export const pushNotifications: Job<{ targets: Target[]; retries: number }> = {
 const keepTickets = ({ db, clock }: Services, tickets: (Target & { ticket: string })[]) =>
   query(
     db,
-    sql`insert into push_tickets (id, "pushToken", "sentAt")
-      select ticket, "pushToken", ${clock.now()}
-      from json_to_recordset(${JSON.stringify(tickets)}) sent (ticket text, "pushToken" text)
-      join devices using ("pushToken")`,
+    sql`insert into push_tickets (id, "deviceId", "sentAt")
+      select ticket, "deviceId", ${clock.now()}
+      from json_to_recordset(${JSON.stringify(tickets)}) sent (ticket text, "deviceId" uuid)
+      join devices on devices.id = "deviceId"`,
   );

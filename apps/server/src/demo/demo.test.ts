@@ -1,0 +1,35 @@
+import { demoAccounts, enterDemo } from '@bike-repair/core/contract/demo';
+import { listOrders } from '@bike-repair/core/contract/orders';
+import { clientFor } from '#test/client.js';
+import { useServer } from '#test/use-server.js';
+import { seedDemo } from './seed-demo.ts';
+
+const demo = useServer({ config: { demo: true } });
+const production = useServer();
+
+async function statusesSeenBy(email) {
+  const { token } = await demo.stranger.call(enterDemo, { body: { email } });
+  return (await clientFor(demo.url, token).call(listOrders)).items.map(({ status }) => status);
+}
+
+test('the demo has a dozen workshops and orders at several stages, however often it starts', async () => {
+  await seedDemo(demo.services);
+  await seedDemo(demo.services);
+
+  expect(await demo.db('workshops')).toHaveLength(12);
+  expect(await statusesSeenBy(demoAccounts.customer)).toEqual([
+    'requested',
+    'pickup_scheduled',
+    'quote_sent',
+    'delivered',
+  ]);
+  expect(await statusesSeenBy(demoAccounts.manager)).toHaveLength(12);
+  expect(await statusesSeenBy(demoAccounts.otherManager)).toEqual(['requested']);
+});
+
+test('one tap signs in to the demo accounts only, and only in the demo', async () => {
+  const enter = (server, email) => server.stranger.refused(enterDemo, { body: { email } });
+
+  expect(await enter(demo, 'someone@example.com')).toMatchObject({ status: 422 });
+  expect(await enter(production, demoAccounts.manager)).toMatchObject({ status: 404 });
+});
