@@ -1,5 +1,6 @@
 import * as steps from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
+import { ChangeReturn } from '@/features/change-return';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -49,6 +50,7 @@ export function TaskSheet({
   const params = { id: (quote ?? order).id };
 
   if (action === 'accept') return <AcceptSheet order={order} onClose={onClose} />;
+  if (action === 'choose-return') return <ChangeReturn order={order} onClose={onClose} />;
   if (action === 'hand-over') return <HandOverSheet {...sheet} order={order} />;
   if (isIn(scheduling, action)) {
     return (
