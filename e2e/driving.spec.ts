@@ -106,7 +106,8 @@ test('fourteen stops, half of them without coverage, while a customer follows th
   await expect(estimate).not.toHaveText(fromAfar);
 
   await serve(page, last);
-  await expect(whereabouts).toContainText('At your address');
+  await expect(shown(watching, 'Your bicycle has been delivered')).toBeVisible();
+  await expect(whereabouts).toHaveCount(0);
   await expect(shown(page, 'Nothing waiting')).toBeVisible();
 
   const arrivals = [];

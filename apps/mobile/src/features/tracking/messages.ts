@@ -1,11 +1,5 @@
 import type { Messages } from '@bike-repair/core/language';
 
-export const placeTitles = {
-  address: { en: 'At your address', da: 'På din adresse', de: 'An deiner Adresse' },
-  van: { en: 'In the van', da: 'I bilen', de: 'Im Transporter' },
-  workshop: { en: 'At the workshop', da: 'På værkstedet', de: 'In der Werkstatt' },
-} satisfies Messages;
-
 const stops = (count: number) => ({
   en: count === 1 ? '1 stop' : `${count} stops`,
   de: count === 1 ? '1 Stopp' : `${count} Stopps`,
@@ -13,6 +7,12 @@ const stops = (count: number) => ({
 
 export const messages = {
   whereabouts: { en: 'Where the bicycle is', da: 'Her er cyklen', de: 'Wo das Fahrrad ist' },
+  inTheVan: { en: 'In the van', da: 'I bilen', de: 'Im Transporter' },
+  vanIsOut: {
+    en: 'The van is on its round',
+    da: 'Bilen er ude på ruten',
+    de: 'Der Transporter ist unterwegs',
+  },
   youAreNext: { en: 'Your stop is next', da: 'Du er næste stop', de: 'Du bist als Nächstes dran' },
   stopsBeforeYours: (count: number) => ({
     en: `${stops(count).en} before yours`,
@@ -32,7 +32,7 @@ export const messages = {
           de: `Noch ${stops(count).de} bis zur Werkstatt`,
         },
   estimatedArrival: (time: string) => ({
-    en: `Estimated arrival about ${time}`,
+    en: `Estimated arrival ${time}`,
     da: `Anslået ankomst ca. kl. ${time}`,
     de: `Geschätzte Ankunft gegen ${time}`,
   }),

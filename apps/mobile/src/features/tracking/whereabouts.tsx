@@ -1,17 +1,13 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import { getWhereabouts, type Whereabouts as Found } from '@bike-repair/core/contract/tracking';
 import { activeLeg, isInTheVan } from '@bike-repair/core/rules/order';
-import House from 'lucide-react-native/icons/house';
-import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Column } from '@/ui/layout';
 import { Row } from '@/ui/list';
-import { messages, placeTitles } from './messages';
+import { messages } from './messages';
 import { VanOnItsWay } from './van-on-its-way';
-
-const icons = { address: House, van: Truck, workshop: Store };
 
 /** The van's moves and its other stops are no changes to this order, so nothing announces them. */
 function askEveryMs(order: Order): number {
@@ -26,26 +22,25 @@ function stopsText({ status }: Order, { stopsToGo }: Found) {
   return stopsToGo === 0 ? messages.youAreNext : messages.stopsBeforeYours(stopsToGo);
 }
 
-/** Where the bicycle is, with the van on a map while this stop is next. */
+/** What the order's status cannot say: how far the van has come, on a map while this stop is next. */
 export function Whereabouts({ order }: { order: Order }) {
   const { t } = useLanguage();
   const options = { transient: true, refreshInterval: askEveryMs(order) };
   const found = useApi(getWhereabouts, { params: { id: order.id } }, options).data;
-  if (!found || found.place === 'owner' || found.place === 'unknown') return null;
+  if (!found || (found.place !== 'van' && found.stopsToGo === null)) return null;
 
   const { place, van } = found;
   const address = order.legs.at(-1)?.kind === 'return' ? order.returnAddress : order.pickupAddress;
   const stops = stopsText(order, found);
-  const details = { address: address?.line, van: undefined, workshop: order.workshop.address };
   return (
     <Column role="region" aria-label={t(messages.whereabouts)} gap="s">
       {van && address ? (
         <VanOnItsWay van={van} address={address} />
       ) : (
         <Row
-          icon={icons[place]}
-          title={t(placeTitles[place])}
-          subtitle={[details[place], stops && t(stops)].filter(Boolean).join(' · ')}
+          icon={Truck}
+          title={t(place === 'van' ? messages.inTheVan : messages.vanIsOut)}
+          subtitle={stops && t(stops)}
         />
       )}
     </Column>

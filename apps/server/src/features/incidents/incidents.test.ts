@@ -7,6 +7,7 @@ import {
 } from '@bike-repair/core/contract/incidents';
 import * as action from '@bike-repair/core/contract/order-actions';
 import { getPhoto, photoUrlOf } from '@bike-repair/core/contract/photos';
+import { deleteMe } from '@bike-repair/core/contract/privacy';
 import { getWhereabouts } from '@bike-repair/core/contract/tracking';
 import { report, titlesFor } from '#test/driving.js';
 import { anAppointment, anOrder } from '#test/orders.js';
@@ -72,6 +73,15 @@ describe('a refused handover', () => {
     await report(server, driver, legs.at(-1), 'handed_over');
 
     expect(await refusedFor(staff)).toMatchObject([{ legKind: 'return', kind: 'handed_over' }]);
+  });
+
+  test('keeps its customer from deleting the address that the bicycle must go back to', async () => {
+    const { customer, staff, alert } = await collectedAfter(cancelling);
+    expect((await customer.refused(deleteMe)).status).toBe(409);
+
+    await staff.on(alert, settleRefusedHandover, { outcome: 'back_with_owner' });
+
+    expect((await customer.send(deleteMe)).status).toBe(204);
   });
 
   test('is no other workshop’s business', async () => {

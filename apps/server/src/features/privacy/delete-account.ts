@@ -14,12 +14,14 @@ import { privacyProblems } from './messages.ts';
 /** Takes the lock that a booking takes, so that none can slip in behind the check. */
 async function requireNoActiveOrder({ db, caller }: CallerContext): Promise<void> {
   await query(db, sql`select from users where id = ${caller.id} for no key update`);
-  const orders = await query<{ number: number; waitingFor: string }>(
+  const orders = await query<{ number: number; isActive: boolean }>(
     db,
-    sql`select number, "waitingFor" from orders where "customerId" = ${caller.id}
-      order by number for no key update`,
+    // A bicycle that was collected after its order was cancelled still has to find its way home.
+    sql`select number, "waitingFor" <> 'nothing' or exists (select from refused_handovers
+          where "orderId" = orders.id and settlement is null) as "isActive"
+      from orders where "customerId" = ${caller.id} order by number for no key update`,
   );
-  const active = orders.filter((order) => order.waitingFor !== 'nothing');
+  const active = orders.filter((order) => order.isActive);
   if (active.length > 0) {
     refuse(privacyProblems.activeOrder(active.map(({ number }) => `#${number}`).join(', ')));
   }
