@@ -2,7 +2,12 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { updateMe } from '@bike-repair/core/contract/accounts';
 import { addBike } from '@bike-repair/core/contract/bikes';
 import { addReport, getDocument } from '@bike-repair/core/contract/documents';
-import { answerDamageReport, reportDamage } from '@bike-repair/core/contract/incidents';
+import {
+  answerDamageReport,
+  getTransportAlerts,
+  reportDamage,
+  settleRefusedHandover,
+} from '@bike-repair/core/contract/incidents';
 import { markMessagesRead, sendMessage } from '@bike-repair/core/contract/messages';
 import { cancel } from '@bike-repair/core/contract/order-actions';
 import { refundPayment } from '@bike-repair/core/contract/payments';
@@ -62,6 +67,8 @@ export async function aLongTimeCustomer(server) {
   await customer.on(calledOff, cancel, { reason: mark });
   const tooLate = { note: mark, photoId: await photoBy(driver) };
   await report(server, driver, calledOff.legs[0], 'handed_over', tooLate);
+  const [refused] = (await staff.call(getTransportAlerts)).refusedHandovers;
+  await staff.on(refused, settleRefusedHandover, { outcome: 'back_with_owner' });
 
   const { order, read } = await anOrder(server, 'out_for_delivery', booking);
   const atTheDoor = { note: mark, photoId: await photoBy(driver) };
