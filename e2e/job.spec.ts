@@ -1,5 +1,5 @@
-import * as action from '@bike-repair/core/contract/order-actions';
 import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import sharp from 'sharp';
 import { anOrder, expect, shown, tap, test } from './support/fixtures.js';
 import { aPriceList, chooseAction, confirm, field, sheetOf } from './support/workshop.js';
 
@@ -47,11 +47,25 @@ test('typed lines outlive a reload, and an unclear amount is asked about', async
   await tap(page, 'Send quote');
   await expect(shown(page, 'Thousands or decimals?')).toBeVisible();
   await field(page, 'Price of line 1').fill('1.234,50');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page.getByRole('group', { name: 'Photos' }), /photo/i),
+  ]);
+  const picture = sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } });
+  await chooser.setFiles({
+    name: 'wheel.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await picture.jpeg().toBuffer(),
+  });
+  await expect(
+    page.getByRole('group', { name: 'Photos' }).getByRole('button', { name: /Remove/ }),
+  ).toBeVisible();
   await tap(page, 'Send quote');
 
   await expect(page).toHaveURL(`/jobs/${order.id}`);
   expect((await read()).quotes[1]).toMatchObject({
     items: [{ text: 'New rear wheel', amountOre: 123_450 }],
+    photos: [expect.any(String)],
     groupId: order.quotes[0].groupId,
     deliveryIncludedOre: 10_000,
   });
@@ -61,11 +75,13 @@ test('a quote that no longer fits is replaced, and a phoned decline recorded', a
   server,
   open,
 }) => {
-  const { order, customer, staff, read } = await anOrder(server, 'quote_sent', {
+  const { order, staff, read } = await anOrder(server, 'quote_sent', {
     handover: 'self_dropoff',
   });
-  await customer.on(order, action.chooseReturn, { returnMethod: 'self_collect' });
   const page = await open(staff, `/jobs/${order.id}`);
+  await chooseAction(page, 'Change return');
+  await tap(page, 'Self collection', 'radio');
+  await confirm(page, 'Confirm');
 
   await tap(page, 'Replace quote 1');
   await tap(page, 'Send quote');
