@@ -22,7 +22,10 @@ const list = new Command('list')
       ),
     );
     const [first] = workshops;
-    if (!first) return console.log('There are no workshops yet.');
+    if (!first) {
+      console.log('There are no workshops yet.');
+      return;
+    }
     const lines = [Object.keys(first), ...workshops.map((each) => Object.values(each))];
     console.log(
       lines.map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ')).join('\t')).join('\n'),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -63,14 +63,14 @@ export function BarChart({ bars, write, height }: Props) {
               />
             ))}
             {values.map((value, at) => (
-              <Rect
+              <Line
                 key={at}
-                x={(at + 0.5) * slot - barWidth / 2}
-                y={yOf(Math.max(value, 0))}
-                width={barWidth}
-                height={Math.abs(yOf(value) - yOf(0))}
-                rx={1.5}
-                fill={value < 0 ? colors.danger : colors.accent}
+                x1={(at + 0.5) * slot}
+                x2={(at + 0.5) * slot}
+                y1={yOf(0)}
+                y2={yOf(value)}
+                strokeWidth={barWidth}
+                stroke={value < 0 ? colors.danger : colors.accent}
                 opacity={at === named ? 1 : 0.6}
               />
             ))}

@@ -21,6 +21,7 @@ import { FormSheet } from '@/ui/form-sheet';
 import { Inline } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { messages } from './messages';
 
 /** The invitations that wait for the user's answer. Shows nothing when there are none. */
@@ -42,7 +43,7 @@ function InvitationNotice({ invitation: { id, workshopName, role } }: { invitati
       title={t(messages.invitedBy(workshopName))}
       text={t(messages.yourRole(teamRoleNames[role]))}
     >
-      <Inline wrap gap="l">
+      <Inline wrap gap="l" style={{ marginTop: space.xs }}>
         <Button
           compact
           kind="secondary"

@@ -1,6 +1,7 @@
 import { listSentInvitations, listTeam, withdrawInvitation } from '@bike-repair/core/contract/team';
 import { teamRoleNames } from '@bike-repair/core/messages/workshop-settings';
 import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -10,6 +11,7 @@ import { useLanguage } from '@/platform/language';
 import { useRole, useSession } from '@/platform/session';
 import { Badge, Emblem } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
 import { List, Row, Section } from '@/ui/list';
 import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -54,6 +56,7 @@ export function TeamScreen() {
                 leading={<Emblem icon={roleIcons[member.role]} />}
                 title={member.id === myId ? t(messages.you(nameOf(member))) : nameOf(member)}
                 subtitle={member.name && member.email}
+                trailing={manages && <Icon glyph={Pencil} color="muted" size={18} />}
                 onPress={manages ? () => setSheet({ memberId: member.id }) : undefined}
               >
                 <Badge label={t(teamRoleNames[member.role])} />

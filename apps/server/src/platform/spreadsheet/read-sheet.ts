@@ -90,8 +90,8 @@ export function readSheet<Column extends string>(
       const values = data.map((value) => value.replace(/[^\S\n]+/g, ' ').trim());
       if (++row <= header.row || !values.some(Boolean)) return;
       if (++filledRows > layout.maxRows) faults.stop(sheetMessages.tooManyRows(layout.maxRows));
-      if (errors.length > 0) return faults.add({ row }, sheetMessages.brokenQuotes);
-      const read = readRow(row, values);
+      if (errors.length > 0) faults.add({ row }, sheetMessages.brokenQuotes);
+      const read = errors.length === 0 && readRow(row, values);
       if (read) rows.push(read);
     },
   });

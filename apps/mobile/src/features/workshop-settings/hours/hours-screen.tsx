@@ -1,5 +1,6 @@
 import { settingFields, type WorkshopSettings } from '@bike-repair/core/contract/workshop-settings';
 import { parseWeek } from '@bike-repair/core/rules/weekly-hours';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useForm } from '@/platform/form';
@@ -8,7 +9,8 @@ import { useRole } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
-import { Panel } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
+import { Inline, Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { common, weekdayNames } from '@/ui/messages';
 import { Screen } from '@/ui/screen';
@@ -60,9 +62,12 @@ function WeeklyHours({ settings }: { settings: WorkshopSettings }) {
                 onPress={manages ? () => setEditing(day) : undefined}
                 role="button"
                 trailing={
-                  <Text color={times ? 'ink' : 'muted'} style={{ fontVariant: ['tabular-nums'] }}>
-                    {times || t(messages.closed)}
-                  </Text>
+                  <Inline gap="m">
+                    <Text color={times ? 'ink' : 'muted'} style={{ fontVariant: ['tabular-nums'] }}>
+                      {times || t(messages.closed)}
+                    </Text>
+                    {manages && <Icon glyph={Pencil} color="muted" size={18} />}
+                  </Inline>
                 }
               />
             );
