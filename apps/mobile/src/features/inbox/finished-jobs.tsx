@@ -27,7 +27,7 @@ export function FinishedJobs({ search }: { search: string }) {
         <PagedList
           transient
           endpoint={findJobs}
-          input={{ query: { search, only: 'finished' } }}
+          input={{ query: { search, only: 'finished', limit: search ? 5 : 20 } }}
           row={(job) => <JobRow job={job} />}
           empty={<Text color="muted">{t(messages.noneFinished)}</Text>}
         />

@@ -37,8 +37,9 @@ export function SearchResults({ search, jobs }: { search: string; jobs: readonly
         {t(found.length > 0 ? messages.openJobs(found.length) : messages.noMatch)}
       </Text>
       <List>
-        {found.slice(0, shown).map((job) => (
-          <JobRow key={job.id} job={job} />
+        {found.slice(0, shown).map((job, place) => (
+          // Keyed by place, so that a keystroke rewrites the rows and builds no new ones.
+          <JobRow key={place} job={job} />
         ))}
       </List>
       {found.length > shown && (
