@@ -5,24 +5,12 @@ import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import { formatsFor } from '@bike-repair/core/format';
 import { aReturningCustomer, field, locatedAt, option } from './support/booking.js';
 import { aCustomer, anOrder, aWorkshop, expect, shown, tap, test } from './support/fixtures.js';
+import { signIn } from './support/sign-in.js';
 
 const fault = 'The rear brake does not grip.';
 const ordersOf = async (customer) => (await customer.call(listOrders)).items;
 const times = (page) => page.getByRole('radiogroup', { name: 'Pickup time' }).getByRole('radio');
 const days = (page) => page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio');
-
-async function signIn(server, page, { email }) {
-  await field(page, /e-mail/i).fill(email);
-  const sent = server.mails.length;
-  await page.keyboard.press('Enter');
-  await expect
-    .poll(
-      async () => (await server.runJobs(), server.mails.slice(sent).some(({ to }) => to === email)),
-    )
-    .toBe(true);
-  const { text } = server.mails.findLast(({ to }) => to === email);
-  await field(page, /code/i).fill(/\d{6}/.exec(text)[0]);
-}
 
 test('a returning customer books in at most 8 taps, choosing bicycle, day and time', async ({
   server,
@@ -70,13 +58,13 @@ test('a public link leads through sign-in to Book, and the draft outlasts the se
   const page = await open(undefined, `/workshops/${workshop.id}`);
   await expect(shown(page, /Return fee 250\skr/)).toBeVisible();
   await tap(page, 'Book a repair');
-  await signIn(server, page, customer);
+  await signIn(page, server, customer.email);
   await field(page, 'What needs doing?').fill(fault);
   await option(page, 'I collect it myself').click();
 
   await server.db('sessions').where({ userId: customer.id }).delete();
   await page.goto('/');
-  await signIn(server, page, customer);
+  await signIn(page, server, customer.email);
   await tap(page, 'Continue');
 
   await expect(field(page, 'What needs doing?')).toHaveValue(fault);

@@ -46,7 +46,7 @@ export function useSearchPlace() {
     origin: postalCode ? postcode.data : here,
     type,
     finishTyping: () => setFinished(true),
-    locate() {
+    locate: () => {
       type('');
       return device.find();
     },
