@@ -9,6 +9,7 @@ function cutOffText() {
       scrollsSideways(element.parentElement));
   return [...document.querySelectorAll('[dir="auto"]:not(input, textarea)')]
     .filter((element) => element.checkVisibility() && !scrollsSideways(element))
+    .filter((element) => !element.closest('.leaflet-marker-pane')) // A map is panned to these.
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       return left < -1 || right > innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
