@@ -126,6 +126,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     hasGoogleMapsKey: Boolean(env.GOOGLE_MAPS_KEY),
+    appleMerchantId: env.APPLE_MERCHANT_ID,
     ...(env.EAS_PROJECT_ID && { eas: { projectId: env.EAS_PROJECT_ID } }),
   },
   experiments: { reactCompiler: true },

@@ -108,3 +108,37 @@ export const aJobCard = (order) => ({
   faultStart: order.fault,
   nextLeg: null,
 });
+
+export const aQuote = (details) => ({
+  id: 'quote',
+  orderId: 'order',
+  number: 1,
+  groupId: 'quote',
+  replaces: null,
+  items: [{ text: 'Brake pads', amountOre: 45_000 }],
+  deliveryIncludedOre: 10_000,
+  totalOre: 55_000,
+  state: 'sent',
+  photos: [],
+  sentAt: time,
+  answeredAt: null,
+  ...details,
+});
+
+export const aPayment = (details) => ({
+  id: 'payment',
+  orderId: 'order',
+  quoteId: 'quote',
+  kind: 'quote',
+  amountOre: 55_000,
+  currency: 'DKK',
+  providerRef: null,
+  state: 'pending',
+  applied: false,
+  needsAction: false,
+  failureCode: null,
+  refundedOre: 0,
+  refunds: [],
+  createdAt: time,
+  ...details,
+});

@@ -10,6 +10,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@stripe/stripe-react-native', () => ({
+  PaymentSheetError: { Canceled: 'Canceled' },
+  initStripe: jest.fn(async () => {}),
+  initPaymentSheet: jest.fn(async () => ({})),
+  presentPaymentSheet: jest.fn(),
+  handleNextAction: jest.fn(async () => ({})),
+  handleURLCallback: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-notifications', () => ({

@@ -7,20 +7,19 @@ import { pendingPayment } from '@bike-repair/core/rules/order';
 import { isPayable } from '@bike-repair/core/rules/payments';
 import { whyNotPayable } from '@bike-repair/core/rules/quotes';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useOrder } from '@/features/orders';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { Pending, Spinner } from '@/ui/states';
+import { Pending } from '@/ui/states';
 import { CardCheckout } from './card-checkout';
 import { messages } from './messages';
 import { PayLayout } from './pay-layout';
 import { quoteIn, usePurchase } from './purchase';
-
-const StripeCheckout = lazy(() => import('./stripe-checkout'));
+import { StripeCheckout } from './stripe-checkout';
 
 export function PayScreen() {
   const { id, quoteId } = useLocalSearchParams<{ id: string; quoteId?: string }>();
@@ -58,13 +57,13 @@ function whyNotNow(order: Order, quote: Quote | undefined) {
 function Checkout({ order, quote }: { order: Order; quote: Quote | undefined }) {
   const purchase = usePurchase(order, quote);
   const checkout = useApi(getCheckout, { params: { id: order.id } });
-  const around = (content: ReactNode) => <PayLayout purchase={purchase}>{content}</PayLayout>;
-
-  if (!checkout.data) return around(<Pending query={checkout} />);
+  if (!checkout.data) {
+    return (
+      <PayLayout purchase={purchase}>
+        <Pending query={checkout} />
+      </PayLayout>
+    );
+  }
   if (checkout.data.provider === 'local') return <CardCheckout purchase={purchase} />;
-  return (
-    <Suspense fallback={around(<Spinner />)}>
-      <StripeCheckout purchase={purchase} checkout={checkout.data} />
-    </Suspense>
-  );
+  return <StripeCheckout purchase={purchase} checkout={checkout.data} />;
 }

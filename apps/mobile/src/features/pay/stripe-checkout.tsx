@@ -8,6 +8,7 @@ import {
   PaymentSheetError,
   type PaymentSheet,
 } from '@stripe/stripe-react-native';
+import Constants from 'expo-constants';
 import { addEventListener, createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { errorText } from '@/platform/api/errors';
@@ -19,14 +20,14 @@ import { PayLayout } from './pay-layout';
 import { payPathOf } from './purchase';
 import { clientSecretOf, StripeNotice, type StripeProps } from './stripe-shared';
 
-const merchantIdentifier = process.env.EXPO_PUBLIC_APPLE_MERCHANT_ID;
+const merchantIdentifier = Constants.expoConfig?.extra?.appleMerchantId as string | undefined;
 
 const failure = (message: string): PaymentSheet.IntentCreationCallbackParams => ({
   error: { code: 'Failed', message, localizedMessage: message },
 });
 
 /** Stripe's PaymentSheet, which also runs 3-D Secure and the switch to MobilePay. */
-export default function StripeCheckout({ purchase, checkout }: StripeProps) {
+export function StripeCheckout({ purchase, checkout }: StripeProps) {
   const { t } = useLanguage();
   const { order, quote, amountOre } = purchase;
   const { publishableKey, account: stripeAccountId } = checkout;

@@ -9,7 +9,7 @@ import { clientSecretOf, StripeNotice, type StripeProps } from './stripe-shared'
 import { usePaymentElement } from './use-payment-element.web';
 
 /** Stripe's Payment Element. 3-D Secure opens over the page; MobilePay leaves it and comes back. */
-export default function StripeCheckout({ purchase, checkout }: StripeProps) {
+export function StripeCheckout({ purchase, checkout }: StripeProps) {
   const [container, setContainer] = useState<HTMLElement | null>(null);
   const fields = usePaymentElement(container, checkout, purchase.amountOre);
 

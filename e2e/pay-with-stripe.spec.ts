@@ -1,0 +1,45 @@
+import { stripePaymentProvider } from '../apps/server/src/adapters/payments/stripe-provider.ts';
+import { aQuotedOrder } from '../apps/server/test/payments.js';
+import { startStripe } from '../apps/server/test/stripe/stand-in.js';
+import { routeStripeJs } from '../apps/server/test/stripe/stripe-js.js';
+import { startTestServer } from '../apps/server/test/test-server.js';
+import { aWorkshop, expect, shown, tap, test } from './support/fixtures.js';
+import { quotePath } from './support/money.js';
+
+let stripe, server;
+test.beforeAll(async () => {
+  stripe = await startStripe();
+  const paymentProvider = stripePaymentProvider(stripe.settings);
+  server = await startTestServer({ adapters: { paymentProvider } });
+  stripe.serverUrl = server.url;
+});
+test.afterAll(async () => {
+  await stripe.stop();
+  await server.stop();
+});
+
+test('a workshop sets up Stripe, and is paid through 3-D Secure', async ({ open }) => {
+  const device = { baseURL: server.url };
+  const workshop = await aWorkshop(server);
+  const settings = await open(workshop.manager, '/workshop', device);
+  await tap(settings, 'Set up payments');
+  await expect(shown(settings, 'You can take payments.')).toBeVisible();
+
+  const { customer, order, quote, read } = await aQuotedOrder(server, { workshop });
+  const page = await open(customer, quotePath(quote), device);
+  await tap(page, /^Accept/);
+  await expect(shown(page, 'No connection.')).toBeVisible();
+  await routeStripeJs(page, stripe);
+  await tap(page, 'Try again');
+
+  await page.getByLabel('Card number').fill('4000 0000 0000 3220');
+  await tap(page, /^Pay 550/);
+  await tap(page, 'Fail');
+  await expect(shown(page, 'It was not approved.')).toBeVisible();
+  await tap(page, /^Pay 550/);
+  await tap(page, 'Complete');
+
+  await expect(page).toHaveURL(`/orders/${order.id}`);
+  const payments = [{ state: 'failed' }, { state: 'succeeded', amountOre: 55_000 }];
+  expect(await read()).toMatchObject({ status: 'in_repair', payments });
+});
