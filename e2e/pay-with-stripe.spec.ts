@@ -21,7 +21,7 @@ test.afterAll(async () => {
 test('a workshop sets up Stripe, and is paid through 3-D Secure', async ({ open }) => {
   const device = { baseURL: server.url };
   const workshop = await aWorkshop(server);
-  const settings = await open(workshop.manager, '/workshop', device);
+  const settings = await open(workshop.manager, '/workshop/details', device);
   await tap(settings, 'Set up payments');
   await expect(shown(settings, 'You can take payments.')).toBeVisible();
 

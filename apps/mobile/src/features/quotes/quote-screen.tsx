@@ -6,6 +6,7 @@ import { openAlternativesTo, whyNotPayable } from '@bike-repair/core/rules/quote
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useOrder } from '@/features/orders';
+import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Button } from '@/ui/button';
@@ -55,6 +56,11 @@ export function QuoteScreen() {
       {obstacle && <WaysOut order={order} reason={obstacle} />}
       {quote.state === 'withdrawn' && <Withdrawn order={order} quote={quote} />}
       <QuoteBill order={order} quote={quote} />
+      {quote.photos.length > 0 && (
+        <Section title={t(messages.photos)}>
+          <PhotoRow urls={quote.photos} />
+        </Section>
+      )}
       {canAnswer && <Alternatives order={order} quote={quote} />}
     </Screen>
   );

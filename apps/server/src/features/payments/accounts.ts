@@ -71,7 +71,8 @@ export const accountRoutes = [
     const connect = context.paymentProvider.connect ?? refuse(problems.notFound);
     return askProvider(context, async () => {
       const account = await accountOf(context, connect, workshopIdOf(context.caller));
-      return { url: await connect.onboardingLink(account, `${context.config.publicUrl}/workshop`) };
+      const settingsPage = `${context.config.publicUrl}/workshop/details`;
+      return { url: await connect.onboardingLink(account, settingsPage) };
     });
   }),
 ];
