@@ -5,6 +5,7 @@ import {
   cardThatLosesItsEvent,
   declinedCard,
 } from '../../apps/server/test/payments.js';
+import { aPhoto } from '../../apps/server/test/photos.js';
 import { checkScreen } from '../support/check-screen.js';
 import { anOrder, quoteOf550, tap, test } from '../support/fixtures.js';
 import { payPath, quotePath } from '../support/money.js';
@@ -24,6 +25,7 @@ async function withAlternative(server) {
     ...quoteOf550,
     items: [overhaul, ...quoteOf550.items],
     alternativeTo: cast.quote.id,
+    photos: [(await aPhoto(cast.staff)).id],
   };
   return { ...cast, dearer: await cast.staff.on(cast.order, sendQuote, body) };
 }
