@@ -9,8 +9,9 @@ import {
   type PaymentSheet,
 } from '@stripe/stripe-react-native';
 import Constants from 'expo-constants';
-import { addEventListener, createURL } from 'expo-linking';
+import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
+import { Linking } from 'react-native';
 import { errorText } from '@/platform/api/errors';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { sendCommand, useTask } from '@/platform/api/use-command';
@@ -36,7 +37,7 @@ export function StripeCheckout({ purchase, checkout }: StripeProps) {
   const connect = () => initStripe({ publishableKey, stripeAccountId, merchantIdentifier });
 
   useEffect(() => {
-    const returns = addEventListener('url', ({ url }) => void handleURLCallback(url));
+    const returns = Linking.addEventListener('url', ({ url }) => void handleURLCallback(url));
     return () => returns.remove();
   }, []);
 
