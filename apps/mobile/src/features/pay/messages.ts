@@ -35,9 +35,9 @@ export const messages = {
     de: 'Die Karte ist abgelaufen.',
   },
   noRealMoney: {
-    en: 'This is a demo, and no money moves. Try 4242 4242 4242 4242; 4000 0000 0000 0002 is declined.',
-    da: 'Dette er en demo, og der trækkes ingen penge. Prøv 4242 4242 4242 4242; 4000 0000 0000 0002 afvises.',
-    de: 'Dies ist eine Demo, es fließt kein Geld. Probiere 4242 4242 4242 4242; 4000 0000 0000 0002 wird abgelehnt.',
+    en: 'This is a demo, and no money moves.\nApproved: 4242 4242 4242 4242\nDeclined: 4000 0000 0000 0002',
+    da: 'Dette er en demo. Der trækkes ingen penge.\nGodkendes: 4242 4242 4242 4242\nAfvises: 4000 0000 0000 0002',
+    de: 'Dies ist eine Demo, es fließt kein Geld.\nAngenommen: 4242 4242 4242 4242\nAbgelehnt: 4000 0000 0000 0002',
   },
   throughStripe: {
     en: 'Stripe takes the payment for the workshop. We never see your card details.',
