@@ -1,8 +1,7 @@
 import { netAtProvider } from '../../apps/server/test/payments.js';
 import { anOrder, expect, shown, tap, test } from '../support/fixtures.js';
 import { payByCard } from '../support/money.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { field } from '../support/workshop.js';
 
 async function declineAndChoose(page, returnMethod) {
   await tap(page, 'See the quote');
