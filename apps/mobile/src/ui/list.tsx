@@ -111,7 +111,9 @@ export function AmountLine({
   const variant = total ? 'heading' : 'body';
   return (
     <Inline spread top gap="l" style={{ paddingVertical: space.m }}>
-      <Text variant={variant}>{label}</Text>
+      <Text variant={variant} style={{ minWidth: 0 }}>
+        {label}
+      </Text>
       <Text
         variant={variant}
         style={{ flexShrink: 0, fontVariant: ['lining-nums', 'tabular-nums'] }}
