@@ -1,6 +1,6 @@
 import type { FailureCode } from '@bike-repair/core/rules/payments';
 import type { Charge } from '#adapters/payments/payment-provider.ts';
-import { query, sql, type Sql } from '#platform/database/query.ts';
+import { query, sql } from '#platform/database/query.ts';
 import type { Job } from '#platform/jobs.ts';
 import type { Services } from '#platform/services.ts';
 import { findPayment, type PaymentRow } from './payment-row.ts';
@@ -65,12 +65,12 @@ export const checkPayment: Job<{ id: string }> = {
 
 /** What fails or is not reached in time is left for the next sweep, so sweeps never pile up. */
 async function sweep<Row extends { id: string }>(
-  { db, log }: Services,
-  rows: Sql,
+  { log }: Services,
+  rows: Row[],
   reconcile: (row: Row) => Promise<void>,
 ): Promise<void> {
   const outOfTime = AbortSignal.timeout(25_000);
-  for (const row of await query<Row>(db, rows)) {
+  for (const row of rows) {
     if (outOfTime.aborted) return;
     await reconcile(row).catch((error: unknown) => {
       log.warn({ err: error, id: row.id }, 'Could not reconcile a payment or refund');
@@ -83,17 +83,20 @@ export const reconcilePayments: Job = {
   name: 'reconcile-payments',
   schedule: '* * * * *',
   async run(services) {
-    await sweep<PaymentRow>(
-      services,
-      sql`select * from payments where state = 'pending' or "recheckAt" <= ${services.clock.now()}
+    const { db, clock } = services;
+    const payments = await query<PaymentRow>(
+      db,
+      sql`select * from payments where state = 'pending' or "recheckAt" <= ${clock.now()}
         order by state = 'pending' desc, sequence`,
-      (payment) =>
-        (payment.state === 'pending' ? reconcilePending : recheckFailed)(services, payment),
     );
-    await sweep(
-      services,
+    await sweep(services, payments, (payment) =>
+      (payment.state === 'pending' ? reconcilePending : recheckFailed)(services, payment),
+    );
+
+    const refunds = await query<{ id: string }>(
+      db,
       sql`select id from refunds where state = 'pending' order by sequence`,
-      (refund) => sendRefund.run(services, refund),
     );
+    await sweep(services, refunds, (refund) => sendRefund.run(services, refund));
   },
 };
