@@ -19,6 +19,7 @@ const checks = [
     words(`expo export -p ios -p android --output-dir dist/phones${bytecode}`),
     forExport,
   ],
+  ['Package', script('test:package')],
   ['App types', words('tsc -p apps/mobile')],
   ['Server types', words('tsc -p .')],
   ['Format', words('prettier --check .')],
