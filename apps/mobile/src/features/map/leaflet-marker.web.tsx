@@ -32,14 +32,16 @@ export function LeafletMarker({
     return () => void marker.remove();
   }, [map, html, lat, lng, interactive]);
 
+  // Voice control goes by what can be read on it.
+  const name = typeof symbol === 'string' ? `${symbol} ${label}` : label;
   const mark = <MapMark symbol={symbol} tone={tone} />;
   return createPortal(
     onPress ? (
-      <Touchable aria-label={label} onPress={onPress} style={target}>
+      <Touchable aria-label={name} onPress={onPress} style={target}>
         {mark}
       </Touchable>
     ) : (
-      <View role="img" aria-label={label} style={target}>
+      <View role="img" aria-label={name} style={target}>
         {mark}
       </View>
     ),
