@@ -36,7 +36,7 @@ export function smtpMailer({ url, from }: SmtpSettings): Mailer {
         });
       } catch (error) {
         const { code, responseCode } = error as { code?: string; responseCode?: number };
-        // eslint-disable-next-line preserve-caught-error -- it quotes the address, and would be logged
+        // Without its cause, which quotes the address and would be logged.
         throw new Error(`The mail was not sent: ${[code, responseCode].join(' ').trim()}`);
       }
     },
