@@ -5,20 +5,19 @@ import { addressText } from '@bike-repair/core/format';
 import { returnMethodNames } from '@bike-repair/core/messages/events';
 import type { ReturnMethod } from '@bike-repair/core/rules/order';
 import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
-import { AddressPicker, AddressSheet } from '@/features/addresses';
+import { AddressSheet } from '@/features/addresses';
 import { sendCommand, useTask } from '@/platform/api/use-command';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
-import { Row } from '@/ui/list';
 import { ErrorNotice, Notice, OfflineNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { Destination, KnownAddress } from './destination';
 import { messages } from './messages';
 import { collectionTerms, deliveryCostsFee, deliveryTerms } from './terms';
 
@@ -43,7 +42,6 @@ export function ChangeReturn({ order, onClose }: { order: Order; onClose: () => 
   }
   const confirm = useTask(() => method && choose(method));
 
-  const known = order.returnAddress ?? order.pickupAddress;
   const warning = method === 'self_collect' && current !== method && collectionTerms(order);
   const changes = method && (method !== current || addressId !== undefined || paysNext);
   const footer = (
@@ -82,16 +80,10 @@ export function ChangeReturn({ order, onClose }: { order: Order; onClose: () => 
         ]}
       />
       {warning && <Notice tone="attention" text={t(warning)} />}
-      {method === 'delivery' && known && !addressId && (
-        <Row icon={MapPin} title={t(messages.deliverTo)} subtitle={addressText(known)} />
-      )}
       {method === 'delivery' && isCustomer && (
-        <AddressPicker
-          label={t(known && !addressId ? messages.otherAddress : messages.deliverTo)}
-          value={addressId}
-          onChange={setAddressId}
-        />
+        <Destination order={order} value={addressId} onChange={setAddressId} />
       )}
+      {method === 'delivery' && !isCustomer && <KnownAddress order={order} />}
       {method === 'delivery' && !isCustomer && (
         <Button
           compact

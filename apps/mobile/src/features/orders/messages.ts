@@ -17,6 +17,11 @@ export const messages = {
   yourTurn: { en: 'Waiting for you', da: 'Venter på dig', de: 'Wartet auf dich' },
   closed: { en: 'Closed', da: 'Lukket', de: 'Geschlossen' },
   timeline: { en: 'Timeline', da: 'Forløb', de: 'Verlauf' },
+  earlierSteps: {
+    en: 'Show earlier steps',
+    da: 'Vis tidligere trin',
+    de: 'Frühere Schritte anzeigen',
+  },
   reported: (time: string) => ({
     en: `reported ${time}`,
     da: `meldt ${time}`,

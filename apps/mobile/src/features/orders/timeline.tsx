@@ -2,9 +2,11 @@ import type { StatusEvent } from '@bike-repair/core/contract/orders';
 import { describeEvent } from '@bike-repair/core/messages/events';
 import { stepTitles } from '@bike-repair/core/messages/steps';
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
+import { Button } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { Text } from '@/ui/text';
@@ -12,10 +14,14 @@ import { themed } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { messages } from './messages';
 
+const shownAtFirst = 4;
+
 /** All that has happened to an order, newest first. */
 export function Timeline({ order }: { order: { events: readonly StatusEvent[] } }) {
   const { t } = useLanguage();
-  const events = [...order.events].reverse();
+  const [whole, setWhole] = useState(false);
+  const earlier = whole ? 0 : Math.max(0, order.events.length - shownAtFirst);
+  const events = order.events.slice(earlier).reverse();
   return (
     <Section title={t(messages.timeline)}>
       <View role="list" aria-label={t(messages.timeline)}>
@@ -28,6 +34,14 @@ export function Timeline({ order }: { order: { events: readonly StatusEvent[] } 
           />
         ))}
       </View>
+      {earlier > 0 && (
+        <Button
+          compact
+          kind="quiet"
+          label={t(messages.earlierSteps)}
+          onPress={() => setWhole(true)}
+        />
+      )}
     </Section>
   );
 }

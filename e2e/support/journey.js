@@ -1,0 +1,107 @@
+import { readFile } from 'node:fs/promises';
+import { extractText } from 'unpdf';
+import { press } from './driving.js';
+import { expect, shown, tap, test } from './fixtures.js';
+import { choosePhoto } from './photos.js';
+import { confirm, field, sheetOf } from './workshop.js';
+
+const bicycle = 'Journey racer';
+
+export async function signInWithCode(page, email, readCode) {
+  await page.getByLabel('E-mail address').fill(email);
+  await tap(page, 'Send code');
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await page.getByLabel('6-digit code').fill(await readCode(email));
+  await expect(page).not.toHaveURL(/sign-in/);
+}
+
+async function book(page, workshopName) {
+  await tap(page, 'Book a service');
+  await field(page, 'Postal code').fill('8000');
+  await tap(page, workshopName, 'link');
+  await tap(page, 'Book a repair');
+  await tap(page, 'Add a bicycle');
+  await field(page, 'Name of the bicycle').fill(bicycle);
+  await choosePhoto(page);
+  await tap(page, 'Save bicycle');
+  await field(page, 'What needs doing?').fill('The brakes squeal, and the gears jump.');
+  await tap(page, 'Add an address');
+  await field(page, 'Street and number').fill('Rådhuspladsen 2');
+  await field(sheetOf(page), 'Postal code').fill('8000');
+  await confirm(page, 'Save');
+  await field(page, 'Name').fill('Test Rider');
+  await field(page, 'Phone').fill('+45 00 00 00 03');
+  await tap(page, 'Place order');
+  await expect(shown(page, 'The workshop has your booking')).toBeVisible();
+}
+
+async function scheduleNow(page, opener, submit) {
+  await tap(page, opener);
+  await tap(sheetOf(page), 'Now', 'radio');
+  await confirm(page, submit);
+}
+
+async function sendQuoteOf550(page) {
+  await tap(page, 'Create quote');
+  for (const [line, text, price] of [
+    [1, 'Brake pads', '300'],
+    [2, 'Adjust gears', '150'],
+  ]) {
+    await tap(page, 'Type a line');
+    await field(page, `Line ${line}`).fill(text);
+    await field(page, `Price of line ${line}`).fill(price);
+  }
+  await field(page, 'Price of delivery').fill('100');
+  await tap(page, 'Send quote');
+}
+
+/** The driver may have other stops first. */
+async function driveTo(page, handover, confirmation) {
+  const nextStop = page.getByRole('region', { name: 'Next stop' });
+  await expect(shown(page, 'Rådhuspladsen 2')).toBeVisible();
+  if (!(await nextStop.innerText()).includes(bicycle)) {
+    await tap(page, /Rådhuspladsen 2/);
+    await press(page, 'Make next');
+  }
+  await press(page, 'Set out');
+  await press(page, handover);
+  await press(page, confirmation);
+}
+
+/** Plays customer, workshop and driver through the screens. Returns the receipt's text. */
+export async function playJourney({ customer, workshop, driver, workshopName, pay }) {
+  await test.step('the customer books', () => book(customer, workshopName));
+
+  await test.step('the workshop accepts, and the driver fetches the bicycle', async () => {
+    await tap(workshop, bicycle, 'link');
+    await scheduleNow(workshop, /^Accept( and schedule)?$/, 'Accept and schedule');
+    await driveTo(driver, 'Collected', 'Confirm pickup');
+    await expect(shown(customer, 'Your bicycle is on its way to the workshop')).toBeVisible();
+  });
+
+  await test.step('the workshop quotes, and the customer pays', async () => {
+    await tap(workshop, 'Received at workshop');
+    await sendQuoteOf550(workshop);
+    await tap(customer, 'See the quote');
+    await tap(customer, /^Accept and pay 550/);
+    await pay(customer);
+    await expect(shown(customer, 'In repair')).toBeVisible();
+  });
+
+  await test.step('the bicycle is mended and delivered', async () => {
+    await tap(workshop, 'Start repair');
+    await tap(workshop, 'Mark ready');
+    await confirm(workshop, 'Mark ready');
+    await scheduleNow(workshop, 'Schedule delivery', 'Schedule delivery');
+    await expect(shown(customer, 'The driver brings it')).toBeVisible();
+    await driveTo(driver, 'Delivered', 'Confirm delivery');
+    await expect(shown(customer, 'Your bicycle has been delivered')).toBeVisible();
+  });
+
+  const [receipt] = await Promise.all([
+    customer.waitForEvent('download'),
+    tap(customer, /^Download Receipt/),
+  ]);
+  const bytes = new Uint8Array(await readFile(await receipt.path()));
+  return (await extractText(bytes, { mergePages: true })).text.replace(/\s+/g, ' ');
+}
