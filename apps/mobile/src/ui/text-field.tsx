@@ -104,6 +104,8 @@ const useStyles = themed((colors) => ({
     minHeight: size.control - 4,
     fontSize: typeScale.body.fontSize,
     color: colors.ink,
+    // The box shows the focus. A browser's own ring ignores its width unless it is solid.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 2 * size.control, paddingVertical: space.m, textAlignVertical: 'top' },

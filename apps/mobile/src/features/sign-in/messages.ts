@@ -10,7 +10,7 @@ export const messages = {
   },
   howItWorks: {
     en: 'New here or coming back, all you need is the code that we send you.',
-    da: 'Uanset om du er ny her, skal du kun bruge en kode, som vi mailer til dig.',
+    da: 'Ny her eller ej: Du skal kun bruge en kode, som vi mailer til dig.',
     de: 'Ob neu hier oder nicht: Du brauchst nur einen Code, den wir dir mailen.',
   },
   sessionEnded: {
