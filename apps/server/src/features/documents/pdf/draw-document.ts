@@ -30,25 +30,30 @@ function drawBody(sheet: Sheet, { content, photos }: Manuscript): void {
   switch (content.kind) {
     case 'quote':
       drawAmounts(sheet, content, say(labels.total), quoteNotes(sheet, content));
-      return drawPhotoGrid(sheet, say(labels.photos), [...photos.values()]);
+      drawPhotoGrid(sheet, say(labels.photos), [...photos.values()]);
+      break;
     case 'receipt': {
       const { quoteNumber, orderNumber, issuedAt } = content;
       const forQuote = quoteNumber ? [notes.forQuote(`${orderNumber}-${quoteNumber}`)] : [];
       const closing = [...forQuote, notes.paid(formats.date(issuedAt))].map(say);
-      return drawAmounts(sheet, content, say(labels.paid), closing);
+      drawAmounts(sheet, content, say(labels.paid), closing);
+      break;
     }
     case 'credit_note': {
       const closing = notes.corrects(documentNumber('receipt', content.receiptNumber));
-      return drawAmounts(sheet, content, say(labels.refunded), [say(closing)]);
+      drawAmounts(sheet, content, say(labels.refunded), [say(closing)]);
+      break;
     }
     case 'report':
       drawHeading(sheet, say(labels.findings));
       sheet.write({ text: content.text.replace(/(\r?\n\s*){3,}/g, '\n\n') });
       sheet.skip(8);
       if (content.author) sheet.row({ text: say(notes.writtenBy(content.author)), style: 'muted' });
-      return drawPhotoGrid(sheet, say(labels.photos), [...photos.values()]);
+      drawPhotoGrid(sheet, say(labels.photos), [...photos.values()]);
+      break;
     case 'transport_record':
-      return drawTransportRecord(sheet, content, photos);
+      drawTransportRecord(sheet, content, photos);
+      break;
   }
 }
 
