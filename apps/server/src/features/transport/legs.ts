@@ -3,11 +3,10 @@ import type { Leg } from '@bike-repair/core/contract/orders';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { activeLeg, isActiveLeg } from '@bike-repair/core/rules/order';
-import { notify } from '#features/notifications/index.ts';
 import type { Effects, StoredOrder } from '#features/orders/index.ts';
 import { only } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
-import { takenOffRun, transportProblems } from './messages.ts';
+import { transportProblems } from './messages.ts';
 
 /** Calls off the leg that is yet to be driven, if there is one. */
 export function callOffLeg({ db }: Services, order: StoredOrder): Effects {
@@ -36,10 +35,6 @@ export async function scheduleLeg(
     async write() {
       await callOffLeg(services, order).write?.();
       await db('legs').insert({ orderId: order.id, kind, driverId, start, end });
-      const former = activeLeg(order)?.driverId;
-      if (!former || former === driverId) return;
-      const about = { orderId: order.id, status: order.status, userIds: [former] };
-      await notify(services, { ...about, ...takenOffRun(`#${order.number} ${order.bike.label}`) });
     },
   };
 }

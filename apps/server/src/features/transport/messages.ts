@@ -14,16 +14,3 @@ export const transportProblems = {
       de: `Die Werkstatt liefert im Umkreis von ${formatsFor('de').distance(limitKm)}. Für weitere Strecken ruf dort an.`,
     }),
 };
-
-export const takenOffRun = (job: string) => ({
-  title: {
-    en: 'A stop has left your run',
-    da: 'Et stop er taget af din rute',
-    de: 'Ein Stopp entfällt für dich',
-  },
-  body: {
-    en: `${job} · Someone else will drive it.`,
-    da: `${job} · En anden tager turen.`,
-    de: `${job} · Jemand anderes übernimmt die Fahrt.`,
-  },
-});
