@@ -1,6 +1,7 @@
 import { getOrder } from '@bike-repair/core/contract/orders';
 import { getWhereabouts } from '@bike-repair/core/contract/tracking';
 import { screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { openApp } from '@test/open-app';
 import { anOrder, customer } from '@test/samples';
 
@@ -32,6 +33,7 @@ test('a customer further down the run sees how many stops are left, and no map',
 });
 
 test('the next customer gets the position’s age, and an estimate in the workshop’s time', async () => {
+  Constants.expoConfig.extra = { hasGoogleMapsKey: true };
   const seenAt = new Date(Date.now() - 3 * 60_000).toISOString();
   const van = { lat: 56.16, lng: 10.2, seenAt, estimatedArrival: '2027-03-30T07:25:00.000Z' };
   await openOrder({ stopsToGo: 0, van });
