@@ -47,9 +47,9 @@ function keepLive(token: string): () => void {
     opened.onmessage = ({ data }) => {
       const { success, output } = v.safeParse(liveMessage, data);
       if (!success) return;
-      if (output.type === 'changed') return onChanged(output.orderId);
       ready = true;
-      refreshEverything();
+      if (output.type === 'changed') onChanged(output.orderId);
+      else refreshEverything();
     };
     opened.onclose = disconnect;
   }

@@ -1,5 +1,4 @@
 import { pushPayload } from '@bike-repair/core/contract/notifications';
-import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import * as v from 'valibot';
 import { currentLanguage } from '@/platform/language';
@@ -30,10 +29,8 @@ export async function pushPermission({ ask = false } = {}): Promise<PushPermissi
   return canAskAgain ? 'askable' : 'blocked';
 }
 
-export async function getPushToken(): Promise<string> {
-  return (await Notifications.getExpoPushTokenAsync({ projectId: Constants.easConfig?.projectId }))
-    .data;
-}
+export const getPushToken = async (): Promise<string> =>
+  (await Notifications.getExpoPushTokenAsync()).data;
 
 /** Works without our server, so that a phone that was signed out of offline goes quiet too. */
 export async function silenceDevice(): Promise<void> {

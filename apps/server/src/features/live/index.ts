@@ -1,7 +1,6 @@
 import { liveGreeting, livePath } from '@bike-repair/core/contract/live';
-import websocket from '@fastify/websocket';
+import websocket, { type WebSocket } from '@fastify/websocket';
 import * as v from 'valibot';
-import type { WebSocket } from 'ws';
 import { createAuthenticator } from '#platform/auth/sessions.ts';
 import type { Feature } from '#platform/feature.ts';
 import { listenForChanges } from './listen.ts';

@@ -1,6 +1,6 @@
 import type { LiveMessage } from '@bike-repair/core/contract/live';
 import { isStaff } from '@bike-repair/core/rules/roles';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import type { OrderChange } from '#features/orders/index.ts';
 import type { Authenticate, Caller } from '#platform/auth/sessions.ts';
 
