@@ -5,6 +5,7 @@ const store = {
   EAS_BUILD: 'true',
   PHONE_APP_ID: 'com.example.repair',
   EXPO_PUBLIC_API_URL: 'https://repair.example.com',
+  EXPO_PUBLIC_APPLE_MERCHANT_ID: 'merchant.com.example.repair',
 };
 
 /** The config after every plugin has had its say, as a store build would get it. */
@@ -51,11 +52,19 @@ test('both phones open the server’s links', () => {
   expect(config.ios.entitlements['com.apple.developer.associated-domains']).toEqual([
     'applinks:repair.example.com',
   ]);
-  expect(config.android.intentFilters[0].data).toContainEqual({
-    scheme: 'https',
-    host: 'repair.example.com',
-    pathPrefix: '/workshops/',
-  });
+  for (const pathPrefix of ['/workshops/', '/tag/']) {
+    expect(config.android.intentFilters[0].data).toContainEqual({
+      scheme: 'https',
+      host: 'repair.example.com',
+      pathPrefix,
+    });
+  }
+});
+
+test('the Pay screen offers Apple Pay under the merchant id that the app is entitled to', () => {
+  const merchantId = store.EXPO_PUBLIC_APPLE_MERCHANT_ID;
+  expect(config.ios.entitlements['com.apple.developer.in-app-payments']).toEqual([merchantId]);
+  expect(config.extra.appleMerchantId).toBe(merchantId);
 });
 
 test('a store build without a secure server address is refused', () => {

@@ -81,7 +81,7 @@ const config: ExpoConfig = {
           action: 'VIEW',
           autoVerify: true,
           category: ['BROWSABLE', 'DEFAULT'],
-          data: ['/workshops/', '/orders/', '/jobs/'].map((pathPrefix) => ({
+          data: ['/workshops/', '/orders/', '/jobs/', '/tag/'].map((pathPrefix) => ({
             scheme: 'https',
             host: linkHost,
             pathPrefix,
@@ -126,7 +126,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     hasGoogleMapsKey: Boolean(env.GOOGLE_MAPS_KEY),
-    appleMerchantId: env.APPLE_MERCHANT_ID,
+    appleMerchantId: env.EXPO_PUBLIC_APPLE_MERCHANT_ID,
     ...(env.EAS_PROJECT_ID && { eas: { projectId: env.EAS_PROJECT_ID } }),
   },
   experiments: { reactCompiler: true },

@@ -5,12 +5,12 @@ const withApp = useServer({ config: { phoneApp } });
 const withoutApp = useServer();
 const wellKnown = (server, name) => fetch(`${server.url}/.well-known/${name}`);
 
-test('phones learn that the store app may open a workshop’s link', async () => {
+test('phones learn that the store app may open a workshop’s link and a tag’s', async () => {
   const apple = await (await wellKnown(withApp, 'apple-app-site-association')).json();
   expect(apple.applinks.details).toEqual([
     {
       appIDs: ['ABCDE12345.com.example.repair'],
-      components: expect.arrayContaining([{ '/': '/workshops/*' }]),
+      components: expect.arrayContaining([{ '/': '/workshops/*' }, { '/': '/tag/*' }]),
     },
   ]);
   expect(await (await wellKnown(withApp, 'assetlinks.json')).json()).toMatchObject([

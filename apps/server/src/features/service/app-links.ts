@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '#platform/services.ts';
 
 /** Android reads its list from the app's own config. */
-const linkedPaths = ['/workshops/*', '/orders/*', '/jobs/*'];
+const linkedPaths = ['/workshops/*', '/orders/*', '/jobs/*', '/tag/*'];
 
 /** The files in which phones look up whether an app may open this server's links. */
 export function serveAppLinks(app: FastifyInstance, { config }: Services): void {
