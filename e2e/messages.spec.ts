@@ -1,4 +1,4 @@
-import { sendMessage } from '@bike-repair/core/contract/messages';
+import { sendMessage } from '@bike-repair/core/contract/conversation';
 import { anOrder, expect, shown, tap, test } from './support/fixtures.js';
 import { choosePhoto } from './support/photos.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { bookOrder } from '@bike-repair/core/contract/booking';
-import { sendMessage } from '@bike-repair/core/contract/messages';
+import { sendMessage } from '@bike-repair/core/contract/conversation';
 import { getOrder } from '@bike-repair/core/contract/orders';
 import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import { importWorkshops } from '../apps/server/src/features/workshop-import/index.ts';

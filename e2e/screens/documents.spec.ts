@@ -1,4 +1,4 @@
-import { sendMessage } from '@bike-repair/core/contract/messages';
+import { sendMessage } from '@bike-repair/core/contract/conversation';
 import { refundPayment } from '@bike-repair/core/contract/payments';
 import { messages as documents } from '../../apps/mobile/src/features/documents/messages.ts';
 import { messages as photos } from '../../apps/mobile/src/features/photos/messages.ts';

@@ -8,7 +8,7 @@ import {
   reportDamage,
   settleRefusedHandover,
 } from '@bike-repair/core/contract/incidents';
-import { markMessagesRead, sendMessage } from '@bike-repair/core/contract/messages';
+import { markMessagesRead, sendMessage } from '@bike-repair/core/contract/conversation';
 import { cancel } from '@bike-repair/core/contract/order-actions';
 import { refundPayment } from '@bike-repair/core/contract/payments';
 import { invite } from '@bike-repair/core/contract/team';

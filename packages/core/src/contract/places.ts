@@ -22,10 +22,10 @@ export const typedPostalCode = text(1, 20);
 const coordinates = v.object({ lat: numeric(latitude), lng: numeric(longitude) });
 
 /** A place in a query: `lat` and `lng`, or `country` and `postalCode`. */
-export const whereabouts = v.partial(
+export const placeQuery = v.partial(
   v.object({ ...coordinates.entries, country, postalCode: typedPostalCode }),
 );
-export type Whereabouts = v.InferOutput<typeof whereabouts>;
+export type PlaceQuery = v.InferOutput<typeof placeQuery>;
 
 export const getPostcode = endpoint({
   method: 'GET',

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { countries } from '../countries.ts';
 import { endpoint } from './endpoint.ts';
 import { byId, pageOf, paging, repeatable, timestamp } from './fields.ts';
-import { position, whereabouts } from './places.ts';
+import { position, placeQuery } from './places.ts';
 
 export const skills = [
   'e_bike',
@@ -90,7 +90,7 @@ export const searchWorkshops = endpoint({
   path: '/api/workshops',
   summary: 'The listed workshops that have every skill asked for, nearest first',
   access: 'public',
-  query: v.object({ ...whereabouts.entries, skill: repeatable(v.picklist(skills)), ...paging }),
+  query: v.object({ ...placeQuery.entries, skill: repeatable(v.picklist(skills)), ...paging }),
   response: pageOf(foundWorkshop),
 });
 
@@ -109,7 +109,7 @@ export const getPickupReach = endpoint({
   summary: 'How far a place is from the workshop, and whether it picks up there',
   access: 'public',
   params: byId,
-  query: whereabouts,
+  query: placeQuery,
   response: reach,
 });
 

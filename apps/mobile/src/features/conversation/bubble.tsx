@@ -1,4 +1,4 @@
-import type { Message } from '@bike-repair/core/contract/messages';
+import type { Message } from '@bike-repair/core/contract/conversation';
 import Lock from 'lucide-react-native/icons/lock';
 import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';

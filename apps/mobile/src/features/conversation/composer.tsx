@@ -1,4 +1,4 @@
-import { sendMessage } from '@bike-repair/core/contract/messages';
+import { sendMessage } from '@bike-repair/core/contract/conversation';
 import { limits } from '@bike-repair/core/limits';
 import { isStaff } from '@bike-repair/core/rules/roles';
 import Lock from 'lucide-react-native/icons/lock';

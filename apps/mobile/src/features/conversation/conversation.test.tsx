@@ -1,4 +1,8 @@
-import { listMessages, markMessagesRead, sendMessage } from '@bike-repair/core/contract/messages';
+import {
+  listMessages,
+  markMessagesRead,
+  sendMessage,
+} from '@bike-repair/core/contract/conversation';
 import { getOrder } from '@bike-repair/core/contract/orders';
 import { getPhoto, uploadPhoto } from '@bike-repair/core/contract/photos';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';

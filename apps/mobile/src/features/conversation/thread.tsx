@@ -1,5 +1,5 @@
 import type { Answer } from '@bike-repair/core/contract/endpoint';
-import { listMessages } from '@bike-repair/core/contract/messages';
+import { listMessages } from '@bike-repair/core/contract/conversation';
 import { useRef, useState } from 'react';
 import { ScrollView, type NativeScrollEvent, type ScrollViewInstance } from 'react-native';
 import { useApi } from '@/platform/api/use-api';

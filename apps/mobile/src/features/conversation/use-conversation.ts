@@ -1,4 +1,8 @@
-import { listMessages, markMessagesRead, type Message } from '@bike-repair/core/contract/messages';
+import {
+  listMessages,
+  markMessagesRead,
+  type Message,
+} from '@bike-repair/core/contract/conversation';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';

@@ -5,7 +5,7 @@ import {
   getBoard,
   getJobByNumber,
 } from '@bike-repair/core/contract/board';
-import { markMessagesRead, sendMessage } from '@bike-repair/core/contract/messages';
+import { markMessagesRead, sendMessage } from '@bike-repair/core/contract/conversation';
 import * as action from '@bike-repair/core/contract/order-actions';
 import { anAppointment, anOrder } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';

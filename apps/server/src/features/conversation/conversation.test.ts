@@ -1,4 +1,8 @@
-import { listMessages, markMessagesRead, sendMessage } from '@bike-repair/core/contract/messages';
+import {
+  listMessages,
+  markMessagesRead,
+  sendMessage,
+} from '@bike-repair/core/contract/conversation';
 import { getPhoto, photoUrlOf } from '@bike-repair/core/contract/photos';
 import { limits } from '@bike-repair/core/limits';
 import { anOrder } from '#test/orders.js';

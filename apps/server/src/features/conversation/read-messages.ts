@@ -1,4 +1,8 @@
-import { listMessages, markMessagesRead, type Message } from '@bike-repair/core/contract/messages';
+import {
+  listMessages,
+  markMessagesRead,
+  type Message,
+} from '@bike-repair/core/contract/conversation';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { isStaff } from '@bike-repair/core/rules/roles';

@@ -1,4 +1,4 @@
-import { sendMessage, type Message } from '@bike-repair/core/contract/messages';
+import { sendMessage, type Message } from '@bike-repair/core/contract/conversation';
 import { photoUrlOf } from '@bike-repair/core/contract/photos';
 import { inEveryLanguage } from '@bike-repair/core/language';
 import { limits } from '@bike-repair/core/limits';

@@ -2,7 +2,7 @@ import type {
   AddressDetails,
   AddressInput,
   Position,
-  Whereabouts,
+  PlaceQuery,
 } from '@bike-repair/core/contract/places';
 import type { Country } from '@bike-repair/core/countries';
 import { refuse } from '@bike-repair/core/problem';
@@ -24,7 +24,7 @@ const knownPostcode = async (services: Services, country: Country, typed: string
   refuse(placeProblems.postalCodeNotFound(422), 'postalCode');
 
 /** The position that a query gives, else the centre of its postal code. */
-export async function positionOf(services: Services, where: Whereabouts): Promise<Position> {
+export async function positionOf(services: Services, where: PlaceQuery): Promise<Position> {
   const { country, postalCode } = where;
   return (
     pinOf(where) ??
