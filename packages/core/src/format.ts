@@ -64,3 +64,15 @@ export const formatsFor = (language: Language): Formats =>
 
 export const addressText = (address: { line: string; postalCode: string; city: string }) =>
   `${address.line}, ${address.postalCode} ${address.city}`;
+
+export const workshopAddress = (workshop: { address: string; postalCode: string; city: string }) =>
+  addressText({ ...workshop, line: workshop.address });
+
+/** What the workshop calls an order. */
+export const jobName = (order: { number: number; bike: { label: string } }) =>
+  `#${order.number} ${order.bike.label}`;
+
+export const itemText = (
+  item: { text: string; translations?: Partial<Localized> | undefined },
+  language: Language,
+) => item.translations?.[language] ?? item.text;

@@ -21,6 +21,8 @@ export function toWorkshopTime(instant: Date): { date: string; time: string } {
   return { date: shown.format('YYYY-MM-DD'), time: shown.format('HH:mm') };
 }
 
+export const workshopDate = (time: string | Date): string => toWorkshopTime(new Date(time)).date;
+
 /** The instant at which the workshop's wall clock shows this date and time. */
 export function fromWorkshopTime(date: string, time = '00:00'): Date {
   const shown = dayjs.utc(`${date}T${time}`);

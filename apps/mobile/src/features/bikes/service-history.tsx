@@ -1,4 +1,5 @@
 import { getServiceHistory, type ServiceVisit } from '@bike-repair/core/contract/bikes';
+import { itemText } from '@bike-repair/core/format';
 import { router } from 'expo-router';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
@@ -27,7 +28,7 @@ export function ServiceHistory({ bikeId }: { bikeId: string }) {
 
 function Visit({ visit, isOwner }: { visit: ServiceVisit; isOwner: boolean }) {
   const { t, language, formats } = useLanguage();
-  const work = visit.work.map(({ text, translations }) => translations?.[language] ?? text);
+  const work = visit.work.map((item) => itemText(item, language));
   const facts = [
     isOwner ? visit.workshopName : `#${visit.number}`,
     visit.totalOre > 0 ? formats.money(visit.totalOre) : t(messages.notRepaired),

@@ -1,5 +1,5 @@
 import type { WorkshopDetail } from '@bike-repair/core/contract/workshops';
-import { addressText } from '@bike-repair/core/format';
+import { workshopAddress } from '@bike-repair/core/format';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
@@ -46,7 +46,7 @@ export function HandoverSection({ workshop, plan, error }: Props) {
               value: 'self_dropoff',
               icon: Store,
               label: t(messages.dropOff),
-              description: addressText({ ...workshop, line: workshop.address }),
+              description: workshopAddress(workshop),
             },
           ]}
           value={plan.picksUp ? 'pickup' : 'self_dropoff'}

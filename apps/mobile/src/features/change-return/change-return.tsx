@@ -1,7 +1,7 @@
 import { chooseReturn } from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { AddressInput } from '@bike-repair/core/contract/places';
-import { addressText } from '@bike-repair/core/format';
+import { workshopAddress } from '@bike-repair/core/format';
 import { returnMethodNames } from '@bike-repair/core/messages/events';
 import type { ReturnMethod } from '@bike-repair/core/rules/order';
 import { router } from 'expo-router';
@@ -68,7 +68,7 @@ export function ChangeReturn({ order, onClose }: { order: Order; onClose: () => 
             value: 'self_collect',
             icon: Store,
             label: t(returnMethodNames.self_collect),
-            description: t(messages.free(addressText({ ...workshop, line: workshop.address }))),
+            description: t(messages.free(workshopAddress(workshop))),
           },
           {
             value: 'delivery',

@@ -1,4 +1,4 @@
-import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { addDays, fromWorkshopTime, workshopDate } from '@bike-repair/core/rules/calendar';
 import { isStaff } from '@bike-repair/core/rules/roles';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -30,7 +30,7 @@ export function RunScreen() {
   const [handover, setHandover] = useState<Handover>();
 
   const today = useRun().data;
-  const date = addDays(today?.date ?? toWorkshopTime(new Date()).date, daysAhead);
+  const date = addDays(today?.date ?? workshopDate(new Date()), daysAhead);
   const asked = daysAhead === 0 ? undefined : date;
   const run = useRun(asked);
   const view = chosenView ?? (seesTeam && !hasStops(today) ? 'team' : 'mine');

@@ -1,6 +1,6 @@
 import type { Stop } from '@bike-repair/core/contract/run';
 import { legKindNames, reportNames } from '@bike-repair/core/messages/legs';
-import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { workshopDate } from '@bike-repair/core/rules/calendar';
 import { isActiveLeg } from '@bike-repair/core/rules/order';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
@@ -15,15 +15,14 @@ const icons = { pickup: ArrowUpFromLine, return: ArrowDownToLine };
 /** When a stop is due, what it is for, and how far it has come. */
 export function StopWindow({ stop, date }: { stop: Stop; date: string }) {
   const { t, formats } = useLanguage();
-  const dayOf = (time: string) => toWorkshopTime(new Date(time)).date;
   const names = reportNames[stop.kind];
   return (
     <Inline wrap>
       <Text variant="heading">
-        {dayOf(stop.start) === date ? formats.hours(stop) : formats.window(stop)}
+        {workshopDate(stop.start) === date ? formats.hours(stop) : formats.window(stop)}
       </Text>
       <Badge tone="accent" icon={icons[stop.kind]} label={t(legKindNames[stop.kind])} />
-      {isActiveLeg(stop) && dayOf(stop.end) < date && (
+      {isActiveLeg(stop) && workshopDate(stop.end) < date && (
         <Badge tone="attention" label={t(messages.overdue)} />
       )}
       {stop.state === 'under_way' && <Badge label={t(underWayNames[stop.kind])} />}

@@ -1,5 +1,5 @@
 import { exportBookkeeping, getFigures, type Figures } from '@bike-repair/core/contract/figures';
-import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { workshopDate } from '@bike-repair/core/rules/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
@@ -23,9 +23,7 @@ import { periodAround } from './periods';
 export function FiguresScreen() {
   const { t } = useLanguage();
   const desk = useIsDesk();
-  const [period, setPeriod] = useState(() =>
-    periodAround(toWorkshopTime(new Date()).date, 'month'),
-  );
+  const [period, setPeriod] = useState(() => periodAround(workshopDate(new Date()), 'month'));
   const { from, to } = period;
   const query = useApi(getFigures, { query: { from, to } });
   const download = useTask(() =>

@@ -1,4 +1,4 @@
-import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { workshopDate } from '@bike-repair/core/rules/calendar';
 import { useState } from 'react';
 import { useLanguage } from '@/platform/language';
 import { Choice } from '@/ui/choice';
@@ -16,7 +16,7 @@ interface Props {
 
 export function PeriodPicker({ period, onChange }: Props) {
   const { t, formats } = useLanguage();
-  const [today] = useState(() => toWorkshopTime(new Date()).date);
+  const [today] = useState(() => workshopDate(new Date()));
   const [days, setDays] = useState<string[]>();
   const { unit, from, to } = period;
   const latest = to < today ? to : today;

@@ -1,5 +1,5 @@
 import { getWorkshop, type WorkshopDetail } from '@bike-repair/core/contract/workshops';
-import { addressText } from '@bike-repair/core/format';
+import { workshopAddress } from '@bike-repair/core/format';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { skillNames } from '@bike-repair/core/messages/vocabulary';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -52,7 +52,7 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
   return (
     <Screen
       title={name}
-      subtitle={addressText({ ...workshop, line: workshop.address })}
+      subtitle={workshopAddress(workshop)}
       backTo="/"
       actions={<IconButton icon={Share} label={t(messages.share)} onPress={share.run} />}
       onRefresh={() => refreshOpenScreens()}

@@ -1,6 +1,7 @@
 import { acceptAndSchedule } from '@bike-repair/core/contract/board';
 import { accept } from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
+import { jobName } from '@bike-repair/core/format';
 import { sendCommand, useCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
@@ -17,7 +18,7 @@ export function AcceptSheet({ order, onClose }: { order: Order; onClose: () => v
   const { t } = useLanguage();
   const acceptOnly = useCommand(accept, onClose);
   const params = { id: order.id };
-  const sheet = { title: `#${order.number} ${order.bike.label}`, onClose };
+  const sheet = { title: jobName(order), onClose };
 
   if (order.handover === 'self_dropoff') {
     return (

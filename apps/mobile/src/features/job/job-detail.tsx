@@ -1,4 +1,5 @@
 import type { Order } from '@bike-repair/core/contract/orders';
+import { jobName } from '@bike-repair/core/format';
 import { bikeTypeNames } from '@bike-repair/core/messages/vocabulary';
 import { waitTexts } from '@bike-repair/core/messages/waits';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
@@ -54,7 +55,7 @@ export function JobDetail({ id, onClose }: Props) {
   );
   return (
     <Screen
-      title={order ? `#${order.number} ${order.bike.label}` : t(messages.job)}
+      title={order ? jobName(order) : t(messages.job)}
       subtitle={
         order && [t(bikeTypeNames[order.bike.type]), order.bike.brand].filter(Boolean).join(' · ')
       }

@@ -2,7 +2,7 @@ import type { Order } from '@bike-repair/core/contract/orders';
 import type { TimeSpan } from '@bike-repair/core/format';
 import type { Localized } from '@bike-repair/core/language';
 import { fieldMessages } from '@bike-repair/core/messages/fields';
-import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { addDays, fromWorkshopTime, workshopDate } from '@bike-repair/core/rules/calendar';
 import { activeLeg } from '@bike-repair/core/rules/order';
 import { parseTime } from '@bike-repair/core/rules/weekly-hours';
 import dayjs from 'dayjs';
@@ -20,7 +20,6 @@ export interface TimeChoice {
 }
 
 export const slotValue = ({ start, end }: TimeSpan) => `${start}/${end}`;
-const dayOf = (time: string | Date) => toWorkshopTime(new Date(time)).date;
 const slotFrom = (start: Date): TimeSpan => ({
   start: start.toISOString(),
   end: dayjs(start).add(slotHours, 'hour').toISOString(),
@@ -40,18 +39,18 @@ export function slotsOn(day: string, now: Date, suggested: TimeSpan | undefined)
   const usual = slotStarts
     .map((time) => slotFrom(fromWorkshopTime(day, time)))
     .filter(({ start }) => new Date(start) > now);
-  if (!suggested || dayOf(suggested.start) !== day) return usual;
+  if (!suggested || workshopDate(suggested.start) !== day) return usual;
   const others = usual.filter((slot) => slotValue(slot) !== slotValue(suggested));
   return [suggested, ...others].sort((a, b) => a.start.localeCompare(b.start));
 }
 
 export function daysFrom(now: Date, count: number, suggested: TimeSpan | undefined): string[] {
-  const days = Array.from({ length: count }, (_, ahead) => addDays(dayOf(now), ahead));
-  return [...new Set(suggested ? [...days, dayOf(suggested.start)] : days)].sort();
+  const days = Array.from({ length: count }, (_, ahead) => addDays(workshopDate(now), ahead));
+  return [...new Set(suggested ? [...days, workshopDate(suggested.start)] : days)].sort();
 }
 
 export const firstChoice = (now: Date, suggested: TimeSpan | undefined): TimeChoice => ({
-  day: dayOf(suggested?.start ?? now),
+  day: workshopDate(suggested?.start ?? now),
   slot: suggested && slotValue(suggested),
   from: '',
   until: '',

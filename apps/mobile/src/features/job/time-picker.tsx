@@ -1,5 +1,5 @@
 import type { TimeSpan } from '@bike-repair/core/format';
-import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { addDays, fromWorkshopTime, workshopDate } from '@bike-repair/core/rules/calendar';
 import { useState } from 'react';
 import { useLanguage } from '@/platform/language';
 import { Choice } from '@/ui/choice';
@@ -22,7 +22,7 @@ interface Props {
 export function TimePicker({ now, suggested, value, onChange }: Props) {
   const { t, formats } = useLanguage();
   const [dayCount, setDayCount] = useState(nearDays);
-  const today = toWorkshopTime(now).date;
+  const today = workshopDate(now);
   const dayNames = { [today]: t(messages.today), [addDays(today, 1)]: t(messages.tomorrow) };
 
   const days = daysFrom(now, dayCount, suggested).map((day) => ({

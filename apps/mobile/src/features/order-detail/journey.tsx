@@ -1,5 +1,5 @@
 import type { Leg, Order, OrderAddress } from '@bike-repair/core/contract/orders';
-import { addressText } from '@bike-repair/core/format';
+import { addressText, workshopAddress } from '@bike-repair/core/format';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
@@ -14,7 +14,7 @@ export function Journey({ order, onChangeReturn }: { order: Order; onChangeRetur
   const { workshop, pickupWindowStart: start, pickupWindowEnd: end } = order;
   const { insurance } = workshop;
   const pickupAddress = order.handover === 'pickup' ? order.pickupAddress : null;
-  const counter = addressText({ ...workshop, line: workshop.address });
+  const counter = workshopAddress(workshop);
   const wished = start && end && t(messages.wished(formats.window({ start, end })));
   // Once every quote is declined, the booking's choice no longer holds.
   const returnIsOpen = order.waitingFor === 'return_choice';

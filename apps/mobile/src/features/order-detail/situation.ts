@@ -1,5 +1,5 @@
 import type { Order } from '@bike-repair/core/contract/orders';
-import { addressText, type Formats } from '@bike-repair/core/format';
+import { workshopAddress, type Formats } from '@bike-repair/core/format';
 import { inEveryLanguage, type Localized } from '@bike-repair/core/language';
 import { activeLeg, pendingPayment, type Status } from '@bike-repair/core/rules/order';
 import { outlooks, places } from './situation-messages';
@@ -40,7 +40,7 @@ export function whatIsNext(order: Order, formats: Formats): Localized {
   switch (waitingFor) {
     case 'dropoff':
     case 'collection':
-      return outlooks[waitingFor](addressText({ ...workshop, line: workshop.address }));
+      return outlooks[waitingFor](workshopAddress(workshop));
     case 'pickup':
       return outlooks.pickup(window);
     case 'dispatch':

@@ -2,6 +2,7 @@ import type { Order } from '@bike-repair/core/contract/orders';
 import type { Price } from '@bike-repair/core/contract/price-list';
 import { quoteItem, type Quote, type QuoteItem } from '@bike-repair/core/contract/quotes';
 import { writeDecimal } from '@bike-repair/core/contract/typed-numbers';
+import { itemText } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
 import * as v from 'valibot';
 import { userValue } from '@/platform/user-storage';
@@ -37,7 +38,7 @@ export const typedAmount = (ore: number, language: Language): string =>
 
 const lineOf = (item: QuoteItem, key: number, language: Language): Line => ({
   key,
-  text: item.translations?.[language] ?? item.text,
+  text: itemText(item, language),
   amount: typedAmount(item.amountOre, language),
   translations: item.translations,
 });

@@ -1,5 +1,6 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { Price } from '@bike-repair/core/contract/price-list';
+import { jobName } from '@bike-repair/core/format';
 import { limits } from '@bike-repair/core/limits';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { useLocalSearchParams } from 'expo-router';
@@ -94,7 +95,7 @@ function QuoteBuilder({ order, replacesId }: { order: Order; replacesId: string 
   return (
     <Screen
       title={t(replaces ? messages.replace(replaces.number) : messages.newQuote)}
-      subtitle={`#${order.number} ${order.bike.label}`}
+      subtitle={jobName(order)}
       backTo={job}
       footer={footer}
       wide={desk}

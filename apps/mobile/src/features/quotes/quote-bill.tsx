@@ -1,5 +1,6 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { Quote } from '@bike-repair/core/contract/quotes';
+import { itemText } from '@bike-repair/core/format';
 import { carriesDelivery } from '@bike-repair/core/rules/order';
 import { Fragment } from 'react';
 import { useLanguage } from '@/platform/language';
@@ -8,7 +9,6 @@ import { AmountLine } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { messages } from './messages';
 import { QuoteBadge } from './quote-badge';
-import { itemText } from './wording';
 
 export function QuoteBill({ order, quote }: { order: Order; quote: Quote }) {
   const { t, formats, language } = useLanguage();

@@ -1,6 +1,6 @@
 import { chooseReturn } from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
-import { addressText } from '@bike-repair/core/format';
+import { workshopAddress } from '@bike-repair/core/format';
 import { quoteProblems } from '@bike-repair/core/messages/quote-problems';
 import type { Problem } from '@bike-repair/core/problem';
 import { carriesDelivery, isOpen, type ReturnMethod } from '@bike-repair/core/rules/order';
@@ -69,7 +69,7 @@ export function WaysOut({ order, reason }: { order: Order; reason: Problem }) {
       {asking && (
         <ConfirmSheet
           title={t(messages.collectQuestion)}
-          text={t(messages.collectAt(addressText({ ...workshop, line: workshop.address })))}
+          text={t(messages.collectAt(workshopAddress(workshop)))}
           confirmLabel={t(messages.collectMyself)}
           onConfirm={() => choose('self_collect')}
           onClose={() => setAsking(false)}

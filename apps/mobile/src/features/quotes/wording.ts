@@ -1,11 +1,9 @@
-import type { Quote, QuoteItem } from '@bike-repair/core/contract/quotes';
+import type { Quote } from '@bike-repair/core/contract/quotes';
+import { itemText } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
 import { messages } from './messages';
 
 export const quoteName = (quote: Pick<Quote, 'number'>) => messages.quote(quote.number);
-
-export const itemText = (item: QuoteItem, language: Language): string =>
-  item.translations?.[language] ?? item.text;
 
 /** A quote's work in one short line. */
 export function summaryOf({ items }: Quote, language: Language): string {

@@ -1,5 +1,6 @@
 import { sendMessage, type Message } from '@bike-repair/core/contract/conversation';
 import { photoUrlOf } from '@bike-repair/core/contract/photos';
+import { jobName } from '@bike-repair/core/format';
 import { inEveryLanguage } from '@bike-repair/core/language';
 import { limits } from '@bike-repair/core/limits';
 import { problems } from '@bike-repair/core/messages/problems';
@@ -30,7 +31,7 @@ async function announce(context: CallerContext, order: StoredOrder, message: Mes
     status: order.status,
     body: inEveryLanguage((language) => previewOf(message.text) || notices.photo[language]),
     ...(message.from === 'customer'
-      ? { staffOf: order.workshopId, title: notices.about(`#${order.number} ${order.bike.label}`) }
+      ? { staffOf: order.workshopId, title: notices.about(jobName(order)) }
       : { userIds: [order.customerId], title: notices.from(order.workshop.name) }),
   });
 }

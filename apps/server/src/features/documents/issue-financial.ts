@@ -1,6 +1,7 @@
 import type { Payment } from '@bike-repair/core/contract/payments';
 import { photoIdIn } from '@bike-repair/core/contract/photos';
 import type { Quote } from '@bike-repair/core/contract/quotes';
+import { itemText } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
 import { vatIncludedIn } from '@bike-repair/core/rules/money';
 import type { StoredOrder } from '#features/orders/index.ts';
@@ -11,10 +12,7 @@ import { issue, nextNumber, termsOf } from './issue.ts';
 import { lineTexts } from './messages.ts';
 
 function linesOf({ items, deliveryIncludedOre }: Quote, language: Language): Line[] {
-  const work = items.map(({ text, translations, amountOre }) => ({
-    text: translations?.[language] ?? text,
-    amountOre,
-  }));
+  const work = items.map((item) => ({ text: itemText(item, language), amountOre: item.amountOre }));
   const transport = { text: lineTexts.transport[language], amountOre: deliveryIncludedOre };
   return deliveryIncludedOre > 0 ? [...work, transport] : work;
 }

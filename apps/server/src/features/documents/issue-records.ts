@@ -1,6 +1,6 @@
 import type { Leg, StatusEvent } from '@bike-repair/core/contract/orders';
 import { photoIdIn } from '@bike-repair/core/contract/photos';
-import { addressText } from '@bike-repair/core/format';
+import { addressText, workshopAddress } from '@bike-repair/core/format';
 import type { StoredOrder } from '#features/orders/index.ts';
 import type { Services } from '#platform/services.ts';
 import { handoverSteps, type Handover } from './content.ts';
@@ -82,7 +82,7 @@ export async function issueTransportRecord(
   const isPickup = leg.kind === 'pickup';
   const address = isPickup ? order.pickupAddress : order.returnAddress;
   const atCustomer = address ? addressText(address) : '';
-  const atWorkshop = `${workshop.name}, ${addressText({ ...workshop, line: workshop.address })}`;
+  const atWorkshop = `${workshop.name}, ${workshopAddress(workshop)}`;
   return issue(acting, order, {
     terms: await termsOf(acting, order),
     subjectId: leg.id,

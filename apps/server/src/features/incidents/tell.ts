@@ -1,3 +1,4 @@
+import { jobName } from '@bike-repair/core/format';
 import { inEveryLanguage, type Localized } from '@bike-repair/core/language';
 import { notify } from '#features/notifications/index.ts';
 import { refreshScreens, type StoredOrder } from '#features/orders/index.ts';
@@ -27,7 +28,7 @@ export async function tell(services: Services, order: StoredOrder, news: News): 
     await notify(services, { ...about, body, userIds: [order.customerId] });
   }
   if (news.team) {
-    const body = bodyOf(`#${order.number} ${order.bike.label}`, news.team);
+    const body = bodyOf(jobName(order), news.team);
     const userIds = news.driverId ? [news.driverId] : [];
     await notify(services, { ...about, body, userIds, staffOf: order.workshopId });
   }

@@ -1,5 +1,5 @@
 import { countries, type Country } from '@bike-repair/core/countries';
-import { fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { fromWorkshopTime, workshopDate } from '@bike-repair/core/rules/calendar';
 import dayjs from 'dayjs';
 import { query, sql } from '#platform/database/query.ts';
 import type { Job } from '#platform/jobs.ts';
@@ -12,7 +12,7 @@ const ordersAtOnce = 1000;
 
 /** All that hangs on an order goes with it, and the database queues the erasing of its files. */
 async function eraseOldOrders(services: Services, country: Country): Promise<void> {
-  const thisYear = Number.parseInt(toWorkshopTime(services.clock.now()).date, 10);
+  const thisYear = Number.parseInt(workshopDate(services.clock.now()), 10);
   const cutoff = fromWorkshopTime(`${thisYear - yearsKept[country]}-01-01`);
   const erased = await query(
     services.db,

@@ -1,3 +1,4 @@
+import { jobName } from '@bike-repair/core/format';
 import { inEveryLanguage } from '@bike-repair/core/language';
 import { waitTexts } from '@bike-repair/core/messages/waits';
 import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
@@ -35,7 +36,7 @@ async function remind(services: Services, overdue: Overdue): Promise<void> {
   if (first.length === 0) return;
 
   const forCustomer = waitsForCustomer(order.waitingFor);
-  const subject = forCustomer ? order.bike.label : `#${order.number} ${order.bike.label}`;
+  const subject = forCustomer ? order.bike.label : jobName(order);
   await notify(services, {
     orderId: order.id,
     status: order.status,

@@ -1,4 +1,4 @@
-import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { addDays, fromWorkshopTime, workshopDate } from '@bike-repair/core/rules/calendar';
 import { jsonList, sql, type Sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 
@@ -11,7 +11,7 @@ interface Day {
 
 /** A day by the workshop's wall clock: today, unless a date is given. */
 export function workshopDay({ clock }: Services, asked?: string): Day {
-  const today = toWorkshopTime(clock.now()).date;
+  const today = workshopDate(clock.now());
   const date = asked ?? today;
   const [from, until] = [fromWorkshopTime(date), fromWorkshopTime(addDays(date, 1))];
   return { date, from, until, isToday: date === today };

@@ -1,5 +1,5 @@
 import type { WorkshopSettings } from '@bike-repair/core/contract/workshop-settings';
-import { addressText } from '@bike-repair/core/format';
+import { workshopAddress } from '@bike-repair/core/format';
 import { skillNames } from '@bike-repair/core/messages/vocabulary';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -65,9 +65,7 @@ function Details({ settings }: { settings: WorkshopSettings }) {
       <Section title={t(messages.shop)}>
         <List>
           {row('contact', t(messages.contact), [settings.name, settings.phone])}
-          {row('address', t(messages.address), [
-            addressText({ ...settings, line: settings.address }),
-          ])}
+          {row('address', t(messages.address), [workshopAddress(settings)])}
           {row('position', t(messages.position), [lat.toFixed(4), lng.toFixed(4)], ', ')}
           {row(
             'skills',

@@ -1,5 +1,5 @@
 import type { WorkshopSettings } from '@bike-repair/core/contract/workshop-settings';
-import { addDays, toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { addDays, workshopDate } from '@bike-repair/core/rules/calendar';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { useLanguage } from '@/platform/language';
@@ -27,7 +27,7 @@ function stretchesOf(dates: readonly string[]) {
 export function ClosedDates({ settings }: { settings: WorkshopSettings }) {
   const { t, formats } = useLanguage();
   const manages = useRole() === 'manager';
-  const [today] = useState(() => toWorkshopTime(new Date()).date);
+  const [today] = useState(() => workshopDate(new Date()));
   const [chosen, setChosen] = useState<string[]>();
   const coming = settings.closedDates.filter((date) => date >= today);
   const choose = (

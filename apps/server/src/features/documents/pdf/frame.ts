@@ -1,4 +1,4 @@
-import { addressText } from '@bike-repair/core/format';
+import { workshopAddress } from '@bike-repair/core/format';
 import { documentNames, documentNumber } from '@bike-repair/core/messages/documents';
 import { countryNames } from '@bike-repair/core/messages/vocabulary';
 import type { Content, Letterhead } from '../content.ts';
@@ -20,7 +20,7 @@ function vatNumberOf({ say }: Sheet, { country, vatNumber }: Letterhead['seller'
 
 function drawLetterhead(sheet: Sheet, { seller }: Letterhead): void {
   const { pdf, say } = sheet;
-  const address = addressText({ ...seller, line: seller.address });
+  const address = workshopAddress(seller);
   const name = { text: onOneLine(seller.name), style: 'firm' } as const;
   const details = {
     style: 'muted',
