@@ -15,19 +15,19 @@ export const decimalText = v.pipe(
 );
 
 /** Kroner as someone who writes this language types them, as øre. */
-export const amountText = (language: Language) =>
+export const amountText = (language: Language, mostOre: number = limits.amountOre) =>
   v.pipe(
     v.string(),
     v.transform((typed) => parseAmount(typed, language)),
     v.check((ore) => ore !== 'ambiguous', say(fieldMessages.ambiguousAmount)),
     v.number(say(fieldMessages.amount)),
     v.minValue(1, say(fieldMessages.amount)),
-    v.maxValue(
-      limits.amountOre,
-      say(fieldMessages.atMost(formatsFor(language).money(limits.amountOre))),
-    ),
+    v.maxValue(mostOre, say(fieldMessages.atMost(formatsFor(language).money(mostOre)))),
   );
 
 /** A number as a field shows it for editing: in full, and with no thousands mark. */
 export const writeDecimal = (value: number | string, language: Language): string =>
   language === 'en' ? String(value) : String(value).replace('.', ',');
+
+export const writeAmount = (ore: number, language: Language): string =>
+  writeDecimal((ore / 100).toFixed(ore % 100 === 0 ? 0 : 2), language);

@@ -1,6 +1,6 @@
 import { refundPayment, type Payment } from '@bike-repair/core/contract/payments';
+import { amountText } from '@bike-repair/core/contract/typed-numbers';
 import { refundableOre } from '@bike-repair/core/rules/payments';
-import { typedAmount } from '@bike-repair/core/rules/typed-amount';
 import * as v from 'valibot';
 import { sendCommand } from '@/platform/api/use-command';
 import { useForm } from '@/platform/form';
@@ -22,7 +22,7 @@ export function RefundSheet({ payment, subject, onClose }: Props) {
   const leftOre = refundableOre(payment);
   const schema = v.object({
     ...refundPayment.body.entries,
-    amountOre: typedAmount(language, leftOre),
+    amountOre: amountText(language, leftOre),
   });
   const form = useForm(schema, { amountOre: '', reason: '' }, async (body) => {
     await sendCommand(refundPayment, { params: { id: payment.id }, body });

@@ -5,7 +5,7 @@ import {
   priceInput,
   type WrittenPrice,
 } from '@bike-repair/core/contract/price-list';
-import { amountText, writeDecimal } from '@bike-repair/core/contract/typed-numbers';
+import { amountText, writeAmount } from '@bike-repair/core/contract/typed-numbers';
 import { inEveryLanguage, languages } from '@bike-repair/core/language';
 import { completeNames } from '@bike-repair/core/rules/price-names';
 import { useState } from 'react';
@@ -28,8 +28,6 @@ interface Props {
   onClose: () => void;
 }
 
-const kroner = (ore: number) => (ore / 100).toFixed(ore % 100 === 0 ? 0 : 2);
-
 export function PriceSheet({ price, onClose }: Props) {
   const { t, language } = useLanguage();
   const [deleting, setDeleting] = useState(false);
@@ -37,7 +35,7 @@ export function PriceSheet({ price, onClose }: Props) {
     v.object({ ...priceInput.entries, amountOre: amountText(language) }),
     {
       names: inEveryLanguage((each) => price?.names[each] ?? ''),
-      amountOre: price ? writeDecimal(kroner(price.amountOre), language) : '',
+      amountOre: price ? writeAmount(price.amountOre, language) : '',
     },
     async (body) => {
       if (price) await sendCommand(changePrice, { params: { id: price.id }, body });

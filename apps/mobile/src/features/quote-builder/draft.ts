@@ -1,7 +1,7 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { Price } from '@bike-repair/core/contract/price-list';
 import { quoteItem, type Quote, type QuoteItem } from '@bike-repair/core/contract/quotes';
-import { writeDecimal } from '@bike-repair/core/contract/typed-numbers';
+import { writeAmount } from '@bike-repair/core/contract/typed-numbers';
 import { itemText } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
 import * as v from 'valibot';
@@ -33,13 +33,10 @@ export const savedDraft = (order: Order, replacesId = 'new') =>
 /** What this user last charged for delivery, which is most likely what they charge next. */
 export const lastDeliveryOre = userValue('last-delivery', v.number());
 
-export const typedAmount = (ore: number, language: Language): string =>
-  writeDecimal((ore / 100).toFixed(ore % 100 === 0 ? 0 : 2), language);
-
 const lineOf = (item: QuoteItem, key: number, language: Language): Line => ({
   key,
   text: itemText(item, language),
-  amount: typedAmount(item.amountOre, language),
+  amount: writeAmount(item.amountOre, language),
   translations: item.translations,
 });
 

@@ -1,12 +1,13 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import { sendQuote } from '@bike-repair/core/contract/quotes';
+import { writeAmount } from '@bike-repair/core/contract/typed-numbers';
 import { isOpen } from '@bike-repair/core/rules/order';
 import { sendCommand } from '@/platform/api/use-command';
 import { valuesHaveArrived } from '@/platform/form';
 import { useLanguage } from '@/platform/language';
 import { useUserValue } from '@/platform/user-storage';
 import { deliveryRule } from './delivery';
-import { firstDraft, lastDeliveryOre, savedDraft, typedAmount, type Draft } from './draft';
+import { firstDraft, lastDeliveryOre, savedDraft, type Draft } from './draft';
 import { isBlank, readAmount, readLine } from './read-draft';
 
 /** The quote that is being written: what was typed, what it comes to, and how to send it. */
@@ -26,7 +27,7 @@ export function useQuoteDraft(order: Order, replacesId: string | undefined) {
   const rule = deliveryRule(order, relation, draft.withDelivery);
   const quotedDelivery = (relation.replaces ?? relation.alternativeTo)?.deliveryIncludedOre ?? 0;
   const usualDelivery = quotedDelivery > 0 ? quotedDelivery : (lastDelivery ?? order.returnFeeOre);
-  const amount = draft.deliveryAmount ?? typedAmount(usualDelivery, language);
+  const amount = draft.deliveryAmount ?? writeAmount(usualDelivery, language);
   const { ore: deliveryIncludedOre = 0, error } = rule.included ? readAmount(amount, language) : {};
 
   const lines = draft.lines
