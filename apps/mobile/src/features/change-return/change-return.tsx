@@ -9,6 +9,7 @@ import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { AddressSheet } from '@/features/addresses';
+import { payPathOf } from '@/features/orders';
 import { sendCommand, useTask } from '@/platform/api/use-command';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
@@ -38,7 +39,7 @@ export function ChangeReturn({ order, onClose }: { order: Order; onClose: () => 
     const body = { returnMethod, returnAddressId: addressId, returnAddress };
     await sendCommand(chooseReturn, { params: { id }, body });
     onClose();
-    if (paysNext) router.push(`/orders/${id}/pay`);
+    if (paysNext) router.push(payPathOf(order));
   }
   const confirm = useTask(() => method && choose(method));
 

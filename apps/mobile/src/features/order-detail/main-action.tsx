@@ -2,6 +2,7 @@ import type { Order } from '@bike-repair/core/contract/orders';
 import { carriesDelivery, isOpen, pendingPayment } from '@bike-repair/core/rules/order';
 import { router, type Href } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
+import { payPathOf, quotePathOf } from '@/features/orders';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { Button, IconButton } from '@/ui/button';
@@ -17,24 +18,22 @@ export function MainAction({
   onChooseReturn: () => void;
 }) {
   const { t, formats } = useLanguage();
-  const { id, waitingFor, workshop } = order;
+  const { waitingFor, workshop } = order;
   const go = (href: Href) => () => router.push(href);
 
   function nextStep() {
     const pending = pendingPayment(order);
-    if (pending) {
-      const query = pending.quoteId ? `?quoteId=${pending.quoteId}` : '';
-      return { text: messages.followPayment, onPress: go(`/orders/${id}/pay${query}`) };
-    }
+    if (pending)
+      return { text: messages.followPayment, onPress: go(payPathOf(order, pending.quoteId)) };
     const open = order.quotes.filter(isOpen);
     const quote = open.find(carriesDelivery) ?? open[0];
-    if (quote) return { text: messages.seeQuote, onPress: go(`/orders/${id}/quotes/${quote.id}`) };
+    if (quote) return { text: messages.seeQuote, onPress: go(quotePathOf(quote)) };
     if (waitingFor === 'return_choice')
       return { text: messages.chooseReturn, onPress: onChooseReturn };
     if (waitingFor === 'return_fee') {
       return {
         text: messages.pay(formats.money(order.returnFeeOre)),
-        onPress: go(`/orders/${id}/pay`),
+        onPress: go(payPathOf(order)),
       };
     }
     if (order.status === 'rejected')

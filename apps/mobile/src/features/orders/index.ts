@@ -1,4 +1,4 @@
-export { orderPathFor } from './order-path';
+export { orderPathFor, payPathOf, quotePathOf } from './order-path';
 export { StatusBadge } from './status-badge';
 export { Timeline } from './timeline';
 export { useOrder } from './use-order';

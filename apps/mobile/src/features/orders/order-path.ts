@@ -5,3 +5,10 @@ export function orderPathFor(role: Role, orderId: string): string {
   if (role === 'driver') return '/run';
   return role === 'customer' ? `/orders/${orderId}` : `/jobs/${orderId}`;
 }
+
+export const quotePathOf = (quote: { orderId: string; id: string }) =>
+  `/orders/${quote.orderId}/quotes/${quote.id}`;
+
+/** Without a quote, it is the return fee that is paid. */
+export const payPathOf = (order: { id: string }, quoteId?: string | null) =>
+  `/orders/${order.id}/pay${quoteId ? `?quoteId=${quoteId}` : ''}`;

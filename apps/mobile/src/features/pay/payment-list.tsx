@@ -4,6 +4,7 @@ import { refundableOre } from '@bike-repair/core/rules/payments';
 import { router } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { payPathOf } from '@/features/orders';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
@@ -13,7 +14,7 @@ import { Column } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { payPathOf, quoteIn, subjectOf } from './purchase';
+import { quoteIn, subjectOf } from './purchase';
 import { paymentStateNames, recordMessages, refundTexts } from './record-messages';
 import { RefundSheet } from './refund-sheet';
 

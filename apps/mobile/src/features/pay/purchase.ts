@@ -13,9 +13,6 @@ export const quoteIn = (order: Order, quoteId: string | null | undefined) =>
 export const subjectOf = (quote: Quote | undefined) =>
   quote ? quoteName(quote) : messages.returnFee;
 
-export const payPathOf = (order: Order, quoteId: string | null | undefined) =>
-  `/orders/${order.id}/pay${quoteId ? `?quoteId=${quoteId}` : ''}`;
-
 /** What is being paid: a quote, or without one the return fee. */
 export function usePurchase(order: Order, quote: Quote | undefined) {
   const [declineAlternatives, setDeclineAlternatives] = useState(true);

@@ -12,13 +12,13 @@ import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { payPathOf } from '@/features/orders';
 import { errorText } from '@/platform/api/errors';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { sendCommand, useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { failureTexts, messages } from './messages';
 import { PayLayout } from './pay-layout';
-import { payPathOf } from './purchase';
 import { clientSecretOf, StripeNotice, type StripeProps } from './stripe-shared';
 
 const merchantIdentifier = Constants.expoConfig?.extra?.appleMerchantId as string | undefined;

@@ -1,10 +1,10 @@
 import type { Payment } from '@bike-repair/core/contract/payments';
 import { useState } from 'react';
+import { payPathOf } from '@/features/orders';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
 import { Pending } from '@/ui/states';
 import { PayLayout } from './pay-layout';
-import { payPathOf } from './purchase';
 import { clientSecretOf, StripeNotice, type StripeProps } from './stripe-shared';
 import { usePaymentElement } from './use-payment-element.web';
 

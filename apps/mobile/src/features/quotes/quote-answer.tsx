@@ -5,6 +5,7 @@ import { isAccepted, isOpen, pendingPayment } from '@bike-repair/core/rules/orde
 import { whyNotPayable } from '@bike-repair/core/rules/quotes';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { payPathOf } from '@/features/orders';
 import { sendCommand } from '@/platform/api/use-command';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
@@ -22,7 +23,7 @@ export function QuoteAnswer({ order, quote }: Props) {
   const { t, formats } = useLanguage();
   const offline = !useOnline();
   const [asking, setAsking] = useState(false);
-  const toPay = () => router.push(`/orders/${order.id}/pay?quoteId=${quote.id}`);
+  const toPay = () => router.push(payPathOf(order, quote.id));
 
   if (pendingPayment(order)?.quoteId === quote.id) {
     return <Button label={t(messages.seePayment)} onPress={toPay} />;

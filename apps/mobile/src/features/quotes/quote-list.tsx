@@ -3,6 +3,7 @@ import type { Quote } from '@bike-repair/core/contract/quotes';
 import { isOpen } from '@bike-repair/core/rules/order';
 import { openAlternativesTo } from '@bike-repair/core/rules/quotes';
 import { router } from 'expo-router';
+import { quotePathOf } from '@/features/orders';
 import { useLanguage } from '@/platform/language';
 import { Inline } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
@@ -11,8 +12,6 @@ import { space } from '@/ui/tokens';
 import { messages } from './messages';
 import { QuoteBadge } from './quote-badge';
 import { quoteName, summaryOf } from './wording';
-
-export const pathOf = ({ orderId, id }: Quote) => `/orders/${orderId}/quotes/${id}` as const;
 
 /** An order's quotes, the open ones first. Nothing where it has none. */
 export function QuoteList({ order }: { order: Order }) {
@@ -27,7 +26,7 @@ export function QuoteList({ order }: { order: Order }) {
             key={quote.id}
             order={order}
             quote={quote}
-            onPress={() => router.push(pathOf(quote))}
+            onPress={() => router.push(quotePathOf(quote))}
           />
         ))}
       </List>

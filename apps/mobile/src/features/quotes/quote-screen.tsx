@@ -5,7 +5,7 @@ import { isOpen } from '@bike-repair/core/rules/order';
 import { openAlternativesTo, whyNotPayable } from '@bike-repair/core/rules/quotes';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useOrder } from '@/features/orders';
+import { quotePathOf, useOrder } from '@/features/orders';
 import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { messages } from './messages';
 import { QuoteAnswer } from './quote-answer';
 import { QuoteBill } from './quote-bill';
-import { pathOf, QuoteRow } from './quote-list';
+import { QuoteRow } from './quote-list';
 import { WaysOut } from './ways-out';
 import { quoteName } from './wording';
 
@@ -81,7 +81,7 @@ function Withdrawn({ order, quote }: Props) {
           compact
           kind="quiet"
           label={t(messages.open(next.number))}
-          onPress={() => router.replace(pathOf(next))}
+          onPress={() => router.replace(quotePathOf(next))}
         />
       )}
     </Notice>
@@ -103,7 +103,7 @@ function Alternatives({ order, quote }: Props) {
             key={other.id}
             order={order}
             quote={other}
-            onPress={() => router.replace(pathOf(other))}
+            onPress={() => router.replace(quotePathOf(other))}
           />
         ))}
       </List>

@@ -6,6 +6,7 @@ import type { Problem } from '@bike-repair/core/problem';
 import { carriesDelivery, isOpen, type ReturnMethod } from '@bike-repair/core/rules/order';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { quotePathOf } from '@/features/orders';
 import { sendCommand, useTask } from '@/platform/api/use-command';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
@@ -16,7 +17,6 @@ import { Inline } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 import { messages } from './messages';
-import { pathOf } from './quote-list';
 
 /** Why an open quote cannot be paid, and what the customer can do about it. */
 export function WaysOut({ order, reason }: { order: Order; reason: Problem }) {
@@ -41,7 +41,7 @@ export function WaysOut({ order, reason }: { order: Order; reason: Problem }) {
           <Button
             {...small}
             label={t(messages.open(payFirst.number))}
-            onPress={() => router.replace(pathOf(payFirst))}
+            onPress={() => router.replace(quotePathOf(payFirst))}
           />
         )}
         {returnChoices.includes('self_collect') && (
