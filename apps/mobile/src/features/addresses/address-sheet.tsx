@@ -102,7 +102,7 @@ export function AddressSheet({
   }
 
   return (
-    <FormSheet title={title} form={form} submitLabel={t(common.save)} onClose={onClose}>
+    <FormSheet title={title} form={form} onClose={onClose}>
       <FormField
         form={form}
         name="line"

@@ -58,12 +58,7 @@ export function PriceSheet({ price, onClose }: Props) {
     );
   }
   return (
-    <FormSheet
-      title={t(price ? messages.change : messages.add)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(price ? messages.change : messages.add)} form={form} onClose={onClose}>
       <FormField form={form} name={`names.${language}`} label={t(nameLabels[language])} />
       <FormField
         form={form}

@@ -5,7 +5,6 @@ import { useLanguage } from '@/platform/language';
 import { updateUser } from '@/platform/session';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
-import { common } from '@/ui/messages';
 import { messages } from './messages';
 
 export function ContactSheet({ user, onClose }: { user: User; onClose: () => void }) {
@@ -19,12 +18,7 @@ export function ContactSheet({ user, onClose }: { user: User; onClose: () => voi
     },
   );
   return (
-    <FormSheet
-      title={t(messages.contact)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.contact)} form={form} onClose={onClose}>
       <FormField
         form={form}
         name="name"

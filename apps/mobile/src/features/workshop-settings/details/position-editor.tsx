@@ -13,7 +13,6 @@ import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Column, Inline } from '@/ui/layout';
-import { common } from '@/ui/messages';
 import { Text } from '@/ui/text';
 import { FieldNote } from '@/ui/text-field';
 import { saveAnd, type EditorProps } from '../use-settings';
@@ -43,12 +42,7 @@ export function PositionEditor({ settings, onClose }: EditorProps) {
   );
 
   return (
-    <FormSheet
-      title={t(messages.position)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.position)} form={form} onClose={onClose}>
       <Text color="muted">{t(messages.positionHint)}</Text>
       <MapView
         label={t(messages.position)}

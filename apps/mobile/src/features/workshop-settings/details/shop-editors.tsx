@@ -9,7 +9,6 @@ import { Chip } from '@/ui/choice';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Inline } from '@/ui/layout';
-import { common } from '@/ui/messages';
 import { saveAnd, type EditorProps } from '../use-settings';
 import { messages } from './messages';
 
@@ -19,12 +18,7 @@ export function ContactEditor({ settings: { name, phone }, onClose }: EditorProp
   const { t } = useLanguage();
   const form = useForm(v.pick(fields, ['name', 'phone']), { name, phone }, saveAnd(onClose));
   return (
-    <FormSheet
-      title={t(messages.contact)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.contact)} form={form} onClose={onClose}>
       <FormField form={form} name="name" label={t(messages.name)} />
       <FormField form={form} name="phone" label={t(messages.phone)} inputMode="tel" />
     </FormSheet>
@@ -36,12 +30,7 @@ export function AddressEditor({ settings: { address, postalCode }, onClose }: Ed
   const schema = v.pick(fields, ['address', 'postalCode']);
   const form = useForm(schema, { address, postalCode }, saveAnd(onClose));
   return (
-    <FormSheet
-      title={t(messages.address)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.address)} form={form} onClose={onClose}>
       <FormField
         form={form}
         name="address"
@@ -61,12 +50,7 @@ export function SkillsEditor({ settings, onClose }: EditorProps) {
     name: 'skills',
   }).field;
   return (
-    <FormSheet
-      title={t(messages.skills)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.skills)} form={form} onClose={onClose}>
       <Inline wrap>
         {skills.map((skill) => (
           <Chip

@@ -31,12 +31,7 @@ export function PickupsEditor({ settings, onClose }: EditorProps) {
   };
   const form = useForm(pickups, written, saveAnd(onClose));
   return (
-    <FormSheet
-      title={t(messages.pickups)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.pickups)} form={form} onClose={onClose}>
       <FormField
         form={form}
         name="pickupRadiusKm"
@@ -74,12 +69,7 @@ export function InsuranceEditor({ settings, onClose }: EditorProps) {
     );
   }
   return (
-    <FormSheet
-      title={t(messages.insurance)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.insurance)} form={form} onClose={onClose}>
       <Text color="muted">{t(messages.insuranceHint)}</Text>
       <FormField form={form} name="insurance.insurer" label={t(messages.insurer)} />
       <FormField
@@ -119,7 +109,7 @@ export function VatEditor({ settings, onClose }: EditorProps) {
   };
   const form = useForm(vat, written, saveAnd(onClose));
   return (
-    <FormSheet title={t(messages.vat)} form={form} submitLabel={t(common.save)} onClose={onClose}>
+    <FormSheet title={t(messages.vat)} form={form} onClose={onClose}>
       <FormField
         form={form}
         name="vatNumber"

@@ -12,7 +12,7 @@ import { Chip } from '@/ui/choice';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Column, Inline } from '@/ui/layout';
-import { common, weekdayNames } from '@/ui/messages';
+import { weekdayNames } from '@/ui/messages';
 import { Text } from '@/ui/text';
 import { FieldNote } from '@/ui/text-field';
 import { Toggle } from '@/ui/toggle';
@@ -64,7 +64,7 @@ export function DayEditor({
 
   const names = weekdayNames.map(t);
   return (
-    <FormSheet title={names[day] ?? ''} form={form} submitLabel={t(common.save)} onClose={onClose}>
+    <FormSheet title={names[day] ?? ''} form={form} onClose={onClose}>
       <Toggle
         label={t(messages.open)}
         value={rows.length > 0}

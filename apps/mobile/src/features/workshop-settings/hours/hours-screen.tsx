@@ -12,7 +12,7 @@ import { FormSheet } from '@/ui/form-sheet';
 import { Icon } from '@/ui/icon';
 import { Inline, Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
-import { common, weekdayNames } from '@/ui/messages';
+import { weekdayNames } from '@/ui/messages';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -96,12 +96,7 @@ function TextEditor({ settings: { openingHours }, onClose }: EditorProps) {
   const schema = v.object({ openingHours: settingFields.openingHours });
   const form = useForm(schema, { openingHours }, saveAnd(onClose));
   return (
-    <FormSheet
-      title={t(messages.asText)}
-      form={form}
-      submitLabel={t(common.save)}
-      onClose={onClose}
-    >
+    <FormSheet title={t(messages.asText)} form={form} onClose={onClose}>
       <FormField
         multiline
         form={form}
