@@ -106,7 +106,7 @@ export function AddressSheet({
       <FormField
         form={form}
         name="line"
-        label={t(messages.line)}
+        label={t(common.street)}
         hint={t(pin ? messages.roadsideHint : messages.lineHint)}
         autoComplete="street-address"
         autoCorrect={false}
@@ -122,7 +122,7 @@ export function AddressSheet({
       <FormField
         form={form}
         name="postalCode"
-        label={t(messages.postalCode)}
+        label={t(common.postalCode)}
         hint={postcode.data?.place}
         error={errors.postalCode?.message ?? postcode.refusal}
         inputMode="numeric"
@@ -131,7 +131,7 @@ export function AddressSheet({
       <Choice
         chips
         hideLabel
-        label={t(messages.country)}
+        label={t(common.country)}
         options={countries.map((value) => ({ value, label: t(countryNames[value]) }))}
         value={country}
         onChange={(value) => fill({ country: value, postalCode })}

@@ -20,7 +20,6 @@ export const messages = {
     da: `${line} fjernes fra din liste. Ordrer, der bruger den, beholder den.`,
     de: `${line} wird aus deiner Liste entfernt. Bestehende Aufträge behalten die Adresse.`,
   }),
-  line: { en: 'Street and number', da: 'Vej og husnummer', de: 'Straße und Hausnummer' },
   lineHint: {
     en: 'With floor and door, if any.',
     da: 'Husk eventuelt etage og dør.',
@@ -31,8 +30,6 @@ export const messages = {
     da: 'Står du i vejkanten? Skriv vejen eller noget, chaufføren kan se.',
     de: 'Unterwegs liegen geblieben? Nenne die Straße oder etwas gut Sichtbares.',
   },
-  postalCode: { en: 'Postal code', da: 'Postnummer', de: 'Postleitzahl' },
-  country: { en: 'Country', da: 'Land', de: 'Land' },
   accessNotes: {
     en: 'Notes for the driver',
     da: 'Besked til chaufføren',
@@ -64,7 +61,6 @@ export const messages = {
     da: 'Præcist sted (valgfrit)',
     de: 'Genauer Ort (optional)',
   },
-  useMyPosition: { en: 'Use my location', da: 'Brug min placering', de: 'Meinen Standort nutzen' },
   placePin: { en: 'Place a pin', da: 'Sæt en nål', de: 'Auf Karte markieren' },
   removePin: { en: 'Remove pin', da: 'Fjern nålen', de: 'Markierung entfernen' },
   pin: { en: 'Your pin', da: 'Din nål', de: 'Deine Markierung' },

@@ -8,6 +8,7 @@ import { MapView, useCurrentPosition } from '@/features/map';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { Text } from '@/ui/text';
 import { FieldNote } from '@/ui/text-field';
 import { messages } from './messages';
@@ -65,7 +66,7 @@ export function PinField({ pin, centre, pickupBy, open, error, onChange }: Props
           compact
           kind="secondary"
           icon={LocateFixed}
-          label={t(messages.useMyPosition)}
+          label={t(common.useMyLocation)}
           busy={device.busy}
           onPress={device.find}
         />

@@ -31,6 +31,5 @@ export const messages = {
     da: 'Kunden får den som PDF. Den kan ikke ændres bagefter.',
     de: 'Der Kunde erhält ihn als PDF. Er lässt sich danach nicht mehr ändern.',
   },
-  photos: { en: 'Photos', da: 'Billeder', de: 'Fotos' },
   sendReport: { en: 'Send report', da: 'Send rapport', de: 'Bericht senden' },
 } satisfies Messages;

@@ -48,7 +48,7 @@ export function ReportSheet({ orderId, onClose }: { orderId: string; onClose: ()
         name="photoIds"
         render={({ field, fieldState }) => (
           <PhotoField
-            label={t(common.optional(t(messages.photos)))}
+            label={t(common.optional(t(common.photos)))}
             value={field.value ?? []}
             onChange={field.onChange}
             max={limits.photosPerReport}

@@ -45,7 +45,6 @@ export const messages = {
   overdue: { en: 'Overdue', da: 'Forsinket', de: 'Überfällig' },
   map: { en: 'Map', da: 'Kort', de: 'Karte' },
   call: { en: 'Call', da: 'Ring', de: 'Anrufen' },
-  callWorkshop: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
   goNext: { en: 'Make next', da: 'Tag som næste', de: 'Vorziehen' },
   setOut: { en: 'Set out', da: 'Kør af sted', de: 'Losfahren' },
   load: (count: number) => ({

@@ -51,7 +51,7 @@ export function QueueTroubles({ workshopPhone }: { workshopPhone: string | undef
           compact
           kind="quiet"
           icon={Phone}
-          label={t(messages.callWorkshop)}
+          label={t(common.callWorkshop)}
           onPress={() => dial(workshopPhone)}
         />
       )}

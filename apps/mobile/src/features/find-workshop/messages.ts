@@ -3,9 +3,6 @@ import type { Messages } from '@bike-repair/core/language';
 
 export const messages = {
   findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt finden' },
-  postalCode: { en: 'Postal code', da: 'Postnummer', de: 'Postleitzahl' },
-  country: { en: 'Country', da: 'Land', de: 'Land' },
-  useMyLocation: { en: 'Use my location', da: 'Brug min placering', de: 'Meinen Standort nutzen' },
   nearYou: { en: 'Nearest to you', da: 'Tættest på dig', de: 'In deiner Nähe' },
   near: (place: string) => ({
     en: `Nearest to ${place}`,
@@ -45,12 +42,6 @@ export const messages = {
   workshop: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
   book: { en: 'Book a repair', da: 'Bestil reparation', de: 'Reparatur buchen' },
   share: { en: 'Share', da: 'Del', de: 'Teilen' },
-  linkCopied: {
-    en: 'The link is copied.',
-    da: 'Linket er kopieret.',
-    de: 'Der Link wurde kopiert.',
-  },
-  call: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
   openingHours: { en: 'Opening hours', da: 'Åbningstider', de: 'Öffnungszeiten' },
   closed: { en: 'Closed', da: 'Lukket', de: 'Geschlossen' },
   allDay: { en: 'All day', da: 'Hele døgnet', de: 'Durchgehend' },

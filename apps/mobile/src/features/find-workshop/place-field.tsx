@@ -7,6 +7,7 @@ import { useLanguage } from '@/platform/language';
 import { Button, IconButton } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Column, Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { Sheet } from '@/ui/sheet';
 import { FieldNote, TextField } from '@/ui/text-field';
 import { messages } from './messages';
@@ -28,15 +29,15 @@ export function PlaceField({ place }: { place: SearchPlace }) {
             kind="quiet"
             icon={ChevronDown}
             label={country.toUpperCase()}
-            fullLabel={`${t(messages.country)}: ${t(countryNames[country])} (${country.toUpperCase()})`}
+            fullLabel={`${t(common.country)}: ${t(countryNames[country])} (${country.toUpperCase()})`}
             onPress={() => setSwitching(true)}
           />
         </Column>
         <Column grow>
           <TextField
             hideLabel
-            label={t(messages.postalCode)}
-            placeholder={t(messages.postalCode)}
+            label={t(common.postalCode)}
+            placeholder={t(common.postalCode)}
             aria-invalid={Boolean(postcode.refusal)}
             inputMode="numeric"
             autoComplete="postal-code"
@@ -46,14 +47,14 @@ export function PlaceField({ place }: { place: SearchPlace }) {
             onSubmitEditing={place.finishTyping}
           />
         </Column>
-        <IconButton icon={LocateFixed} label={t(messages.useMyLocation)} onPress={place.locate} />
+        <IconButton icon={LocateFixed} label={t(common.useMyLocation)} onPress={place.locate} />
       </Inline>
       <FieldNote error={postcode.refusal} hint={origin && t(near)} />
       {switching && (
-        <Sheet title={t(messages.country)} onClose={() => setSwitching(false)}>
+        <Sheet title={t(common.country)} onClose={() => setSwitching(false)}>
           <Choice
             hideLabel
-            label={t(messages.country)}
+            label={t(common.country)}
             options={countries.map((value) => ({ value, label: t(countryNames[value]) }))}
             value={country}
             onChange={(chosen) => {

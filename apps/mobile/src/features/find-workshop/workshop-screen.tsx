@@ -18,6 +18,7 @@ import { Badge } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
+import { common } from '@/ui/messages';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Pending } from '@/ui/states';
@@ -61,7 +62,7 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
       }
     >
       <Column>
-        {copied && <Notice tone="good" text={t(messages.linkCopied)} />}
+        {copied && <Notice tone="good" text={t(common.linkCopied)} />}
         <ErrorNotice error={share.error} />
         {!workshop.bookable && <Notice tone="attention" text={t(orderProblems.notBookable.text)} />}
         <OpeningBadge opening={workshop} />
@@ -78,7 +79,7 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
             role="button"
             icon={Phone}
             title={phone}
-            subtitle={t(messages.call)}
+            subtitle={t(common.callWorkshop)}
             onPress={() => dial(phone)}
           />
         </List>

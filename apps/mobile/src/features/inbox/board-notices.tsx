@@ -1,4 +1,4 @@
-import { TransportAlerts } from '@/features/tracking';
+import { TransportAlerts } from '@/features/incidents';
 import { SetupNotice } from '@/features/workshop-settings';
 
 /** What needs attention and is no job. */

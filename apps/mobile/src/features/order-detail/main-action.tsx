@@ -7,6 +7,7 @@ import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { messages } from './messages';
 
 /** What the order waits for from the customer. The workshop's phone is always one tap away. */
@@ -43,7 +44,7 @@ export function MainAction({
   }
 
   const step = nextStep();
-  const call = { icon: Phone, label: t(messages.call), onPress: () => dial(workshop.phone) };
+  const call = { icon: Phone, label: t(common.callWorkshop), onPress: () => dial(workshop.phone) };
   if (!step) return <Button kind="secondary" {...call} />;
   return (
     <Inline>

@@ -7,7 +7,6 @@ export const messages = {
     da: `Ordre #${number}`,
     de: `Auftrag #${number}`,
   }),
-  call: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
   seeQuote: { en: 'See the quote', da: 'Se tilbuddet', de: 'Angebot ansehen' },
   chooseReturn: { en: 'Choose return', da: 'Vælg returnering', de: 'Rückgabe wählen' },
   changeReturn: { en: 'Change return', da: 'Skift returnering', de: 'Rückgabe ändern' },

@@ -46,7 +46,6 @@ export const recordMessages = {
     de: 'Das Geld geht auf demselben Weg zurück, und es wird eine Gutschrift ausgestellt. Das lässt sich nicht rückgängig machen.',
   },
   amount: { en: 'Amount', da: 'Beløb', de: 'Betrag' },
-  kroner: { en: 'kr', da: 'kr.', de: 'DKK' },
   left: (amount: string) => ({
     en: `Up to ${amount} can be refunded.`,
     da: `Op til ${amount} kan refunderes.`,

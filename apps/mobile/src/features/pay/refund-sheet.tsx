@@ -40,7 +40,7 @@ export function RefundSheet({ payment, subject, onClose }: Props) {
         form={form}
         name="amountOre"
         label={t(recordMessages.amount)}
-        unit={t(recordMessages.kroner)}
+        unit={t(common.kroner)}
         hint={t(recordMessages.left(formats.money(leftOre)))}
         inputMode="decimal"
       />

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useLanguage } from '@/platform/language';
 import { IconButton } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { FieldNote, TextField } from '@/ui/text-field';
 import type { Line } from './draft';
 import { messages } from './messages';
@@ -39,7 +40,7 @@ export function LineFields({ line, number, showErrors, onChange, onRemove }: Pro
               hideLabel
               label={t(messages.lineAmount(number))}
               placeholder={t(messages.price)}
-              unit={t(messages.currency)}
+              unit={t(common.kroner)}
               inputMode="decimal"
               aria-invalid={Boolean(errors?.amount)}
               value={line.amount}

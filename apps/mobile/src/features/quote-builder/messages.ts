@@ -53,7 +53,6 @@ export const messages = {
   }),
   workOrPart: { en: 'Work or part', da: 'Arbejde eller del', de: 'Arbeit oder Teil' },
   price: { en: 'Price', da: 'Pris', de: 'Preis' },
-  currency: { en: 'kr', da: 'kr.', de: 'DKK' },
   includeDelivery: { en: 'Include delivery', da: 'Medtag levering', de: 'Lieferung berechnen' },
   deliveryPrice: { en: 'Price of delivery', da: 'Pris for levering', de: 'Preis der Lieferung' },
   relation: { en: 'Send it as', da: 'Send det som', de: 'Senden als' },
@@ -73,7 +72,6 @@ export const messages = {
     da: `Kunden vælger mellem dette og det til ${total}`,
     de: `Zur Wahl stehen dieses und das über ${total}.`,
   }),
-  photos: { en: 'Photos', da: 'Billeder', de: 'Fotos' },
   send: { en: 'Send quote', da: 'Send tilbud', de: 'Angebot senden' },
   needsALine: {
     en: 'Add at least one line.',

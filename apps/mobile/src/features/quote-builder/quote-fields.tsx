@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Column } from '@/ui/layout';
 import { Section } from '@/ui/list';
+import { common } from '@/ui/messages';
 import { FieldNote, TextField } from '@/ui/text-field';
 import { Toggle } from '@/ui/toggle';
 import { withBlankLine } from './draft';
@@ -64,7 +65,7 @@ export function QuoteFields({ order, quote, showErrors }: Props) {
         {delivery.included && (
           <TextField
             label={t(messages.deliveryPrice)}
-            unit={t(messages.currency)}
+            unit={t(common.kroner)}
             inputMode="decimal"
             value={delivery.amount}
             error={showErrors ? delivery.error : undefined}
@@ -73,7 +74,7 @@ export function QuoteFields({ order, quote, showErrors }: Props) {
         )}
       </Column>
       <PhotoField
-        label={t(messages.photos)}
+        label={t(common.photos)}
         max={limits.photosPerQuote}
         value={quote.draft.photoIds}
         onChange={(photoIds) => change({ photoIds })}

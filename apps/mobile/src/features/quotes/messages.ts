@@ -35,7 +35,6 @@ export const messages = {
     da: 'Prisen er fast og inkl. moms. Yderligere arbejde kræver et nyt tilbud.',
     de: 'Festpreis inkl. MwSt. Für weitere Arbeiten braucht es ein neues Angebot.',
   },
-  photos: { en: 'Photos', da: 'Billeder', de: 'Fotos' },
   alternatives: { en: 'Alternatives', da: 'Alternativer', de: 'Alternativen' },
   chooseOne: {
     en: 'You can accept this quote or an alternative, but only one.',
@@ -97,5 +96,4 @@ export const messages = {
     da: 'Vælg levering igen',
     de: 'Wieder Lieferung wählen',
   },
-  call: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
 } satisfies Messages;

@@ -11,6 +11,7 @@ import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { List, Section } from '@/ui/list';
+import { common } from '@/ui/messages';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Pending } from '@/ui/states';
@@ -57,7 +58,7 @@ export function QuoteScreen() {
       {quote.state === 'withdrawn' && <Withdrawn order={order} quote={quote} />}
       <QuoteBill order={order} quote={quote} />
       {quote.photos.length > 0 && (
-        <Section title={t(messages.photos)}>
+        <Section title={t(common.photos)}>
           <PhotoRow urls={quote.photos} />
         </Section>
       )}

@@ -14,6 +14,7 @@ import { dial } from '@/platform/phone';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 import { messages } from './messages';
@@ -62,7 +63,7 @@ export function WaysOut({ order, reason }: { order: Order; reason: Problem }) {
           />
         )}
         {!payFirst && (
-          <Button {...small} label={t(messages.call)} onPress={() => dial(workshop.phone)} />
+          <Button {...small} label={t(common.callWorkshop)} onPress={() => dial(workshop.phone)} />
         )}
       </Inline>
       <ErrorNotice error={deliver.error} />

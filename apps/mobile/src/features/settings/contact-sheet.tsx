@@ -5,6 +5,7 @@ import { useLanguage } from '@/platform/language';
 import { updateUser } from '@/platform/session';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
+import { common } from '@/ui/messages';
 import { messages } from './messages';
 
 export function ContactSheet({ user, onClose }: { user: User; onClose: () => void }) {
@@ -22,14 +23,14 @@ export function ContactSheet({ user, onClose }: { user: User; onClose: () => voi
       <FormField
         form={form}
         name="name"
-        label={t(messages.name)}
+        label={t(common.name)}
         autoComplete="name"
         autoCapitalize="words"
       />
       <FormField
         form={form}
         name="phone"
-        label={t(messages.phone)}
+        label={t(common.phone)}
         hint={user.role === 'customer' ? t(messages.phoneHint) : undefined}
         inputMode="tel"
         autoComplete="tel"

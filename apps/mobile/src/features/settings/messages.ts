@@ -8,8 +8,6 @@ export const messages = {
     da: 'Rediger kontaktoplysninger',
     de: 'Kontaktdaten bearbeiten',
   },
-  name: { en: 'Name', da: 'Navn', de: 'Name' },
-  phone: { en: 'Phone', da: 'Telefon', de: 'Telefon' },
   phoneHint: {
     en: 'So that the workshop can call. Orders already placed keep the old details.',
     da: 'Så værkstedet kan ringe til dig. Afgivne ordrer beholder de gamle oplysninger.',

@@ -5,6 +5,7 @@ import { useForm } from '@/platform/form';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
+import { common } from '@/ui/messages';
 import { deviceId } from './enter';
 import { messages } from './messages';
 import { Step } from './step';
@@ -32,7 +33,7 @@ export function EmailStep({ email, sessionEnded, onSent }: Props) {
       <FormField
         form={form}
         name="email"
-        label={t(messages.email)}
+        label={t(common.email)}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

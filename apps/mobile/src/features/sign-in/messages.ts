@@ -18,7 +18,6 @@ export const messages = {
     da: `For din sikkerhed logger du ind igen efter ${limits.sessionHours} timer. Dine kladder er gemt.`,
     de: `Zu deiner Sicherheit meldest du dich alle ${limits.sessionHours} Stunden neu an. Deine Entwürfe bleiben erhalten.`,
   },
-  email: { en: 'E-mail address', da: 'E-mailadresse', de: 'E-Mail-Adresse' },
   sendCode: { en: 'Send code', da: 'Send kode', de: 'Code senden' },
   checkMail: { en: 'Check your e-mail', da: 'Tjek din e-mail', de: 'Sieh in dein Postfach' },
   sentTo: (email: string) => ({

@@ -5,6 +5,7 @@ import { useForm } from '@/platform/form';
 import { useLanguage } from '@/platform/language';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
+import { common } from '@/ui/messages';
 import { messages } from './messages';
 import { RoleChoice } from './role-choice';
 
@@ -24,7 +25,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
       <FormField
         form={form}
         name="email"
-        label={t(messages.email)}
+        label={t(common.email)}
         hint={t(messages.inviteHint)}
         inputMode="email"
         autoCapitalize="none"

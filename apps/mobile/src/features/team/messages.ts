@@ -24,7 +24,6 @@ export const messages = {
   you: (name: string) => ({ en: `${name} (you)`, da: `${name} (dig)`, de: `${name} (du)` }),
   role: { en: 'Role', da: 'Rolle', de: 'Rolle' },
   invite: { en: 'Invite someone', da: 'Inviter en kollega', de: 'Jemanden einladen' },
-  email: { en: 'E-mail address', da: 'E-mailadresse', de: 'E-Mail-Adresse' },
   inviteHint: {
     en: 'They join the team once they accept.',
     da: 'Personen kommer med på holdet efter at have sagt ja.',

@@ -1,3 +1,1 @@
-export { ReportDamage } from './report-damage';
-export { TransportAlerts } from './transport-alerts';
 export { Whereabouts } from './whereabouts';

@@ -53,7 +53,6 @@ export const messages = {
     de: 'Für Website, E-Mails und Schaufenster.',
   },
   shareLink: { en: 'Share the link', da: 'Del linket', de: 'Link teilen' },
-  copied: { en: 'The link is copied.', da: 'Linket er kopieret.', de: 'Der Link ist kopiert.' },
   viewPage: { en: 'See the page', da: 'Se siden', de: 'Seite ansehen' },
   disabled: {
     en: 'The operator has disabled this workshop. It takes no new bookings, but you can finish the jobs you have.',

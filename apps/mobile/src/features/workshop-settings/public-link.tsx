@@ -8,6 +8,7 @@ import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Column, Inline, Panel } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -51,7 +52,7 @@ export function PublicLink({ settings: { id, publicLink } }: { settings: Worksho
           onPress={() => router.push(`/workshops/${id}`)}
         />
       </Inline>
-      {copied && <Notice tone="good" text={t(messages.copied)} />}
+      {copied && <Notice tone="good" text={t(common.linkCopied)} />}
       <ErrorNotice error={share.error} />
     </Panel>
   );

@@ -3,11 +3,7 @@ import type { Messages } from '@bike-repair/core/language';
 export const messages = {
   shop: { en: 'The shop', da: 'Butikken', de: 'Der Laden' },
   contact: { en: 'Name and phone', da: 'Navn og telefon', de: 'Name und Telefon' },
-  name: { en: 'Name', da: 'Navn', de: 'Name' },
-  phone: { en: 'Phone', da: 'Telefon', de: 'Telefon' },
   address: { en: 'Address', da: 'Adresse', de: 'Adresse' },
-  street: { en: 'Street and number', da: 'Vej og husnummer', de: 'Straße und Hausnummer' },
-  postalCode: { en: 'Postal code', da: 'Postnummer', de: 'Postleitzahl' },
   addressHint: {
     en: 'A new address moves your pin. Check it on the map afterwards.',
     da: 'En ny adresse flytter jeres nål. Tjek den på kortet bagefter.',

@@ -9,6 +9,7 @@ import { Chip } from '@/ui/choice';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Inline } from '@/ui/layout';
+import { common } from '@/ui/messages';
 import { saveAnd, type EditorProps } from '../use-settings';
 import { messages } from './messages';
 
@@ -19,8 +20,8 @@ export function ContactEditor({ settings: { name, phone }, onClose }: EditorProp
   const form = useForm(v.pick(fields, ['name', 'phone']), { name, phone }, saveAnd(onClose));
   return (
     <FormSheet title={t(messages.contact)} form={form} onClose={onClose}>
-      <FormField form={form} name="name" label={t(messages.name)} />
-      <FormField form={form} name="phone" label={t(messages.phone)} inputMode="tel" />
+      <FormField form={form} name="name" label={t(common.name)} />
+      <FormField form={form} name="phone" label={t(common.phone)} inputMode="tel" />
     </FormSheet>
   );
 }
@@ -34,10 +35,10 @@ export function AddressEditor({ settings: { address, postalCode }, onClose }: Ed
       <FormField
         form={form}
         name="address"
-        label={t(messages.street)}
+        label={t(common.street)}
         hint={t(messages.addressHint)}
       />
-      <FormField form={form} name="postalCode" label={t(messages.postalCode)} inputMode="numeric" />
+      <FormField form={form} name="postalCode" label={t(common.postalCode)} inputMode="numeric" />
     </FormSheet>
   );
 }

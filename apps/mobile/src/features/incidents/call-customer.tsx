@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { Row } from '@/ui/list';
-import { messages } from './messages';
+import { callCustomer } from './messages';
 
 export function CallCustomer({ contact: { name, phone } }: Pick<Order, 'contact'>) {
   const { t } = useLanguage();
@@ -12,7 +12,7 @@ export function CallCustomer({ contact: { name, phone } }: Pick<Order, 'contact'
     <Row
       role="button"
       icon={Phone}
-      title={t(messages.callCustomer)}
+      title={t(callCustomer)}
       subtitle={[name, phone].filter(Boolean).join(' · ')}
       onPress={() => dial(phone)}
     />

@@ -1,0 +1,2 @@
+export { ReportDamage } from './report-damage';
+export { TransportAlerts } from './transport-alerts';
