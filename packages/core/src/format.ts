@@ -8,7 +8,21 @@ export interface TimeSpan {
 }
 
 const locales: Localized = { da: 'da-DK', en: 'en-GB', de: 'de-DE' };
+const beforeTime: Localized = { da: ' kl.\u00a0', en: ', ', de: ', ' };
 const currencySuffix: Localized = { da: 'kr.', en: 'kr', de: 'DKK' };
+
+const nearDays: Partial<Record<number, Localized>> = {
+  [-1]: { da: 'i går', en: 'yesterday', de: 'gestern' },
+  0: { da: 'i dag', en: 'today', de: 'heute' },
+  1: { da: 'i morgen', en: 'tomorrow', de: 'morgen' },
+};
+const numericDate = new Intl.DateTimeFormat('en-GB', { timeZone: workshopTimeZone });
+
+/** Counts the workshop's calendar days, which are not all 24 hours long. */
+export function dayNumber(at: Time): number {
+  const [day, month, year] = numericDate.format(new Date(at)).split('/');
+  return Date.UTC(Number(year), Number(month) - 1, Number(day)) / 86_400_000;
+}
 
 function createFormats(language: Language) {
   const numbers = (options: Intl.NumberFormatOptions) => {
@@ -27,7 +41,12 @@ function createFormats(language: Language) {
   const hundredths = numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const date = times({ day: 'numeric', month: 'long', year: 'numeric' });
   const dayOfMonth = times({ day: 'numeric', month: 'long' });
-  const day = times({ weekday: 'short', day: 'numeric', month: 'short' });
+  const weekday = times({ weekday: 'short', day: 'numeric', month: 'short' });
+  /** With `today`, the days next to it go by their names. */
+  function day(at: Time, today?: Date) {
+    const name = today && nearDays[dayNumber(at) - dayNumber(today)];
+    return name ? name[language] : weekday(at);
+  }
   const time = times({ hour: '2-digit', minute: '2-digit' });
   const hours = ({ start, end }: TimeSpan) => `${time(start)}–${time(end)}`;
   const kroner = (amount: string) => `${amount}\u00a0${currencySuffix[language]}`;
@@ -49,9 +68,10 @@ function createFormats(language: Language) {
     percent: numbers({ style: 'percent' }),
     day,
     time,
-    dayAndTime: (at: Time) => `${day(at)}, ${time(at)}`,
+    dayAndTime: (at: Time, today?: Date) => day(at, today) + beforeTime[language] + time(at),
     hours,
-    window: (span: TimeSpan) => `${day(span.start)}, ${hours(span)}`,
+    window: (span: TimeSpan, today?: Date) =>
+      day(span.start, today) + beforeTime[language] + hours(span),
   };
 }
 

@@ -56,7 +56,7 @@ export function Emblem({
   return (
     <View style={[ring, { width: size * 0.88, height: size * 1.08, padding: size / 20 }]}>
       <View style={enamel}>
-        <Icon glyph={icon} color={tone} size={size * 0.46} />
+        <Icon glyph={icon} color={tone} size={size * 0.5} />
       </View>
     </View>
   );

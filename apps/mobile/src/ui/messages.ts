@@ -1,8 +1,9 @@
 import type { Localized, Messages } from '@bike-repair/core/language';
+import { appName } from '@bike-repair/core/messages/vocabulary';
 
 /** Words that many screens share. */
 export const common = {
-  appName: { en: 'Bicycle Repair', da: 'Cykelreparation', de: 'Fahrradreparatur' },
+  appName,
   back: { en: 'Back', da: 'Tilbage', de: 'Zurück' },
   close: { en: 'Close', da: 'Luk', de: 'Schließen' },
   cancel: { en: 'Cancel', da: 'Annuller', de: 'Abbrechen' },

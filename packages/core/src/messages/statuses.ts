@@ -11,7 +11,7 @@ export const statusNames: Record<Status, Localized> = {
   in_repair: { en: 'In repair', da: 'Under reparation', de: 'In Reparatur' },
   awaiting_return_choice: {
     en: 'Awaiting return choice',
-    da: 'Afventer returvalg',
+    da: 'Afventer leveringsmåde',
     de: 'Rückgabe offen',
   },
   ready: { en: 'Ready', da: 'Klar', de: 'Fertig' },

@@ -22,9 +22,9 @@ export const stepTitles: Record<Step, Localized> = {
     de: 'Auf Selbstanlieferung geändert',
   },
   'fail-attempt': {
-    en: 'The driver came in vain',
+    en: 'Handover not possible',
     da: 'Chaufføren kørte forgæves',
-    de: 'Anfahrt war vergeblich',
+    de: 'Übergabe nicht möglich',
   },
   'pick-up': { en: 'Bicycle picked up', da: 'Cyklen er hentet', de: 'Fahrrad abgeholt' },
   receive: {
@@ -48,7 +48,7 @@ export const stepTitles: Record<Step, Localized> = {
   },
   'start-repair': { en: 'Repair started', da: 'Reparationen er i gang', de: 'Reparatur begonnen' },
   'mark-ready': { en: 'Bicycle ready', da: 'Cyklen er klar', de: 'Fahrrad ist fertig' },
-  'choose-return': { en: 'Return chosen', da: 'Returnering valgt', de: 'Rückgabe gewählt' },
+  'choose-return': { en: 'Return chosen', da: 'Leveringsmåde valgt', de: 'Rückgabe gewählt' },
   'open-collection': { en: 'Ready for collection', da: 'Klar til afhentning', de: 'Abholbereit' },
   'schedule-return': { en: 'Delivery scheduled', da: 'Levering planlagt', de: 'Lieferung geplant' },
   dispatch: { en: 'Out for delivery', da: 'Ude til levering', de: 'In Zustellung' },

@@ -3,6 +3,12 @@ import type { BikeType } from '../contract/bikes.ts';
 import type { Skill } from '../contract/workshops.ts';
 import type { Country } from '../countries.ts';
 
+export const appName: Localized = {
+  en: 'Bicycle Repair',
+  da: 'Cykelreparation',
+  de: 'Fahrradreparatur',
+};
+
 export const bikeTypeNames: Record<BikeType, Localized> = {
   city: { en: 'City bike', da: 'Bycykel', de: 'Citybike' },
   road: { en: 'Road bike', da: 'Racercykel', de: 'Rennrad' },

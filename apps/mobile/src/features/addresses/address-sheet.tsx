@@ -103,6 +103,14 @@ export function AddressSheet({
 
   return (
     <FormSheet title={title} form={form} onClose={onClose}>
+      <PinField
+        pin={pin}
+        centre={stillFound ?? postcode.data ?? pickupBy}
+        pickupBy={pickupBy}
+        open={withMap}
+        error={errors.lat?.message}
+        onChange={movePin}
+      />
       <FormField
         form={form}
         name="line"
@@ -146,14 +154,6 @@ export function AddressSheet({
           )}
         />
       )}
-      <PinField
-        pin={pin}
-        centre={stillFound ?? postcode.data ?? pickupBy}
-        pickupBy={pickupBy}
-        open={withMap}
-        error={errors.lat?.message}
-        onChange={movePin}
-      />
       <FormField
         form={form}
         name="accessNotes"

@@ -14,7 +14,11 @@ export const messages = {
   },
   add: { en: 'Add an address', da: 'Tilføj en adresse', de: 'Adresse hinzufügen' },
   edit: { en: 'Edit address', da: 'Rediger adresse', de: 'Adresse bearbeiten' },
-  deleteTitle: { en: 'Delete this address?', da: 'Slet adressen?', de: 'Adresse löschen?' },
+  deleteTitle: {
+    en: 'Delete this address?',
+    da: 'Vil du slette adressen?',
+    de: 'Adresse löschen?',
+  },
   deleteText: (line: string) => ({
     en: `${line} leaves your list. Orders that use it keep it.`,
     da: `${line} fjernes fra din liste. Ordrer, der bruger den, beholder den.`,

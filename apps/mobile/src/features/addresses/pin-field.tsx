@@ -92,7 +92,7 @@ export function PinField({ pin, centre, pickupBy, open, error, onChange }: Props
       {showsMap && (
         <MapView
           label={t(messages.map)}
-          height={260}
+          height={200}
           frame={[inView]}
           markers={pin ? [{ ...pin, id: 'pin', label: t(messages.pin), symbol: MapPin }] : []}
           circle={

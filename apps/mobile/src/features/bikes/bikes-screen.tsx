@@ -1,12 +1,12 @@
 import { listBikes } from '@bike-repair/core/contract/bikes';
 import { router } from 'expo-router';
-import Bike from 'lucide-react-native/icons/bike';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Photo } from '@/features/photos';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Emblem } from '@/ui/badge';
+import { Bicycle } from '@/ui/bicycle';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/list';
 import { PagedList } from '@/ui/paged-list';
@@ -37,13 +37,13 @@ export function BikesScreen() {
               bike.photoUrl ? (
                 <Photo url={bike.photoUrl} label={t(messages.photo)} size={48} enlarges={false} />
               ) : (
-                <Emblem icon={Bike} />
+                <Emblem icon={Bicycle} />
               )
             }
             onPress={() => router.push(`/settings/bikes/${bike.id}`)}
           />
         )}
-        empty={<EmptyState icon={Bike} title={t(messages.none)} text={t(messages.noneText)} />}
+        empty={<EmptyState icon={Bicycle} title={t(messages.none)} text={t(messages.noneText)} />}
       />
       {adding && <BikeForm onClose={() => setAdding(false)} />}
     </Screen>

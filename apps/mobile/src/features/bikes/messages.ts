@@ -24,8 +24,8 @@ export const messages = {
   delete: { en: 'Delete bicycle', da: 'Slet cykel', de: 'Fahrrad löschen' },
   deleteText: (label: string) => ({
     en: `“${label}” is removed from your bicycles. Its orders and receipts stay under Orders.`,
-    da: `“${label}” fjernes fra dine cykler. Dens ordrer og kvitteringer bliver under Ordrer.`,
-    de: `„${label}“ wird aus deinen Fahrrädern entfernt. Aufträge und Belege bleiben unter Aufträge.`,
+    da: `“${label}” fjernes fra dine cykler. Du beholder dens ordrer og kvitteringer.`,
+    de: `„${label}“ wird aus deinen Fahrrädern entfernt. Seine Aufträge und Quittungen bleiben erhalten.`,
   }),
   history: { en: 'Service history', da: 'Servicebog', de: 'Serviceheft' },
   noHistory: {
@@ -44,5 +44,5 @@ export const messages = {
     da: `Bestil igen hos ${workshop}`,
     de: `Erneut buchen bei ${workshop}`,
   }),
-  findWorkshop: { en: 'Find a workshop', da: 'Find et værksted', de: 'Werkstatt finden' },
+  findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt finden' },
 } satisfies Messages;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { BikePicker } from '@/features/bikes';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/list';
 import { ErrorNotice, Notice, OfflineNotice } from '@/ui/notice';
@@ -24,11 +25,12 @@ interface Props {
 
 export function BookingForm({ workshop, onPlaced }: Props) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const { id, name, opensAt } = workshop;
   const online = useOnline();
   const draft = useDraft();
   const plan = useTransportPlan(workshop, draft);
-  const { errors, contact, ...order } = usePlaceOrder(id, draft, plan, onPlaced);
+  const { errors, contact, ...order } = usePlaceOrder(workshop, draft, plan, onPlaced);
   useEffect(() => changeDraft({ workshop: { id, name } }), [id, name]);
 
   // The fields at fault may be scrolled out of sight.
@@ -49,7 +51,7 @@ export function BookingForm({ workshop, onPlaced }: Props) {
 
   return (
     <Screen title={t(messages.book)} subtitle={name} backTo={`/workshops/${id}`} footer={footer}>
-      {opensAt && <Notice text={t(messages.closedUntil(formats.dayAndTime(opensAt)))} />}
+      {opensAt && <Notice text={t(messages.closedUntil(formats.dayAndTime(opensAt, today)))} />}
       <Section title={t(parts.bike)}>
         <BikePicker
           value={draft.bikeId}

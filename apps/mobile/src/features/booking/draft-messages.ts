@@ -9,5 +9,9 @@ export const draftMessages = {
   }),
   resume: { en: 'Continue', da: 'Fortsæt', de: 'Fortsetzen' },
   discard: { en: 'Discard', da: 'Kassér', de: 'Verwerfen' },
-  discardTitle: { en: 'Discard this draft?', da: 'Kassér kladden?', de: 'Entwurf verwerfen?' },
+  discardTitle: {
+    en: 'Discard this draft?',
+    da: 'Vil du kassere kladden?',
+    de: 'Entwurf verwerfen?',
+  },
 } satisfies Messages;

@@ -12,8 +12,12 @@ export const parts = {
 
 export const messages = {
   book: { en: 'Book a repair', da: 'Bestil reparation', de: 'Reparatur buchen' },
-  findAnother: { en: 'Find another', da: 'Find et andet', de: 'Andere Werkstatt finden' },
-  placeOrder: { en: 'Place order', da: 'Send bestilling', de: 'Auftrag abschicken' },
+  findAnother: {
+    en: 'Find another workshop',
+    da: 'Find et andet værksted',
+    de: 'Andere Werkstatt suchen',
+  },
+  placeOrder: { en: 'Place order', da: 'Send bestilling', de: 'Buchung abschicken' },
   check: (what: string) => ({
     en: `Check: ${what}`,
     da: `Tjek: ${what}`,
@@ -119,6 +123,11 @@ export const messages = {
     da: 'Så værkstedet kan ringe. Vi spørger kun én gang.',
     de: 'Damit die Werkstatt anrufen kann. Wir fragen nur einmal.',
   },
+  addCountryCode: {
+    en: 'Begin with the country code, such as +45 or +49, so that the workshop can reach you.',
+    da: 'Skriv landekoden først, fx +45, så værkstedet kan ringe til dig.',
+    de: 'Beginne mit der Ländervorwahl, etwa +49, damit die Werkstatt dich erreicht.',
+  },
   nothingToPay: {
     en: 'Booking is free. You get a quote first, and pay only what you accept.',
     da: 'Det er gratis at bestille. Du får først et tilbud og betaler kun det, du siger ja til.',
@@ -132,7 +141,7 @@ export const messages = {
   placed: {
     en: 'Your order is placed',
     da: 'Din bestilling er sendt',
-    de: 'Dein Auftrag ist abgeschickt',
+    de: 'Deine Buchung ist abgeschickt',
   },
   seeOrder: { en: 'See the order', da: 'Se ordren', de: 'Auftrag ansehen' },
 } satisfies Messages;

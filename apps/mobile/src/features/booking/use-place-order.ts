@@ -3,6 +3,8 @@ import { bookOrder, faultText } from '@bike-repair/core/contract/booking';
 import type { Answer } from '@bike-repair/core/contract/endpoint';
 import { getOrder } from '@bike-repair/core/contract/orders';
 import { messagesByField, validationIn } from '@bike-repair/core/contract/validation';
+import type { WorkshopDetail } from '@bike-repair/core/contract/workshops';
+import { canBeDialledIn } from '@bike-repair/core/countries';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { Refused } from '@/platform/api/errors';
@@ -20,7 +22,7 @@ const written = v.object({ fault: faultText, ...contactDetails.entries });
 
 /** Checks the draft and sends it. What is missing shows once the customer has tried. */
 export function usePlaceOrder(
-  workshopId: string,
+  { id: workshopId, country }: WorkshopDetail,
   draft: Draft,
   plan: TransportPlan,
   onPlaced: (order: PlacedOrder) => void,
@@ -41,6 +43,8 @@ export function usePlaceOrder(
     ...(plan.picksUp && !plan.pickupAddress && { pickupAddress: t(messages.chooseAddress) }),
     ...(plan.asksReturnAddress &&
       !plan.returnAddress && { returnAddress: t(messages.chooseAddress) }),
+    ...(asksContact &&
+      !canBeDialledIn(country, contact.phone) && { phone: t(messages.addCountryCode) }),
     ...messagesByField(checked.issues ?? []),
   };
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Choice } from '@/ui/choice';
 import { Rule } from '@/ui/layout';
 import { Section } from '@/ui/list';
@@ -22,6 +23,7 @@ const suggest = 'suggest';
 
 export function WindowPicker({ workshopId, value, onChange }: Props) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const [shownDay, setShownDay] = useState(value && formats.day(value.start));
   // Windows run out as time passes, so an old answer is worse than none.
   const { data, error } = useApi(
@@ -29,14 +31,23 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
     { params: { id: workshopId } },
     { transient: true, refreshInterval: 60_000 },
   );
-  const windows = (data?.items ?? []).map((window) => ({ window, day: formats.day(window.start) }));
+  const windows = (data?.items ?? []).map((window) => ({
+    window,
+    day: formats.day(window.start),
+  }));
   const days = [...new Set(windows.map(({ day }) => day))];
   const day = days.find((each) => each === shownDay) ?? days[0];
   const ofDay = windows.filter((each) => each.day === day).map(({ window }) => window);
   const isGone = value && data?.items.every(({ start }) => start !== value.start);
 
+  function labelOf(day: string) {
+    const first = windows.find((each) => each.day === day)?.window;
+    const label = first ? formats.day(first.start, today) : day;
+    return label.charAt(0).toUpperCase() + label.slice(1);
+  }
+
   function hint() {
-    if (value) return messages.preferred(formats.window(value));
+    if (value) return messages.preferred(formats.window(value, today));
     if (data) return days.length > 0 ? messages.windowHint : messages.noWindows;
     return messages.windowsUnknown;
   }
@@ -49,7 +60,7 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
             chips
             hideLabel
             label={t(messages.day)}
-            options={days.map((each) => ({ value: each, label: each }))}
+            options={days.map((each) => ({ value: each, label: labelOf(each) }))}
             value={day}
             onChange={setShownDay}
           />

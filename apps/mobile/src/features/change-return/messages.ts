@@ -3,8 +3,8 @@ import type { Messages } from '@bike-repair/core/language';
 export const messages = {
   title: {
     en: 'How should it come back?',
-    da: 'Hvordan skal den retur?',
-    de: 'Wie soll es zurückkommen?',
+    da: 'Hvordan vil du have cyklen tilbage?',
+    de: 'Wie kommt dein Fahrrad zurück?',
   },
   free: (address: string) => ({
     en: `Free, at ${address}`,

@@ -9,6 +9,11 @@ export const messages = {
     da: `Tættest på ${place}`,
     de: `In der Nähe von ${place}`,
   }),
+  searchIn: (country: string) => ({
+    en: `Search in ${country}`,
+    da: `Søg i ${country}`,
+    de: `In ${country} suchen`,
+  }),
   where: { en: 'Where is the bicycle?', da: 'Hvor er cyklen?', de: 'Wo ist das Fahrrad?' },
   enterPostalCode: {
     en: 'Enter a postal code to see the nearest workshops.',
@@ -30,11 +35,11 @@ export const messages = {
   map: { en: 'Map', da: 'Kort', de: 'Karte' },
   searchedPlace: { en: 'Where you searched', da: 'Her søgte du', de: 'Dein Suchort' },
   picksUp: { en: 'Pickup offered', da: 'Henter cyklen', de: 'Mit Abholung' },
-  dropOffOnly: { en: 'Drop-off only', da: 'Kun indlevering', de: 'Nur Abgabe vor Ort' },
+  dropOffOnly: { en: 'Drop-off only', da: 'Du afleverer selv', de: 'Ohne Abholung' },
   openNow: { en: 'Open now', da: 'Åbent nu', de: 'Jetzt geöffnet' },
   openUntil: (time: string) => ({
     en: `Open until ${time}`,
-    da: `Åbent til ${time}`,
+    da: `Åbent til kl. ${time}`,
     de: `Geöffnet bis ${time}`,
   }),
   opens: (time: string) => ({ en: `Opens ${time}`, da: `Åbner ${time}`, de: `Öffnet ${time}` }),
@@ -73,7 +78,7 @@ export const messages = {
   returnFee: (fee: string) => ({
     en: `Return fee ${fee}`,
     da: `Returgebyr ${fee}`,
-    de: `Rücklieferung ${fee}`,
+    de: `Rückliefergebühr ${fee}`,
   }),
   returnFeeText: {
     en: 'Only if you decline the repair and want the bicycle delivered. Collecting it is free.',
@@ -81,7 +86,7 @@ export const messages = {
     de: 'Nur wenn du die Reparatur ablehnst und das Fahrrad liefern lässt. Selbst abholen ist kostenlos.',
   },
   insured: {
-    en: 'Insured in transport',
+    en: 'Insured during transport',
     da: 'Forsikret under transport',
     de: 'Beim Transport versichert',
   },

@@ -2,11 +2,13 @@ import { countries } from '@bike-repair/core/countries';
 import { countryNames } from '@bike-repair/core/messages/vocabulary';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useLanguage } from '@/platform/language';
 import { Button, IconButton } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Column, Inline } from '@/ui/layout';
+import { Row } from '@/ui/list';
 import { common } from '@/ui/messages';
 import { Sheet } from '@/ui/sheet';
 import { FieldNote, TextField } from '@/ui/text-field';
@@ -16,7 +18,7 @@ import type { SearchPlace } from './use-search-place';
 export function PlaceField({ place }: { place: SearchPlace }) {
   const { t } = useLanguage();
   const [switching, setSwitching] = useState(false);
-  const { country, postalCode, postcode, origin } = place;
+  const { country, postalCode, postcode, origin, abroad } = place;
   const near = postcode.data
     ? messages.near(`${postcode.data.code} ${postcode.data.place}`)
     : messages.nearYou;
@@ -38,7 +40,7 @@ export function PlaceField({ place }: { place: SearchPlace }) {
             hideLabel
             label={t(common.postalCode)}
             placeholder={t(common.postalCode)}
-            aria-invalid={Boolean(postcode.refusal)}
+            aria-invalid={Boolean(postcode.refusal) && !abroad}
             inputMode="numeric"
             autoComplete="postal-code"
             enterKeyHint="search"
@@ -49,7 +51,16 @@ export function PlaceField({ place }: { place: SearchPlace }) {
         </Column>
         <IconButton icon={LocateFixed} label={t(common.useMyLocation)} onPress={place.locate} />
       </Inline>
-      <FieldNote error={postcode.refusal} hint={origin && t(near)} />
+      {abroad ? (
+        <Row
+          icon={MapPin}
+          title={`${abroad.code} ${abroad.place}`}
+          subtitle={t(messages.searchIn(t(countryNames[abroad.country])))}
+          onPress={() => place.switchCountry(abroad.country, abroad.code)}
+        />
+      ) : (
+        <FieldNote error={postcode.refusal} hint={origin && t(near)} />
+      )}
       {switching && (
         <Sheet title={t(common.country)} onClose={() => setSwitching(false)}>
           <Choice

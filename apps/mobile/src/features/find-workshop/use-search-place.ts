@@ -1,6 +1,6 @@
 import { updateMe } from '@bike-repair/core/contract/accounts';
 import type { Position } from '@bike-repair/core/contract/places';
-import { countries, type Country } from '@bike-repair/core/countries';
+import { countries, postalCodeDigits, type Country } from '@bike-repair/core/countries';
 import { useEffect, useEffectEvent, useState } from 'react';
 import * as v from 'valibot';
 import { usePostcode } from '@/features/addresses';
@@ -28,6 +28,10 @@ export function useSearchPlace() {
   const [here, setHere] = useState<Position>();
   const device = useCurrentPosition((position) => setHere(rounded(position)));
   const postcode = usePostcode(country, postalCode, finished);
+  // A traveller types the code of where they are, without a thought for the country switch.
+  const digits = postalCode.replace(/\D/g, '').length;
+  const other = countries.find((each) => each !== country && postalCodeDigits[each] === digits);
+  const overTheBorder = usePostcode(other ?? country, other ? postalCode : '').data;
   const saveCountry = useCommand(updateMe);
 
   const locateUnlessTyped = useEffectEvent(() => postalCode || device.find());
@@ -42,6 +46,7 @@ export function useSearchPlace() {
     country,
     postalCode,
     postcode,
+    abroad: other && overTheBorder && { ...overTheBorder, country: other },
     device,
     origin: postalCode ? postcode.data : here,
     type,
@@ -50,9 +55,9 @@ export function useSearchPlace() {
       type('');
       return device.find();
     },
-    switchCountry(chosen: Country) {
+    switchCountry(chosen: Country, code = '') {
       if (chosen === country) return;
-      void lastSearch.set({ country: chosen, postalCode: '' });
+      void lastSearch.set({ country: chosen, postalCode: code });
       void saveCountry.run({ body: { country: chosen } });
     },
   };

@@ -20,7 +20,7 @@ export const waitLabels: Record<Exclude<Wait, 'nothing'>, Localized> = {
   quote: { en: 'Needs a quote', da: 'Mangler tilbud', de: 'Angebot fehlt' },
   answer: { en: 'Quote sent', da: 'Tilbud sendt', de: 'Angebot gesendet' },
   repair: { en: 'Not started', da: 'Ikke startet', de: 'Nicht begonnen' },
-  return_choice: { en: 'Choosing the return', da: 'Vælger returnering', de: 'Rückgabe offen' },
+  return_choice: { en: 'Choosing the return', da: 'Vælger leveringsmåde', de: 'Rückgabe offen' },
   return_fee: { en: 'Return fee unpaid', da: 'Returgebyr mangler', de: 'Gebühr offen' },
   release: { en: 'Get it ready', da: 'Skal gøres klar', de: 'Bereitstellen' },
   return_time: { en: 'Needs a time', da: 'Mangler en tid', de: 'Termin fehlt' },

@@ -33,7 +33,7 @@ export const messages = {
   }),
   misfit: {
     en: 'An open quote no longer fits the return. The customer cannot pay until you replace it.',
-    da: 'Et åbent tilbud passer ikke længere til returneringen. Kunden kan først betale, når du har erstattet det.',
+    da: 'Et åbent tilbud passer ikke længere til leveringsmåden. Kunden kan først betale, når du har erstattet det.',
     de: 'Ein offenes Angebot passt nicht mehr zur Rückgabe. Es lässt sich erst bezahlen, wenn du es ersetzt.',
   },
   reason: { en: 'Reason', da: 'Begrundelse', de: 'Begründung' },

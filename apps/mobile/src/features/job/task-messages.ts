@@ -48,7 +48,7 @@ export const taskLabels = {
   },
   'start-repair': { en: 'Start repair', da: 'Start reparation', de: 'Reparatur beginnen' },
   'mark-ready': { en: 'Mark ready', da: 'Meld klar', de: 'Fertig melden' },
-  'choose-return': { en: 'Change return', da: 'Skift returnering', de: 'Rückgabe ändern' },
+  'choose-return': { en: 'Change return', da: 'Skift leveringsmåde', de: 'Rückgabe ändern' },
   'hand-over': { en: 'Hand over', da: 'Udlever', de: 'Übergeben' },
   note: { en: 'Post an update', da: 'Send en opdatering', de: 'Zwischenstand melden' },
 } satisfies Messages;

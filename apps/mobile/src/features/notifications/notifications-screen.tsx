@@ -11,6 +11,7 @@ import { refreshOpenScreens } from '@/platform/api/use-api';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
+import { useToday } from '@/platform/today';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/list';
 import { PagedList } from '@/ui/paged-list';
@@ -53,6 +54,7 @@ export function NotificationsScreen() {
 
 function NotificationRow({ notification }: { notification: Notification }) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const role = useRole();
   const [isNew] = useState(!notification.read);
   return (
@@ -63,7 +65,7 @@ function NotificationRow({ notification }: { notification: Notification }) {
     >
       <Text variant="small">{notification.body}</Text>
       <Text variant="small" color="muted">
-        {formats.dayAndTime(notification.createdAt)}
+        {formats.dayAndTime(notification.createdAt, today)}
       </Text>
     </Row>
   );

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { List, Row, Section } from '@/ui/list';
 import { messages } from './messages';
@@ -11,18 +12,19 @@ import { messages } from './messages';
 /** The pickup and the return, and the insurance that covers them. */
 export function Journey({ order, onChangeReturn }: { order: Order; onChangeReturn: () => void }) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const { workshop, pickupWindowStart: start, pickupWindowEnd: end } = order;
   const { insurance } = workshop;
   const pickupAddress = order.handover === 'pickup' ? order.pickupAddress : null;
   const counter = workshopAddress(workshop);
-  const wished = start && end && t(messages.wished(formats.window({ start, end })));
+  const wished = start && end && t(messages.wished(formats.window({ start, end }, today)));
   // Once every quote is declined, the booking's choice no longer holds.
   const returnIsOpen = order.waitingFor === 'return_choice';
 
   function describe(address: OrderAddress, kind: Leg['kind'], otherwise?: string | null) {
     const leg = order.legs.findLast((each) => each.kind === kind);
     const stands = leg && leg.state !== 'cancelled' && leg.state !== 'failed';
-    return [addressText(address), stands ? formats.window(leg) : otherwise]
+    return [addressText(address), stands ? formats.window(leg, today) : otherwise]
       .filter(Boolean)
       .join('\n');
   }

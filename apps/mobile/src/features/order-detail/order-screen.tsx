@@ -13,6 +13,7 @@ import { QuoteList } from '@/features/quotes';
 import { Whereabouts } from '@/features/tracking';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
+import { Column } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -61,11 +62,6 @@ function Sections({ order, onChangeReturn }: { order: Order; onChangeReturn: () 
       <Whereabouts order={order} />
       {order.waitingFor !== 'nothing' && <PushOffer />}
       <QuoteList order={order} />
-      <Timeline order={order} />
-      <Journey order={order} onChangeReturn={onChangeReturn} />
-      <ReportDamage order={order} />
-      <PaymentList order={order} />
-      <DocumentList order={order} />
       <Section title={t(messages.workshop)}>
         <List>
           <Row
@@ -77,6 +73,13 @@ function Sections({ order, onChangeReturn }: { order: Order; onChangeReturn: () 
           <ConversationLink order={order} />
         </List>
       </Section>
+      <Timeline order={order} />
+      <Column gap="s">
+        <Journey order={order} onChangeReturn={onChangeReturn} />
+        <ReportDamage order={order} />
+      </Column>
+      <PaymentList order={order} />
+      <DocumentList order={order} />
       <Section title={t(messages.fault)}>
         <Text selectable>{order.fault}</Text>
       </Section>

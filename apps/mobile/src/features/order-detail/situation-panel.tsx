@@ -1,6 +1,7 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import { StatusBadge } from '@/features/orders';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Column, Inline, Panel, Rule } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { messages } from './messages';
@@ -9,13 +10,14 @@ import { Stages } from './stages';
 
 /** Where the bicycle is, and what happens next. */
 export function SituationPanel({ order }: { order: Order }) {
-  const { t, formats } = useLanguage();
+  const { t, language } = useLanguage();
+  const today = useToday();
   return (
     <Panel gap="l">
       <Column gap="s" aria-live="polite">
         <StatusBadge order={order} />
         <Text variant="title">{t(whereItIs(order))}</Text>
-        <Text color="muted">{t(whatIsNext(order, formats))}</Text>
+        <Text>{whatIsNext(order, language, today)}</Text>
       </Column>
       {!order.closeReason && <Stages status={order.status} />}
       {order.waitingFor === 'collection' && (

@@ -1,8 +1,9 @@
 import type { Order } from '@bike-repair/core/contract/orders';
-import { workshopAddress, type Formats } from '@bike-repair/core/format';
-import { inEveryLanguage, type Localized } from '@bike-repair/core/language';
-import { activeLeg, pendingPayment, type Status } from '@bike-repair/core/rules/order';
-import { outlooks, places } from './situation-messages';
+import type { Language, Localized } from '@bike-repair/core/language';
+import { outlookOf } from '@bike-repair/core/messages/outlooks';
+import { pendingPayment, type Status } from '@bike-repair/core/rules/order';
+import { messages } from './messages';
+import { places } from './situation-messages';
 
 const placeAt: Record<Status, Localized> = {
   requested: places.withYou,
@@ -28,27 +29,7 @@ export function whereItIs(order: Order): Localized {
   return onStand ? places.onStand : placeAt[order.status];
 }
 
-export function whatIsNext(order: Order, formats: Formats): Localized {
-  const { waitingFor, workshop, status } = order;
-  const reason = order.closeReason ?? order.cancelReason;
-  if (reason) return inEveryLanguage(() => reason);
-  if (status === 'cancelled') return outlooks.nothingCharged;
-  if (pendingPayment(order)) return outlooks.confirming;
-
-  const leg = activeLeg(order);
-  const window = leg ? formats.window(leg) : '';
-  switch (waitingFor) {
-    case 'dropoff':
-    case 'collection':
-      return outlooks[waitingFor](workshopAddress(workshop));
-    case 'pickup':
-      return outlooks.pickup(window);
-    case 'dispatch':
-    case 'delivery':
-      return outlooks.delivery(window);
-    case 'return_choice':
-      return outlooks.return_choice(formats.money(order.returnFeeOre));
-    default:
-      return outlooks[waitingFor];
-  }
+export function whatIsNext(order: Order, language: Language, today: Date): string {
+  if (pendingPayment(order)) return messages.confirming[language];
+  return order.closeReason ?? order.cancelReason ?? outlookOf(order, language, today);
 }

@@ -4,13 +4,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { Fragment } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '@/platform/language';
 import { Icon } from '@/ui/icon';
-import { Inline } from '@/ui/layout';
+import { Column, Inline } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { themed } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
+import { radius, space } from '@/ui/tokens';
 import { messages } from './messages';
 
 const stages = [
@@ -33,38 +33,56 @@ const stages = [
 export function Stages({ status }: { status: Status }) {
   const { t } = useLanguage();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForNames = width / fontScale >= 375;
   const reached = stages.findIndex(({ statuses }) => statuses.includes(status));
   const current = stages[reached];
   if (!current) return null;
+  const road = (to: number) => [
+    styles.road,
+    to <= reached && styles.travelled,
+    (to === 0 || to === stages.length) && styles.offRoad,
+  ];
   return (
     <Inline
-      gap="xs"
+      top
+      gap="none"
       role="img"
       aria-label={t(messages.stage(t(current.name), reached + 1, stages.length))}
+      style={styles.stages}
     >
       {stages.map(({ name, icon }, index) => (
-        <Fragment key={name.en}>
-          {index > 0 && <View style={[styles.road, index <= reached && styles.travelled]} />}
-          <View
-            style={[
-              styles.stop,
-              index < reached && styles.passed,
-              index === reached && styles.here,
-            ]}
-          >
-            <Icon
-              glyph={icon}
-              size={18}
-              color={index === reached ? 'onAccent' : index < reached ? 'accent' : 'outline'}
-            />
-          </View>
-        </Fragment>
+        <Column key={name.en} grow gap="xs">
+          <Inline gap="xs">
+            <View style={road(index)} />
+            <View
+              style={[
+                styles.stop,
+                index < reached && styles.passed,
+                index === reached && styles.here,
+              ]}
+            >
+              <Icon
+                glyph={icon}
+                size={18}
+                color={index === reached ? 'onAccent' : index < reached ? 'accent' : 'outline'}
+              />
+            </View>
+            <View style={road(index + 1)} />
+          </Inline>
+          {hasRoomForNames && (
+            <Text variant="caption" align="center" color={index === reached ? 'accent' : 'muted'}>
+              {t(name)}
+            </Text>
+          )}
+        </Column>
       ))}
     </Inline>
   );
 }
 
 const useStyles = themed((colors) => ({
+  stages: { marginHorizontal: -space.s },
   stop: {
     width: 34,
     height: 42,
@@ -78,4 +96,5 @@ const useStyles = themed((colors) => ({
   here: { borderColor: colors.accent, backgroundColor: colors.accent },
   road: { flex: 1, height: 1, backgroundColor: colors.hairline },
   travelled: { height: 2, backgroundColor: colors.accent },
+  offRoad: { opacity: 0 },
 }));

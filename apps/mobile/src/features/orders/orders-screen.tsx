@@ -2,13 +2,14 @@ import { listOrders, type OrderSummary } from '@bike-repair/core/contract/orders
 import { isFinal } from '@bike-repair/core/rules/order';
 import { waitsForCustomer } from '@bike-repair/core/rules/waiting-for';
 import { router } from 'expo-router';
-import Bike from 'lucide-react-native/icons/bike';
 import Plus from 'lucide-react-native/icons/plus';
 import { DraftNotice } from '@/features/booking';
 import { Invitations } from '@/features/team';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Badge, Emblem } from '@/ui/badge';
+import { Bicycle } from '@/ui/bicycle';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/list';
@@ -42,7 +43,7 @@ export function OrdersScreen() {
         row={(order) => <OrderRow order={order} />}
         empty={
           <EmptyState
-            icon={Bike}
+            icon={Bicycle}
             title={t(messages.noBookings)}
             text={t(messages.noBookingsText)}
           />
@@ -54,13 +55,14 @@ export function OrdersScreen() {
 
 function OrderRow({ order }: { order: OrderSummary }) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const yourTurn = waitsForCustomer(order.waitingFor);
   const activeTone = yourTurn ? 'attention' : 'accent';
   return (
     <Row
       title={order.bikeLabel}
       subtitle={order.workshopName}
-      leading={<Emblem icon={Bike} tone={isFinal(order.status) ? 'muted' : activeTone} />}
+      leading={<Emblem icon={Bicycle} tone={isFinal(order.status) ? 'muted' : activeTone} />}
       onPress={() => router.push(`/orders/${order.id}`)}
     >
       <Inline wrap gap="xs" style={{ marginVertical: space.xs }}>
@@ -68,7 +70,7 @@ function OrderRow({ order }: { order: OrderSummary }) {
         {yourTurn && <Badge tone="attention" label={t(messages.yourTurn)} />}
       </Inline>
       <Text variant="small" color="muted">
-        {t(messages.updated(formats.dayAndTime(order.updatedAt)))}
+        {t(messages.updated(formats.dayAndTime(order.updatedAt, today)))}
       </Text>
     </Row>
   );

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Button } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
 import { Section } from '@/ui/list';
@@ -56,11 +57,15 @@ function Entry({
   oldest: boolean;
 }) {
   const { t, formats, language } = useLanguage();
+  const today = useToday();
   const styles = useStyles();
-  const detail = describeEvent(event, language);
+  const { window } = event.details;
+  const detail = window
+    ? t(messages.agreedTime(formats.window(window, today)))
+    : describeEvent(event, language);
   const late = dayjs(event.at).diff(event.occurredAt, 'minute') >= 2;
   const times = [
-    formats.dayAndTime(event.occurredAt),
+    formats.dayAndTime(event.occurredAt, today),
     late && t(messages.reported(formats.time(event.at))),
   ];
   return (

@@ -3,7 +3,11 @@ import type { FailureCode } from '@bike-repair/core/rules/payments';
 
 export const messages = {
   title: { en: 'Pay', da: 'Betal', de: 'Bezahlen' },
-  pay: (amount: string) => ({ en: `Pay ${amount}`, da: `Betal ${amount}`, de: `${amount} zahlen` }),
+  pay: (amount: string) => ({
+    en: `Pay ${amount}`,
+    da: `Betal ${amount}`,
+    de: `${amount} bezahlen`,
+  }),
   returnFee: { en: 'Return delivery', da: 'Returlevering', de: 'Rücklieferung' },
   withVat: { en: 'VAT included', da: 'inkl. moms', de: 'inkl. MwSt.' },
   declineOthers: {
@@ -18,7 +22,7 @@ export const messages = {
   },
   toOrder: { en: 'Back to the order', da: 'Tilbage til ordren', de: 'Zurück zum Auftrag' },
 
-  wallet: { en: 'Pay with wallet', da: 'Betal med wallet', de: 'Mit Wallet zahlen' },
+  wallet: { en: 'Pay with wallet', da: 'Betal med wallet', de: 'Mit Wallet bezahlen' },
   orByCard: { en: 'or by card', da: 'eller med kort', de: 'oder mit Karte' },
   cardNumber: { en: 'Card number', da: 'Kortnummer', de: 'Kartennummer' },
   expiry: { en: 'Expiry date', da: 'Udløbsdato', de: 'Gültig bis' },
@@ -48,7 +52,7 @@ export const messages = {
   failed: { en: 'The payment failed', da: 'Betalingen mislykkedes', de: 'Zahlung fehlgeschlagen' },
   confirming: { en: 'Confirming payment', da: 'Bekræfter betaling', de: 'Zahlung wird bestätigt' },
   confirmingWhy: {
-    en: 'This can take a minute. You can leave this screen: we tell you when it has gone through.',
+    en: 'This can take a minute. You can leave this screen: we will tell you when it has gone through.',
     da: 'Det kan tage et minut. Du må gerne forlade siden: Vi giver besked, når den er gået igennem.',
     de: 'Das kann eine Minute dauern. Du musst nicht warten: Wir melden uns, sobald sie durch ist.',
   },

@@ -6,7 +6,7 @@ export const messages = {
   guide: {
     en: 'Prices include VAT. You get a quote before any work is done.',
     da: 'Priserne er inkl. moms. Du får et tilbud, før arbejdet går i gang.',
-    de: 'Preise inkl. Umsatzsteuer. Vor jeder Arbeit bekommst du ein Angebot.',
+    de: 'Preise inkl. MwSt.. Vor jeder Arbeit bekommst du ein Angebot.',
   },
   showAll: (count: number) => ({
     en: `Show all ${count}`,
@@ -32,7 +32,7 @@ export const messages = {
   },
   add: { en: 'Add a price', da: 'Tilføj en pris', de: 'Preis anlegen' },
   change: { en: 'Change the price', da: 'Ret prisen', de: 'Preis ändern' },
-  price: { en: 'Price with VAT', da: 'Pris inkl. moms', de: 'Preis inkl. Umsatzsteuer' },
+  price: { en: 'Price with VAT', da: 'Pris inkl. moms', de: 'Preis inkl. MwSt.' },
   translations: {
     en: 'Customers read the name in their own language. Where one is empty, they get another.',
     da: 'Kunderne læser navnet på deres eget sprog. Er det tomt, ser de et af de andre.',

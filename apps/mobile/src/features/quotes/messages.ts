@@ -55,7 +55,7 @@ export const messages = {
   accept: (amount: string) => ({
     en: `Accept and pay ${amount}`,
     da: `Accepter og betal ${amount}`,
-    de: `Annehmen und ${amount} zahlen`,
+    de: `Annehmen und ${amount} bezahlen`,
   }),
   decline: { en: 'Decline', da: 'Afslå', de: 'Ablehnen' },
   declineQuestion: {

@@ -30,7 +30,11 @@ export const messages = {
     de: 'Deine Daten werden gesammelt …',
   },
   deleteAccount: { en: 'Delete account', da: 'Slet konto', de: 'Konto löschen' },
-  deleteQuestion: { en: 'Delete your account?', da: 'Slet din konto?', de: 'Konto löschen?' },
+  deleteQuestion: {
+    en: 'Delete your account?',
+    da: 'Vil du slette din konto?',
+    de: 'Konto löschen?',
+  },
   whatIsErased: {
     en: 'Your details, addresses, bicycles, messages and photos are erased. This cannot be undone.',
     da: 'Dine oplysninger, adresser, cykler, beskeder og billeder slettes. Det kan ikke fortrydes.',
@@ -39,7 +43,7 @@ export const messages = {
   whatIsKept: {
     en: 'The law has workshops keep receipts and credit notes: five years in Denmark, eight in Germany. Save your own copies first.',
     da: 'Værksteder skal ifølge loven gemme kvitteringer og kreditnotaer: fem år i Danmark og otte i Tyskland. Gem dine egne kopier først.',
-    de: 'Werkstätten müssen Belege und Gutschriften aufbewahren: in Dänemark fünf Jahre, in Deutschland acht. Sichere vorher deine eigenen Kopien.',
+    de: 'Werkstätten müssen Quittungen und Rechnungskorrekturen aufbewahren: in Dänemark fünf Jahre, in Deutschland acht. Sichere vorher deine eigenen Kopien.',
   },
   whatStaffLeave: {
     en: 'You leave the team. What you wrote and photographed on the workshop’s jobs stays, without your name.',
@@ -50,7 +54,7 @@ export const messages = {
   keepAccount: { en: 'Keep my account', da: 'Behold min konto', de: 'Konto behalten' },
   about: { en: 'About', da: 'Om appen', de: 'Über die App' },
   termsUrl: { en: 'Terms', da: 'Vilkår', de: 'AGB' },
-  privacyUrl: { en: 'Privacy', da: 'Privatliv', de: 'Datenschutz' },
+  privacyUrl: { en: 'Privacy', da: 'Privatlivspolitik', de: 'Datenschutz' },
   withdrawalUrl: { en: 'Right of withdrawal', da: 'Fortrydelsesret', de: 'Widerrufsrecht' },
   credits: { en: 'Credits', da: 'Kilder og licenser', de: 'Quellen und Lizenzen' },
   signOut: { en: 'Sign out', da: 'Log ud', de: 'Abmelden' },

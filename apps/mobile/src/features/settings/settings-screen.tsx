@@ -1,7 +1,6 @@
 import type { User } from '@bike-repair/core/contract/accounts';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import Bike from 'lucide-react-native/icons/bike';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -15,6 +14,7 @@ import { useLanguage } from '@/platform/language';
 import { useSession } from '@/platform/session';
 import { signOut } from '@/platform/sign-out';
 import { Emblem } from '@/ui/badge';
+import { Bicycle } from '@/ui/bicycle';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Inline, Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
@@ -44,7 +44,7 @@ export function SettingsScreen() {
       <List>
         {isCustomer && (
           <Row
-            icon={Bike}
+            icon={Bicycle}
             title={t(messages.bikes)}
             onPress={() => router.push('/settings/bikes')}
           />

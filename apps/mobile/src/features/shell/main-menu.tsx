@@ -1,11 +1,11 @@
 import { router, usePathname } from 'expo-router';
-import Bike from 'lucide-react-native/icons/bike';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '@/features/notifications';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Emblem } from '@/ui/badge';
+import { Bicycle } from '@/ui/bicycle';
 import { Icon } from '@/ui/icon';
 import { Inline } from '@/ui/layout';
 import { common } from '@/ui/messages';
@@ -78,7 +78,7 @@ export function SideBar() {
   return (
     <View role="navigation" aria-label={t(messages.menu)} style={styles.side}>
       <Inline style={styles.brand}>
-        <Emblem icon={Bike} size={36} />
+        <Emblem icon={Bicycle} size={36} />
         <Text variant="heading" color="accent">
           {t(common.appName)}
         </Text>

@@ -6,6 +6,7 @@ import { call } from '@/platform/api/client';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useOnline } from '@/platform/connection';
 import { expireIfOld } from '@/platform/session';
+import { noteTheDay } from '@/platform/today';
 
 /** Only learns whether the server answers, which `call` notes. */
 const probe = () => void call(getService, {}).catch(() => undefined);
@@ -15,11 +16,14 @@ export function useUpkeep(): void {
   useEffect(() => {
     const timer = setInterval(() => {
       void expireIfOld();
+      noteTheDay();
       if (!useOnline.getState()) probe();
     }, 3000);
     const network = addNetworkStateListener(probe);
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void expireIfOld().then(() => refreshOpenScreens());
+      if (state !== 'active') return;
+      noteTheDay();
+      void expireIfOld().then(() => refreshOpenScreens());
     });
     const stopWatching = useOnline.subscribe((online) => online && void refreshOpenScreens());
     return () => {

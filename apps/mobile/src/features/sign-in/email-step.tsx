@@ -15,10 +15,12 @@ const schema = v.pick(requestCode.body, ['email']);
 interface Props {
   email: string;
   sessionEnded: boolean;
+  /** They came from a workshop's page, and go on to Book. */
+  toBook: boolean;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ email, sessionEnded, onSent }: Props) {
+export function EmailStep({ email, sessionEnded, toBook, onSent }: Props) {
   const { t } = useLanguage();
   const form = useForm(schema, { email }, async (typed) => {
     await call(requestCode, { body: { ...typed, deviceId: await deviceId() } });
@@ -26,7 +28,7 @@ export function EmailStep({ email, sessionEnded, onSent }: Props) {
   });
   return (
     <Step
-      title={t(messages.signIn)}
+      title={t(toBook ? messages.signInToBook : messages.signIn)}
       text={t(sessionEnded ? messages.sessionEnded : messages.howItWorks)}
       error={form.error}
     >

@@ -3,6 +3,7 @@ import { limits } from '@bike-repair/core/limits';
 
 export const messages = {
   signIn: { en: 'Sign in', da: 'Log ind', de: 'Anmelden' },
+  signInToBook: { en: 'Sign in to book', da: 'Log ind for at bestille', de: 'Zum Buchen anmelden' },
   promise: {
     en: 'Your bicycle: fetched, fixed and brought home.',
     da: 'Din cykel hentet, ordnet og bragt hjem.',

@@ -54,6 +54,7 @@ export function SignInScreen() {
               <EmailStep
                 email={email}
                 sessionEnded={lastUser !== undefined}
+                toBook={destinationIn(next).startsWith('/book/')}
                 onSent={(to) => setStep({ email: to, sent: true })}
               />
             )}

@@ -33,17 +33,17 @@ export const messages = {
         },
   estimatedArrival: (time: string) => ({
     en: `Estimated arrival ${time}`,
-    da: `Anslået ankomst ca. kl. ${time}`,
-    de: `Geschätzte Ankunft gegen ${time}`,
+    da: `Forventet ankomst ca. kl. ${time}`,
+    de: `Voraussichtliche Ankunft gegen ${time}`,
   }),
   seenJustNow: {
     en: 'Position from just now',
-    da: 'Position fra lige nu',
+    da: 'Position opdateret lige nu',
     de: 'Standort von gerade eben',
   },
   seenAgo: (minutes: number) => ({
     en: `Position from ${minutes} min ago`,
-    da: `Position fra for ${minutes} min. siden`,
+    da: `Position opdateret for ${minutes} min. siden`,
     de: `Standort von vor ${minutes} Min.`,
   }),
   theVan: { en: 'The van', da: 'Bilen', de: 'Der Transporter' },

@@ -2,8 +2,8 @@ import type { Messages } from '@bike-repair/core/language';
 
 export const mailMessages = {
   footer: {
-    en: 'Sent automatically by Bicycle Repair Booking.',
-    da: 'Sendt automatisk af Bicycle Repair Booking.',
-    de: 'Automatisch gesendet von Bicycle Repair Booking.',
+    en: 'Sent automatically. The workshop does not see replies to this e-mail.',
+    da: 'Sendt automatisk. Værkstedet ser ikke svar på denne e-mail.',
+    de: 'Automatisch gesendet. Antworten auf diese E-Mail erreichen die Werkstatt nicht.',
   },
 } satisfies Messages;

@@ -13,7 +13,7 @@ export const lineTexts = {
     da: 'Returlevering af cyklen uden reparation',
     de: 'Rücklieferung des Fahrrads ohne Reparatur',
   },
-  refund: { en: 'Refund', da: 'Tilbagebetaling', de: 'Erstattung' },
+  refund: { en: 'Refund', da: 'Refundering', de: 'Erstattung' },
 } satisfies Messages;
 
 export const reportNotice = {

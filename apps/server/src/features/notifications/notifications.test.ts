@@ -50,7 +50,7 @@ test('a push goes out in the user’s language', async () => {
       orderId: order.id,
       status: 'accepted',
       title: 'Bekræftet af værkstedet',
-      body: 'Blue city bike\nOrdren venter på et tidspunkt for afhentning.',
+      body: 'Blue city bike · Test Cykler\nVærkstedet finder et tidspunkt at hente den på.',
     },
   ]);
 });

@@ -1,8 +1,8 @@
 import type { StatusEvent } from '@bike-repair/core/contract/orders';
 import { inEveryLanguage, type Localized } from '@bike-repair/core/language';
 import { describeEvent } from '@bike-repair/core/messages/events';
+import { outlookOf } from '@bike-repair/core/messages/outlooks';
 import { stepTitles } from '@bike-repair/core/messages/steps';
-import { waitTexts } from '@bike-repair/core/messages/waits';
 import { activeLeg, type Step } from '@bike-repair/core/rules/order';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
 import { notify } from '#features/notifications/index.ts';
@@ -36,15 +36,24 @@ function newsForDrivers({ order, event, formerDriverId }: Announcement): [string
   return news.filter(([driverId]) => driverId !== event.actorId);
 }
 
+const customerBody = ({ order, event }: Announcement) =>
+  inEveryLanguage((language) => {
+    // The outlook names an agreed time itself.
+    const detail = !event.details.window && describeEvent(event, language);
+    const heading = [order.bike.label, order.workshop.name, detail].filter(Boolean).join(' · ');
+    const outlook = !order.closeReason && outlookOf(order, language);
+    return [heading, event.note, outlook].filter(Boolean).join('\n');
+  });
+
 /** Tells the customer of a step, and the workshop's people of what now waits for them. */
 export async function announceStep(acting: Acting, announcement: Announcement): Promise<void> {
   const { order, event, tellCustomer } = announcement;
   const about = { orderId: order.id, status: order.status };
   const job = `#${order.number} ${order.bike.label}`;
-  const bodyOf = (subject: string, outlook?: Localized) =>
+  const bodyOf = (hint?: Localized) =>
     inEveryLanguage((language) => {
-      const heading = [subject, describeEvent(event, language)].filter(Boolean).join(' · ');
-      return [heading, event.note, outlook?.[language]].filter(Boolean).join('\n');
+      const heading = [job, describeEvent(event, language)].filter(Boolean).join(' · ');
+      return [heading, event.note, hint?.[language]].filter(Boolean).join('\n');
     });
 
   if (tellCustomer) {
@@ -52,7 +61,7 @@ export async function announceStep(acting: Acting, announcement: Announcement): 
       ...about,
       userIds: [order.customerId],
       title: stepTitles[event.step],
-      body: bodyOf(order.bike.label, waitTexts[order.waitingFor]),
+      body: customerBody(announcement),
       alsoByEmail: emailed.includes(event.step),
     });
   }
@@ -61,10 +70,10 @@ export async function announceStep(acting: Acting, announcement: Announcement): 
       ...about,
       staffOf: order.workshopId,
       title: event.step === 'book' ? newOrderTitle : stepTitles[event.step],
-      body: bodyOf(job, misfitQuotes(order).length > 0 ? replaceQuoteHint : undefined),
+      body: bodyOf(misfitQuotes(order).length > 0 ? replaceQuoteHint : undefined),
     });
   }
   for (const [driverId, title] of newsForDrivers(announcement)) {
-    await notify(acting, { ...about, userIds: [driverId], title, body: bodyOf(job) });
+    await notify(acting, { ...about, userIds: [driverId], title, body: bodyOf() });
   }
 }

@@ -18,7 +18,7 @@ export const wrongCollectionCode = problem(422, 'wrong_collection_code', {
 
 export const replaceQuoteHint: Localized = {
   en: 'An open quote no longer fits the return. Replace it.',
-  da: 'Et åbent tilbud passer ikke længere til returneringen. Erstat det.',
+  da: 'Et åbent tilbud passer ikke længere til leveringsmåden. Erstat det.',
   de: 'Ein offenes Angebot passt nicht mehr zur Rückgabe. Ersetze es.',
 };
 

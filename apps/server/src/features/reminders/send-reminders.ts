@@ -1,5 +1,6 @@
 import { jobName } from '@bike-repair/core/format';
 import { inEveryLanguage } from '@bike-repair/core/language';
+import { outlookOf } from '@bike-repair/core/messages/outlooks';
 import { waitTexts } from '@bike-repair/core/messages/waits';
 import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
 import { waitsForCustomer, type Wait } from '@bike-repair/core/rules/waiting-for';
@@ -36,12 +37,16 @@ async function remind(services: Services, overdue: Overdue): Promise<void> {
   if (first.length === 0) return;
 
   const forCustomer = waitsForCustomer(order.waitingFor);
-  const subject = forCustomer ? order.bike.label : jobName(order);
+  const { bike, workshop } = order;
   await notify(services, {
     orderId: order.id,
     status: order.status,
     title: reminderTitle,
-    body: inEveryLanguage((language) => `${subject}\n${waitTexts[order.waitingFor][language]}`),
+    body: inEveryLanguage((language) =>
+      forCustomer
+        ? `${bike.label} · ${workshop.name}\n${outlookOf(order, language)}`
+        : `${jobName(order)}\n${waitTexts[order.waitingFor][language]}`,
+    ),
     ...(forCustomer ? { userIds: [order.customerId] } : { staffOf: order.workshopId }),
     alsoByEmail: true,
   });

@@ -59,7 +59,7 @@ test('nobody home is recorded with time and photo, the customer is told, and a n
   ]);
   expect(after.waitingFor).toBe('pickup_time');
   expect(recordsOf(after)).toMatchObject([{ subjectId: leg.id }]);
-  expect(await titlesFor(server, customer)).toContain('The driver came in vain');
+  expect(await titlesFor(server, customer)).toContain('Handover not possible');
   const again = { driverId: workshop.driver.id, ...afternoon };
   expect((await workshop.staff.on(order, action.schedulePickup, again)).waitingFor).toBe('pickup');
 });

@@ -19,7 +19,7 @@ export const labels = {
   vat: (rate: string) => ({ en: `VAT ${rate}%`, da: `Moms ${rate} %`, de: `MwSt. ${rate} %` }),
   total: { en: 'Total', da: 'I alt', de: 'Gesamt' },
   paid: { en: 'Total paid', da: 'Betalt i alt', de: 'Bezahlt' },
-  refunded: { en: 'Refunded', da: 'Tilbagebetalt', de: 'Erstattet' },
+  refunded: { en: 'Refunded', da: 'Refunderet', de: 'Erstattet' },
   photos: { en: 'Photos', da: 'Billeder', de: 'Fotos' },
   findings: { en: 'From the workshop', da: 'Fra værkstedet', de: 'Aus der Werkstatt' },
   page: (page: number, pages: number) => ({
