@@ -80,7 +80,7 @@ test('a lost reply books once, and a window that was taken meanwhile is explaine
   const window = (await server.stranger.on(workshop, listPickupWindows)).items[20];
   const page = await open(customer, `/book/${workshop.id}`);
   await field(page, 'What needs doing?').fill(fault);
-  await option(page, formatsFor('en').day(window.start)).click();
+  await option(page, formatsFor('en').day(window.start, new Date())).click();
   await option(page, formatsFor('en').hours(window)).last().click();
   await anOrder(server, 'requested', {
     workshop,
@@ -166,4 +166,29 @@ test('someone at the roadside saves where they stand, then edits and deletes it'
   await tap(page, 'Delete: By the harbour bridge');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(shown(page, 'No saved addresses')).toBeVisible();
+});
+
+test('a German visitor finds a Danish postal code, and is asked for the phone’s country code', async ({
+  server,
+  open,
+}) => {
+  const skagen = { postalCode: '9990', city: 'Skagen', lat: 57.72, lng: 10.58 };
+  await aWorkshop(server, { ...skagen, name: 'Grenens Cykler' });
+  const visitor = await aCustomer(server, { country: 'de', phone: null });
+  await visitor.call(addBike, { body: { label: 'Tourer', type: 'city' } });
+  const page = await open(visitor, '/find', { permissions: [] });
+
+  await field(page, 'Postal code').fill('9990');
+  await tap(page, '9990 Skagen Search in Denmark', 'link');
+  await tap(page, /Grenens Cykler/, 'link');
+  await tap(page, 'Book a repair');
+  await field(page, 'What needs doing?').fill(fault);
+  await option(page, 'I drop it off myself').click();
+  await field(page, 'Phone').fill('0171 0000000');
+  await tap(page, 'Place order');
+  await expect(shown(page, 'Phone: Begin with the country code')).toBeVisible();
+  await field(page, 'Phone').fill('+49 171 0000000');
+  await tap(page, 'Place order');
+
+  await expect(shown(page, 'The workshop has your booking')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Inline, Rule } from './layout';
 import { Text } from './text';
@@ -109,8 +109,10 @@ export function AmountLine({
   total?: boolean;
 }) {
   const variant = total ? 'heading' : 'body';
+  // With large text the amount takes a line of its own, rather than breaking the label's words.
+  const { fontScale } = useWindowDimensions();
   return (
-    <Inline spread top gap="l" style={{ paddingVertical: space.m }}>
+    <Inline spread top wrap={fontScale > 1.3} gap="l" style={{ paddingVertical: space.m }}>
       <Text variant={variant} style={{ minWidth: 0 }}>
         {label}
       </Text>

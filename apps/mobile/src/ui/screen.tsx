@@ -43,6 +43,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** The header does not scroll away, so at the largest text sizes it would crowd out the content. */
+const headerGrowth = 1.5;
+
 export const goBack = (fallback: Href) =>
   router.canGoBack() ? router.back() : router.replace(fallback);
 
@@ -78,11 +81,15 @@ export function Screen(props: Props) {
           </View>
         )}
         <Column grow gap="none">
-          <Text variant={backTo || beside ? 'title' : 'display'} level={1}>
+          <Text
+            variant={backTo || beside ? 'title' : 'display'}
+            level={1}
+            maxFontSizeMultiplier={headerGrowth}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" maxFontSizeMultiplier={headerGrowth}>
               {subtitle}
             </Text>
           ) : null}

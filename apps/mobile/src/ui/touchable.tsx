@@ -6,9 +6,17 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: ViewProps['style'];
 }
 
-const onSpace = (act: () => unknown) => ({
+/** The web's Pressable leaves these keys to the browser, which only acts on its own elements. */
+const keyOf: Partial<Record<string, string>> = {
+  link: 'Enter',
+  radio: ' ',
+  checkbox: ' ',
+  switch: ' ',
+};
+
+const onKey = (key: string, act: () => unknown) => ({
   onKeyDown(event: { key: string; preventDefault(): void }) {
-    if (event.key !== ' ') return;
+    if (event.key !== key) return;
     event.preventDefault();
     act();
   },
@@ -16,12 +24,11 @@ const onSpace = (act: () => unknown) => ({
 
 /** Whatever can be tapped: large enough for a thumb, and showing that it was pressed. */
 export function Touchable({ role = 'button', style, disabled, onPress, ...props }: Props) {
-  // The web's Pressable answers the space bar only as a button.
-  const toggles = !disabled && ['radio', 'checkbox', 'switch'].includes(role);
+  const key = disabled ? undefined : keyOf[role];
   return (
     <Pressable
       {...props}
-      {...(toggles && (onSpace(onPress) as object))}
+      {...(key ? (onKey(key, onPress) as object) : {})}
       role={role}
       disabled={disabled}
       onPress={() => onPress()}

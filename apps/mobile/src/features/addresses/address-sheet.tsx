@@ -115,6 +115,7 @@ export function AddressSheet({
         form={form}
         name="line"
         label={t(common.street)}
+        error={errors.line && (pin && !line ? t(messages.roadsideHint) : errors.line.message)}
         hint={t(pin ? messages.roadsideHint : messages.lineHint)}
         autoComplete="street-address"
         autoCorrect={false}

@@ -70,7 +70,11 @@ function Placed({ order }: { order: PlacedOrder }) {
       <Column>
         <EmptyState icon={CircleCheck} title={t(messages.placed)} />
         {order.warnings.map(({ code, message }) => (
-          <Notice key={code} tone="attention" text={message} />
+          <Notice
+            key={code}
+            tone={code === 'workshop_closed' ? 'muted' : 'attention'}
+            text={message}
+          />
         ))}
       </Column>
     </Screen>

@@ -1,6 +1,7 @@
 import type { WorkshopDetail } from '@bike-repair/core/contract/workshops';
 import { useEffect } from 'react';
 import { BikePicker } from '@/features/bikes';
+import { Unreachable } from '@/platform/api/errors';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
 import { useToday } from '@/platform/today';
@@ -34,12 +35,21 @@ export function BookingForm({ workshop, onPlaced }: Props) {
   useEffect(() => changeDraft({ workshop: { id, name } }), [id, name]);
 
   // The fields at fault may be scrolled out of sight.
-  const atFault = Object.entries(parts).flatMap(([part, label]) => (errors[part] ? t(label) : []));
+  const atFault = Object.entries(parts).filter(([part]) => errors[part]);
+  const names = atFault.map(([, label]) => t(label)).join(', ');
+  const [only, ...others] = atFault;
+  const summary =
+    only && (others.length > 0 ? t(messages.check(names)) : `${names}: ${errors[only[0]]}`);
   const footer = (
     <>
       <OfflineNotice />
-      {online && <ErrorNotice error={order.error} />}
-      {atFault.length > 0 && <FieldNote error={t(messages.check(atFault.join(', ')))} />}
+      {online &&
+        (order.error instanceof Unreachable ? (
+          <Notice tone="danger" text={t(messages.sendAgain)} />
+        ) : (
+          <ErrorNotice error={order.error} />
+        ))}
+      <FieldNote error={summary} />
       <Button
         label={t(messages.placeOrder)}
         busy={order.busy}

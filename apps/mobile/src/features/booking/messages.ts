@@ -128,6 +128,11 @@ export const messages = {
     da: 'Skriv landekoden først, fx +45, så værkstedet kan ringe til dig.',
     de: 'Beginne mit der Ländervorwahl, etwa +49, damit die Werkstatt dich erreicht.',
   },
+  sendAgain: {
+    en: 'The connection dropped. Send it again: it will only be booked once.',
+    da: 'Forbindelsen røg. Send igen. Du får kun én ordre.',
+    de: 'Die Verbindung ist abgebrochen. Schick die Buchung noch einmal ab, sie zählt nur einmal.',
+  },
   nothingToPay: {
     en: 'Booking is free. You get a quote first, and pay only what you accept.',
     da: 'Det er gratis at bestille. Du får først et tilbud og betaler kun det, du siger ja til.',

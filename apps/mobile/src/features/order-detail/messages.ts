@@ -71,7 +71,7 @@ export const messages = {
   arrived: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
   quoted: { en: 'Quote', da: 'Tilbud', de: 'Angebot' },
   repaired: { en: 'Repair', da: 'Reparation', de: 'Reparatur' },
-  returned: { en: 'Back', da: 'Retur', de: 'Zurück' },
+  returned: { en: 'Return', da: 'Retur', de: 'Rückgabe' },
   confirming: {
     en: 'Confirming payment. There is no need to pay again.',
     da: 'Bekræfter betalingen. Du skal ikke betale igen.',

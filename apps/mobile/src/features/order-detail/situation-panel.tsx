@@ -19,7 +19,7 @@ export function SituationPanel({ order }: { order: Order }) {
         <Text variant="title">{t(whereItIs(order))}</Text>
         <Text>{whatIsNext(order, language, today)}</Text>
       </Column>
-      {!order.closeReason && <Stages status={order.status} />}
+      {!order.closeReason && <Stages order={order} />}
       {order.waitingFor === 'collection' && (
         <>
           <Rule />

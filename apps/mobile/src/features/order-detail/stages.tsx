@@ -1,4 +1,4 @@
-import type { Status } from '@bike-repair/core/rules/order';
+import type { Order } from '@bike-repair/core/contract/orders';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
@@ -13,7 +13,9 @@ import { themed } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { messages } from './messages';
 
-const stages = [
+const wayBack = ['ready', 'ready_for_collection', 'out_for_delivery', 'delivered', 'collected'];
+
+const allStages = [
   {
     name: messages.booked,
     icon: CalendarCheck,
@@ -21,20 +23,19 @@ const stages = [
   },
   { name: messages.arrived, icon: Store, statuses: ['at_workshop'] },
   { name: messages.quoted, icon: FileText, statuses: ['quote_sent', 'awaiting_return_choice'] },
-  {
-    name: messages.repaired,
-    icon: Wrench,
-    statuses: ['in_repair', 'ready', 'ready_for_collection', 'out_for_delivery'],
-  },
-  { name: messages.returned, icon: House, statuses: ['delivered', 'collected'] },
+  { name: messages.repaired, icon: Wrench, statuses: ['in_repair'] },
+  { name: messages.returned, icon: House, statuses: wayBack },
 ];
 
-/** The way there and back as five stops. An order that was called off has none. */
-export function Stages({ status }: { status: Status }) {
+/** The way there and back as stops, without the repair if none was made. An order that was called off has none. */
+export function Stages({ order: { status, quotes } }: { order: Order }) {
   const { t } = useLanguage();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForNames = width / fontScale >= 375;
+  const mayBeRepaired =
+    !wayBack.includes(status) || quotes.some(({ state }) => state === 'accepted');
+  const stages = allStages.filter(({ name }) => mayBeRepaired || name !== messages.repaired);
   const reached = stages.findIndex(({ statuses }) => statuses.includes(status));
   const current = stages[reached];
   if (!current) return null;

@@ -16,6 +16,7 @@ export const messages = {
   }),
   yourTurn: { en: 'Waiting for you', da: 'Venter på dig', de: 'Wartet auf dich' },
   closed: { en: 'Closed', da: 'Lukket', de: 'Geschlossen' },
+  returnPaid: { en: 'Return paid', da: 'Levering betalt', de: 'Rücklieferung bezahlt' },
   timeline: { en: 'Timeline', da: 'Forløb', de: 'Verlauf' },
   agreedTime: (window: string) => ({
     en: `Agreed time: ${window}`,

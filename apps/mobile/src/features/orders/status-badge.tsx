@@ -1,3 +1,4 @@
+import type { OrderSummary } from '@bike-repair/core/contract/orders';
 import { statusNames } from '@bike-repair/core/messages/statuses';
 import { isFinal, type Status } from '@bike-repair/core/rules/order';
 import { useLanguage } from '@/platform/language';
@@ -10,9 +11,15 @@ function toneOf(status: Status): Tone {
   return isFinal(status) ? 'muted' : 'accent';
 }
 
-export function StatusBadge({ order }: { order: { status: Status; closeReason: string | null } }) {
+export function StatusBadge({
+  order,
+}: {
+  order: Pick<OrderSummary, 'status' | 'waitingFor' | 'closeReason'>;
+}) {
   const { t } = useLanguage();
   // A lost or abandoned bicycle ends as `collected`, which it was not.
   if (order.closeReason) return <Badge label={t(messages.closed)} />;
+  // The status stays until staff move it on, but the customer has nothing left to choose.
+  if (order.waitingFor === 'release') return <Badge tone="accent" label={t(messages.returnPaid)} />;
   return <Badge label={t(statusNames[order.status])} tone={toneOf(order.status)} />;
 }

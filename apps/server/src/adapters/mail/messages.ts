@@ -2,8 +2,8 @@ import type { Messages } from '@bike-repair/core/language';
 
 export const mailMessages = {
   footer: {
-    en: 'Sent automatically. The workshop does not see replies to this e-mail.',
-    da: 'Sendt automatisk. Værkstedet ser ikke svar på denne e-mail.',
-    de: 'Automatisch gesendet. Antworten auf diese E-Mail erreichen die Werkstatt nicht.',
+    en: 'Sent automatically. Please do not reply to this e-mail.',
+    da: 'Sendt automatisk. Denne e-mail kan ikke besvares.',
+    de: 'Automatisch gesendet. Bitte antworte nicht auf diese E-Mail.',
   },
 } satisfies Messages;
