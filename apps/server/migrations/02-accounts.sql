@@ -54,7 +54,7 @@ create table idempotency_keys (
   body text,
   "createdAt" timestamptz not null,
   primary key ("userId", key)
-);
+) with (toast_tuple_target = 8160); -- compressing each answer would cost more than a week of them
 
 create table photos (
   id uuid primary key default gen_random_uuid(),

@@ -41,7 +41,8 @@ function optionsFor(services: Services, jobs: readonly Job<never>[]): RunnerOpti
   return {
     connectionString: services.config.databaseUrl,
     logger: workerLogger(services.log),
-    concurrency: 4,
+    // Jobs mostly wait for other services.
+    concurrency: 10,
     noHandleSignals: true,
     // Only in batches does it wait for a job's result to be saved, and survive if that fails.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },

@@ -1,9 +1,11 @@
+import DataLoader from 'dataloader';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
 import type { Logger } from 'pino';
 import type { Push, PushResult, PushSender } from './push-sender.ts';
 
 // Expo refuses a push over 4,096 bytes, and the body is in it twice: shown, and as data.
 const longestBody = 400;
+const gatherMs = 25;
 
 function messageOf({ pushToken, payload }: Push): ExpoPushMessage {
   const letters = Array.from(payload.body);
@@ -33,9 +35,9 @@ export function expoPushSender(log: Logger, accessToken?: string): PushSender {
     return 'failed';
   }
 
-  async function sendBatch(batch: ExpoPushMessage[]) {
+  async function sendBatch(batch: readonly ExpoPushMessage[]): ReturnType<PushSender['send']> {
     try {
-      const tickets = await expo.sendPushNotificationsAsync(batch);
+      const tickets = await expo.sendPushNotificationsAsync([...batch]);
       return tickets.map((ticket) => ({
         result: resultOf(ticket),
         ...(ticket.status === 'ok' && { ticket: ticket.id }),
@@ -44,23 +46,27 @@ export function expoPushSender(log: Logger, accessToken?: string): PushSender {
       const { code, statusCode } = error as { code?: string; statusCode?: number };
       // Anyone can register another app's token, and Expo then refuses the whole batch.
       if (code === 'PUSH_TOO_MANY_EXPERIENCE_IDS' && batch.length > 1)
-        return sendEach(batch.map((one) => [one]));
+        return (await Promise.all(batch.map((one) => sendBatch([one])))).flat();
       log.warn({ code, statusCode }, 'Expo did not take a batch of pushes');
       return batch.map(() => ({ result: 'failed' as const }));
     }
   }
 
-  const sendEach = async (batches: ExpoPushMessage[][]): ReturnType<PushSender['send']> =>
-    (await Promise.all(batches.map(sendBatch))).flat();
+  // Jobs that run side by side share a call, of which Expo takes only six at a time.
+  const outbox = new DataLoader(sendBatch, {
+    cache: false,
+    maxBatchSize: Expo.pushNotificationChunkSizeLimit,
+    batchScheduleFn: (send) => setTimeout(send, gatherMs),
+  });
+
+  // A malformed token would have its whole batch refused.
+  const sendOne = async (push: Push) =>
+    Expo.isExpoPushToken(push.pushToken)
+      ? outbox.load(messageOf(push))
+      : { result: 'rejected' as const };
 
   return {
-    async send(pushes) {
-      // A malformed token would have its whole batch refused.
-      const valid = pushes.filter((push) => Expo.isExpoPushToken(push.pushToken));
-      const results = await sendEach(expo.chunkPushNotifications(valid.map(messageOf)));
-      const byPush = new Map(valid.map((push, index) => [push, results[index]]));
-      return pushes.map((push) => byPush.get(push) ?? { result: 'rejected' });
-    },
+    send: (pushes) => Promise.all(pushes.map(sendOne)),
 
     async receipts(tickets) {
       const batches = expo.chunkPushNotificationReceiptIds([...tickets]);

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { bookOrder } from '@bike-repair/core/contract/booking';
 import type { Order } from '@bike-repair/core/contract/orders';
 import { limits } from '@bike-repair/core/limits';
@@ -6,7 +5,7 @@ import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { findOwnBike } from '#features/bikes/index.ts';
-import { fieldRequired, loadOrder, recordStep, viewOrder } from '#features/orders/index.ts';
+import { fieldRequired, insertOrder, recordStep, viewOrder } from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
 import { findSavedAddress, withDistance } from '#features/places/index.ts';
 import {
@@ -16,29 +15,36 @@ import {
   picksUpAt,
   type WorkshopRow,
 } from '#features/workshops/index.ts';
-import { only, query, sql } from '#platform/database/query.ts';
+import { inOrder } from '#platform/in-order.ts';
+import { query, sql } from '#platform/database/query.ts';
 import { route, type CallerContext, type Context } from '#platform/http/route.ts';
 import { bookingProblems, bookingWarnings } from './messages.ts';
 import { claimWindow } from './pickup-windows.ts';
 
 type Booking = Context<typeof bookOrder>;
+type Pickup = Pick<Order, 'pickupAddressId' | 'pickupAddress'>;
 
 /** Locks the customer, so that bookings made at once cannot pass the limit together. */
 async function contactWithinLimit({ db, caller }: CallerContext) {
-  const [contact] = await query<Order['contact']>(
-    db,
-    sql`select name, phone, email from users where id = ${caller.id} and role = 'customer' for no key update`,
-  );
+  const [[contact], active] = await Promise.all([
+    query<Order['contact']>(
+      db,
+      sql`select name, phone, email from users where id = ${caller.id} and role = 'customer' for no key update`,
+    ),
+    query(
+      db,
+      sql`select from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing'`,
+    ),
+  ]);
   // They joined a workshop while this request waited.
   if (!contact) refuse(problems.forbidden);
-  const { count } = only(
-    await query<{ count: number }>(
-      db,
-      sql`select count(*) from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing'`,
-    ),
-  );
-  if (count >= limits.activeOrdersPerCustomer) refuse(bookingProblems.tooManyOrders);
+  if (active.length >= limits.activeOrdersPerCustomer) refuse(bookingProblems.tooManyOrders);
   return contact;
+}
+
+async function bookableWorkshop(context: Booking) {
+  const workshop = await findWorkshop(context, context.body.workshopId, 'workshopId');
+  return workshop.bookable ? workshop : refuse(orderProblems.notBookable, 'workshopId');
 }
 
 async function copyAddress(context: Booking, workshop: WorkshopRow, id: string, field: string) {
@@ -47,7 +53,7 @@ async function copyAddress(context: Booking, workshop: WorkshopRow, id: string, 
 }
 
 async function pickupOf(context: Booking, workshop: WorkshopRow) {
-  if (context.body.handover !== 'pickup') return {};
+  if (context.body.handover !== 'pickup') return { pickupAddressId: null, pickupAddress: null };
   if (!offersPickup(workshop)) refuse(bookingProblems.noPickup, 'handover');
   const pickupAddressId = context.body.pickupAddressId ?? refuse(fieldRequired, 'pickupAddressId');
   const pickupAddress = await copyAddress(context, workshop, pickupAddressId, 'pickupAddressId');
@@ -57,13 +63,15 @@ async function pickupOf(context: Booking, workshop: WorkshopRow) {
   return { pickupAddressId, pickupAddress };
 }
 
-async function returnOf(context: Booking, workshop: WorkshopRow) {
+async function returnOf(context: Booking, workshop: WorkshopRow, pickup: Pickup) {
   const { body } = context;
-  if (body.returnMethod !== 'delivery') return {};
+  if (body.returnMethod !== 'delivery') return { returnAddressId: null, returnAddress: null };
   if (!workshop.insurance) refuse(orderProblems.noDelivery, 'returnMethod');
   const returnAddressId =
     body.returnAddressId ?? body.pickupAddressId ?? refuse(fieldRequired, 'returnAddressId');
-  const returnAddress = await copyAddress(context, workshop, returnAddressId, 'returnAddressId');
+  const known = returnAddressId === pickup.pickupAddressId ? pickup.pickupAddress : null;
+  const returnAddress =
+    known ?? (await copyAddress(context, workshop, returnAddressId, 'returnAddressId'));
   return { returnAddressId, returnAddress };
 }
 
@@ -73,50 +81,41 @@ function closedWarning(workshop: WorkshopRow, now: Date) {
 }
 
 export const bookOrderRoute = route(bookOrder, async (context) => {
-  const { db, clock, caller, body } = context;
-  const contact = await contactWithinLimit(context);
-  const workshop = await findWorkshop(context, body.workshopId, 'workshopId');
-  if (!workshop.bookable) refuse(orderProblems.notBookable, 'workshopId');
-  const { label, type, brand, photoUrl, photoId } = await findOwnBike(
-    context,
-    body.bikeId,
-    'bikeId',
-  );
-
-  const transport = {
-    ...(await pickupOf(context, workshop)),
-    ...(await returnOf(context, workshop)),
-  };
-  const { window, warning } = await claimWindow(context, workshop);
-
-  const now = clock.now();
-  const { id: orderId } = only(
-    await db('orders')
-      .insert({
-        customerId: caller.id,
-        contact,
-        workshopId: workshop.id,
-        returnFeeOre: workshop.returnFeeOre,
-        bikeId: body.bikeId,
-        bike: { label, type, brand, photoUrl },
-        fault: body.fault,
-        handover: body.handover,
-        returnMethod: body.returnMethod,
-        ...transport,
-        pickupWindowStart: window?.start ?? null,
-        pickupWindowEnd: window?.end ?? null,
-        collectionCode: String(randomInt(1000, 10_000)),
-        waitingSince: now,
-        createdAt: now,
-        updatedAt: now,
-      })
-      .returning<{ id: string }[]>('id'),
-  );
+  const { clock, caller, body } = context;
+  const [contact, workshop, { label, type, brand, photoUrl, photoId }] = await inOrder([
+    contactWithinLimit(context),
+    bookableWorkshop(context),
+    findOwnBike(context, body.bikeId, 'bikeId'),
+  ]);
+  const [pickup, { window, warning }] = await inOrder([
+    pickupOf(context, workshop),
+    claimWindow(context, workshop),
+  ]);
+  const inserted = await insertOrder(context, {
+    customerId: caller.id,
+    contact,
+    workshopId: workshop.id,
+    returnFeeOre: workshop.returnFeeOre,
+    bikeId: body.bikeId,
+    bike: { label, type, brand, photoUrl },
+    fault: body.fault,
+    handover: body.handover,
+    ...pickup,
+    pickupWindowStart: window?.start ?? null,
+    pickupWindowEnd: window?.end ?? null,
+    returnMethod: body.returnMethod,
+    ...(await returnOf(context, workshop, pickup)),
+  });
   const photoIds = photoId ? [photoId] : [];
-  await attachPhotos(context, { orderId, photoIds, audience: 'everyone', field: 'bikeId' });
+  await attachPhotos(context, {
+    orderId: inserted.id,
+    photoIds,
+    audience: 'everyone',
+    field: 'bikeId',
+  });
 
-  const order = await recordStep(context, await loadOrder(context, orderId), { step: 'book' });
-  const warnings = [warning, closedWarning(workshop, now)].flatMap((each) =>
+  const order = await recordStep(context, inserted, { step: 'book' });
+  const warnings = [warning, closedWarning(workshop, clock.now())].flatMap((each) =>
     each ? { code: each.code, message: each.text[context.language] } : [],
   );
   return { ...viewOrder(order, caller), warnings };

@@ -71,8 +71,10 @@ export async function claimWindow(
   if (workshop.pickupsPerWindow === null) return { window };
 
   // Held until the order is written, so that two customers cannot both take the last place.
-  await query(context.db, sql`select from workshops where id = ${workshop.id} for no key update`);
-  const taken = await takenWindows(context, workshop, start);
+  const [, taken] = await Promise.all([
+    query(context.db, sql`select from workshops where id = ${workshop.id} for no key update`),
+    takenWindows(context, workshop, start),
+  ]);
   return hasRoom(window, taken, workshop.pickupsPerWindow)
     ? { window }
     : { warning: bookingWarnings.windowFull };

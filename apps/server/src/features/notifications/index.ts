@@ -5,7 +5,7 @@ import { mailNotification } from './mail-notification.ts';
 import { pushNotifications } from './push-notifications.ts';
 
 export { pushTokenOf, setPushToken } from './devices.ts';
-export { notify } from './notify.ts';
+export { notify, type Notice } from './notify.ts';
 
 export const notifications: Feature = {
   routes: listRoutes,

@@ -5,7 +5,7 @@ import { outlookOf } from '@bike-repair/core/messages/outlooks';
 import { stepTitles } from '@bike-repair/core/messages/steps';
 import { activeLeg, type Step } from '@bike-repair/core/rules/order';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
-import { notify } from '#features/notifications/index.ts';
+import { notify, type Notice } from '#features/notifications/index.ts';
 import type { Acting, StoredOrder } from './load-order.ts';
 import { driverTitles, newOrderTitle, replaceQuoteHint } from './messages.ts';
 
@@ -56,8 +56,9 @@ export async function announceStep(acting: Acting, announcement: Announcement): 
       return [heading, event.note, hint?.[language]].filter(Boolean).join('\n');
     });
 
+  const notices: Notice[] = [];
   if (tellCustomer) {
-    await notify(acting, {
+    notices.push({
       ...about,
       userIds: [order.customerId],
       title: stepTitles[event.step],
@@ -66,7 +67,7 @@ export async function announceStep(acting: Acting, announcement: Announcement): 
     });
   }
   if (event.actorId === order.customerId || alwaysForStaff.includes(event.step)) {
-    await notify(acting, {
+    notices.push({
       ...about,
       staffOf: order.workshopId,
       title: event.step === 'book' ? newOrderTitle : stepTitles[event.step],
@@ -74,6 +75,7 @@ export async function announceStep(acting: Acting, announcement: Announcement): 
     });
   }
   for (const [driverId, title] of newsForDrivers(announcement)) {
-    await notify(acting, { ...about, userIds: [driverId], title, body: bodyOf() });
+    notices.push({ ...about, userIds: [driverId], title, body: bodyOf() });
   }
+  await Promise.all(notices.map((notice) => notify(acting, notice)));
 }

@@ -18,8 +18,15 @@ export interface StoredOrder extends Omit<Order, 'actions' | 'returnChoices'> {
 /** Without a caller it is the system that acts, and every order is in scope. */
 export type Acting = Services & { caller?: Caller };
 
-const wholeOrder = sql`o.*,
-  ${jsonRow(sql`select ${columnsOf(workshopCard)} from workshops where id = o."workshopId"`)} as workshop,
+/** All of `orders o` but its lists. */
+export const orderColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId", o.bike,
+  o.contact, o.fault, o.handover, o."pickupAddressId", o."pickupAddress", o."pickupWindowStart",
+  o."pickupWindowEnd", o."returnMethod", o."returnAddressId", o."returnAddress", o."agreedReturnKm",
+  o."returnFeeOre", o."returnFee", o.status, o."waitingFor", o."waitingSince", o."driverId",
+  o."repairStartedAt", o."cancelReason", o."closeReason", o."collectionCode", o."createdAt", o."updatedAt",
+  ${jsonRow(sql`select ${columnsOf(workshopCard)} from workshops where id = o."workshopId"`)} as workshop`;
+
+const wholeOrder = sql`${orderColumns},
   ${jsonList(sql`select id, "orderId", sequence, step, status, note, "actorId", details,
       ${photoUrlOf('')} || "photoId" as "photoUrl", iso("occurredAt") as "occurredAt", iso(at) as at
     from status_events where "orderId" = o.id order by sequence`)} as events,
@@ -53,6 +60,7 @@ export async function loadOrder(acting: Acting, id: string): Promise<StoredOrder
 /** Holds the order until the transaction ends, so that its changes happen one after another. */
 export async function lockOrder(acting: Acting, id: string): Promise<StoredOrder> {
   // Apart from the read: a statement that waited for the lock would see old quotes and payments.
-  await query(acting.db, sql`select ${inScope(acting, id)} for no key update`);
-  return loadOrder(acting, id);
+  const lock = query(acting.db, sql`select ${inScope(acting, id)} for no key update`);
+  const [, order] = await Promise.all([lock, loadOrder(acting, id)]);
+  return order;
 }

@@ -72,16 +72,18 @@ export async function recordStep(
   };
   order.waitingFor = waitingFor(order);
   if (order.waitingFor !== before.waitingFor) order.waitingSince = now;
-  await save(acting, order, event, photoId);
 
   const next = automaticTransitionOf(order);
-  await announceStep(acting, {
-    order,
-    event,
-    formerDriverId: before.driverId,
-    // One push is enough when a payment or an answer moves the order on at once.
-    tellCustomer: status !== before.status || !next,
-  });
+  await Promise.all([
+    save(acting, order, event, photoId),
+    announceStep(acting, {
+      order,
+      event,
+      formerDriverId: before.driverId,
+      // One push is enough when a payment or an answer moves the order on at once.
+      tellCustomer: status !== before.status || !next,
+    }),
+  ]);
   if (!next) return order;
   return recordStep({ ...acting, caller: undefined }, order, {
     step: next.step,

@@ -18,7 +18,13 @@ import { enqueue } from '#platform/jobs.ts';
 import type { Services } from '#platform/services.ts';
 import { accountToPayInto } from './accounts.ts';
 import { paymentProblems } from './messages.ts';
-import { callersPayment, findPayment, showPayment, type PaymentRow } from './payment-row.ts';
+import {
+  callersPayment,
+  findPayment,
+  paymentColumns,
+  showPayment,
+  type PaymentRow,
+} from './payment-row.ts';
 import { checkPayment } from './reconcile.ts';
 import { settlePayment } from './settle-payment.ts';
 
@@ -54,11 +60,11 @@ async function openPayment(context: Paying): Promise<PaymentRow> {
   return only(
     await query<PaymentRow>(
       db,
-      sql`insert into payments
+      sql`insert into payments as p
           ("orderId", "quoteId", kind, "amountOre", "declineAlternatives", "createdAt", account)
         values (${order.id}, ${body.quoteId ?? null}, ${body.kind}, ${amountOre},
           ${body.declineAlternatives}, ${clock.now()}, ${account})
-        returning *`,
+        returning ${paymentColumns}`,
     ),
   );
 }

@@ -14,15 +14,23 @@ export interface PaymentRow extends Omit<Payment, 'refunds'> {
   declineAlternatives: boolean;
 }
 
+/** A `PaymentRow`'s columns, from `payments p`. */
+export const paymentColumns = sql`p.id, p."orderId", p."quoteId", p.kind, p."amountOre", p.currency,
+  p."providerRef", p.state, p.applied, p."needsAction", p."failureCode", p."refundedOre", p."createdAt",
+  p.account, p."declineAlternatives"`;
+
 export async function findPayment({ db }: Services, id: string): Promise<PaymentRow | undefined> {
-  const [row] = await query<PaymentRow>(db, sql`select * from payments where id = ${id}`);
+  const [row] = await query<PaymentRow>(
+    db,
+    sql`select ${paymentColumns} from payments p where id = ${id}`,
+  );
   return row;
 }
 
 export async function callersPayment({ db, caller }: CallerContext, id: string) {
   const [row] = await query<PaymentRow>(
     db,
-    sql`select p.* from payments p join orders o on o.id = p."orderId"
+    sql`select ${paymentColumns} from payments p join orders o on o.id = p."orderId"
       where p.id = ${id} and ${orderScope(caller)}`,
   );
   return row ?? refuse(problems.notFound);

@@ -3,7 +3,7 @@ import type { Charge } from '#adapters/payments/payment-provider.ts';
 import { query, sql } from '#platform/database/query.ts';
 import type { Job } from '#platform/jobs.ts';
 import type { Services } from '#platform/services.ts';
-import { findPayment, type PaymentRow } from './payment-row.ts';
+import { findPayment, paymentColumns, type PaymentRow } from './payment-row.ts';
 import { sendRefund } from './refunds.ts';
 import { settlePayment } from './settle-payment.ts';
 
@@ -86,7 +86,8 @@ export const reconcilePayments: Job = {
     const { db, clock } = services;
     const payments = await query<PaymentRow>(
       db,
-      sql`select * from payments where state = 'pending' or "recheckAt" <= ${clock.now()}
+      sql`select ${paymentColumns} from payments p
+        where state = 'pending' or "recheckAt" <= ${clock.now()}
         order by state = 'pending' desc, sequence`,
     );
     await sweep(services, payments, (payment) =>

@@ -24,7 +24,8 @@ interface RefundRow extends Refund {
 export async function findRefund({ db }: Services, id: string): Promise<RefundRow | undefined> {
   const [row] = await query<RefundRow>(
     db,
-    sql`select r.*, p."providerRef" as "chargeId", p.account
+    sql`select r.id, r."orderId", r."paymentId", r."amountOre", r.reason, r.automatic, r.state,
+        r."createdAt", p."providerRef" as "chargeId", p.account
       from refunds r join payments p on p.id = r."paymentId" where r.id = ${id}`,
   );
   return row;

@@ -15,14 +15,17 @@ const gone: ProblemBody = {
  */
 export async function eraseAnswers({ db }: Services, userId: string): Promise<void> {
   const theirOrders = sql`select id from orders where "customerId" = ${userId}`;
-  const mentions = sql`${theirOrders}
+  const theirThings = sql`${theirOrders}
     union all select id from payments where "orderId" in (${theirOrders})
-    union all select id from messages where "orderId" in (${theirOrders})
-    union all select id from users where id = ${userId}`;
+    union all select id from messages where "orderId" in (${theirOrders})`;
   await query(
     db,
-    sql`update idempotency_keys set status = ${gone.status}, body = ${JSON.stringify(gone)}
-      where body like any (array(select '%' || id || '%' from (${mentions}) mentions))
-        or strpos(body, (select to_json(email)::text from users where id = ${userId})) > 0`,
+    // Most answers are whole orders, which name their customer. Only the rest need the long search.
+    sql`with things as materialized (select id::text from (${theirThings}) things)
+      update idempotency_keys set status = ${gone.status}, body = ${JSON.stringify(gone)}
+      where strpos(body, ${userId}) > 0
+        or strpos(body, (select to_json(email)::text from users where id = ${userId})) > 0
+        or case when strpos(body, '"customerId":') = 0
+          then exists (select from things where strpos(body, id) > 0) end`,
   );
 }

@@ -15,16 +15,20 @@ export async function eraseSignatures(context: CallerContext): Promise<void> {
   const { name } = await findUser(context, caller.id);
   if (name === null) return;
 
-  const employers = sql`select o."workshopId" from status_events e join orders o on o.id = e."orderId"
+  const employers = await query<{ workshopId: string | null }>(
+    db,
+    sql`select o."workshopId" from status_events e join orders o on o.id = e."orderId"
     where e."actorId" = ${caller.id} and o."customerId" <> ${caller.id}
-    union select ${caller.workshopId}`;
+    union select ${caller.workshopId}`,
+  );
+  const workshopIds = employers.map(({ workshopId }) => workshopId);
   const ids = new Set<string>();
   for (const field of signatureFields) {
     const signed = `"${field}": ${JSON.stringify(name)}`;
     const changed = await query<{ id: string }>(
       db,
       sql`update documents set content = replace(content::text, ${signed}, ${`"${field}": null`})::jsonb
-        where "workshopId" in (${employers}) and strpos(content::text, ${signed}) > 0 returning id`,
+        where "workshopId" = any(${workshopIds}) and strpos(content::text, ${signed}) > 0 returning id`,
     );
     for (const { id } of changed) ids.add(id);
   }

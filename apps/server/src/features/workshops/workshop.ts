@@ -1,7 +1,7 @@
-import type { Skill, WorkshopCard } from '@bike-repair/core/contract/workshops';
+import { workshopCard, type Skill, type WorkshopCard } from '@bike-repair/core/contract/workshops';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
-import { query, sql, type Sql } from '#platform/database/query.ts';
+import { columnsOf, query, sql, type Sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 
 export interface WorkshopRow extends WorkshopCard {
@@ -32,10 +32,15 @@ export const offersPickup = (workshop: PickupTerms): boolean =>
 export const picksUpAt = (workshop: PickupTerms, distanceKm: number): boolean =>
   offersPickup(workshop) && distanceKm <= workshop.pickupRadiusKm;
 
+const cardColumns = columnsOf(workshopCard);
+
 export async function findWorkshop(services: Services, id: string, field?: string) {
   const [workshop] = await query<WorkshopRow & { bookable: boolean }>(
     services.db,
-    sql`select w.*, ${isBookable(services)} as bookable from workshops w where id = ${id}`,
+    sql`select ${cardColumns}, skills, "returnFeeOre", "openingHours", "closedDates", "pickupsPerWindow",
+        "pickupsPaused", "searchPaused", "vatNumber", "vatPercent", "paymentAccountId",
+        "paymentAccountReady", active, ${isBookable(services)} as bookable
+      from workshops w where id = ${id}`,
   );
   return workshop ?? refuse(problems.notFound, field);
 }

@@ -1,32 +1,40 @@
 import type { Knex } from 'knex';
-import type { ClientBase, QueryResultRow } from 'pg';
+import type { Client, QueryResultRow } from 'pg';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
 export { empty, type Sql } from 'sql-template-tag';
 export { sql };
 
 interface Connections {
-  acquireConnection(): Promise<ClientBase>;
-  releaseConnection(connection: ClientBase): Promise<void>;
+  acquireConnection(): Promise<Client>;
+  releaseConnection(connection: Client): Promise<void>;
 }
 
 const statementNames = new Map<string, string>();
 
 function nameOf(text: string): string {
-  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-  statementNames.set(text, name);
+  let name = statementNames.get(text);
+  if (!name) statementNames.set(text, (name = `statement_${statementNames.size}`));
   return name;
+}
+
+function holdWritesUntilNextTick({ connection: { stream } }: Client): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 /**
  * Runs SQL as a prepared statement on knex's connection, for what is hot or reads better as SQL.
- * Each distinct text stays prepared, so pass lists as `= any(${list})`.
+ * Each distinct text stays prepared, so pass lists as `= any(${list})`, and name the columns: one
+ * that a migration adds to a `*` would break the copies that are running.
+ * In a transaction, statements that are started together share a round trip, and run in that order.
  */
 export async function query<Row extends QueryResultRow>(db: Knex, statement: Sql): Promise<Row[]> {
   const { text, values } = statement;
   const connections = db.client as Connections;
   const connection = await connections.acquireConnection();
   try {
+    holdWritesUntilNextTick(connection);
     return (await connection.query<Row>({ name: nameOf(text), text, values })).rows;
   } finally {
     await connections.releaseConnection(connection);

@@ -28,6 +28,7 @@ export const sendAnswer = (reply: FastifyReply, { status, body }: StoredAnswer) 
   reply
     .code(status)
     .header('cache-control', 'no-store')
+    .header('x-content-type-options', 'nosniff')
     .type(status < 400 ? 'application/json' : 'application/problem+json')
     .send(body ?? undefined);
 
@@ -68,6 +69,8 @@ export function serveRoute(
   app.route({
     method,
     url: endpoint.path,
+    // The headers that guard a page do nothing for JSON, and helmet works them out for each request.
+    ...(!download && { helmet: false }),
     config: { endpoint },
     ...(endpoint.upload && { bodyLimit: endpoint.upload.maxBytes }),
 

@@ -1,0 +1,5 @@
+/** As `Promise.all`, but it lets all finish, and of several refusals throws the first in the list. */
+export async function inOrder<const Work extends readonly unknown[]>(work: Work) {
+  await Promise.allSettled(work);
+  return Promise.all(work);
+}
