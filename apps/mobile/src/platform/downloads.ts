@@ -26,9 +26,21 @@ export async function download({ id, fileName, fetchBytes }: Download): Promise<
   return file.uri;
 }
 
+export interface LocalFile {
+  uri: string;
+  fileName: string;
+  mediaType: string;
+  title?: string;
+}
+
+const appleTypes: Partial<Record<string, string>> = {
+  'application/pdf': 'com.adobe.pdf',
+  'text/csv': 'public.comma-separated-values-text',
+};
+
 /** Hands a file to the user: through the share sheet, or as a browser's download. */
-export async function saveDownload(file: Download): Promise<void> {
-  await shareAsync(await download(file), { mimeType: file.mediaType });
+export async function offerFile({ uri, mediaType, title }: LocalFile): Promise<void> {
+  await shareAsync(uri, { mimeType: mediaType, UTI: appleTypes[mediaType], dialogTitle: title });
 }
 
 export function eraseDownloads(): void {

@@ -1,4 +1,4 @@
-import type { Download } from './downloads';
+import type { Download, LocalFile } from './downloads';
 import { currentUser } from './session';
 
 // In memory only, since a browser is often shared.
@@ -12,9 +12,9 @@ export async function download({ id, fileName, mediaType, fetchBytes }: Download
   return url;
 }
 
-export async function saveDownload(file: Download): Promise<void> {
-  const href = await download(file);
-  Object.assign(document.createElement('a'), { href, download: file.fileName }).click();
+export function offerFile({ uri, fileName }: LocalFile): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  return Promise.resolve();
 }
 
 export function eraseDownloads(): void {

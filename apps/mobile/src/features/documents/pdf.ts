@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
-import { printAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { offerFile } from '@/platform/downloads';
+import { print } from '@/platform/print';
 
 export interface Pdf {
   title: string;
@@ -16,16 +16,7 @@ export interface PdfAction {
 
 const mimeType = 'application/pdf';
 
-async function share({ title, uri }: Pdf): Promise<void> {
-  await shareAsync(await uri(), { mimeType, UTI: 'com.adobe.pdf', dialogTitle: title });
-}
-
-async function print({ uri }: Pdf): Promise<void> {
-  await printAsync({ uri: await uri() }).catch((error: unknown) => {
-    // iOS reports a closed print dialog as a failure.
-    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
-  });
-}
+const share = async (pdf: Pdf) => offerFile({ ...pdf, uri: await pdf.uri(), mediaType: mimeType });
 
 /** Quick Look on iOS, and the PDF app on Android. A phone without one offers the share sheet. */
 export async function viewPdf(pdf: Pdf): Promise<void> {
@@ -35,6 +26,6 @@ export async function viewPdf(pdf: Pdf): Promise<void> {
 }
 
 export const pdfActions: readonly PdfAction[] = [
-  { name: 'print', run: print },
+  { name: 'print', run: async ({ uri }) => print({ uri: await uri() }) },
   { name: 'share', run: share },
 ];

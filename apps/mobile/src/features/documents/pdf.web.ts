@@ -1,8 +1,8 @@
+import { offerFile } from '@/platform/downloads';
 import type { Pdf, PdfAction } from './pdf';
 
-async function save({ fileName, uri }: Pdf): Promise<void> {
-  Object.assign(document.createElement('a'), { href: await uri(), download: fileName }).click();
-}
+const save = async (pdf: Pdf) =>
+  offerFile({ ...pdf, uri: await pdf.uri(), mediaType: 'application/pdf' });
 
 /** In a new tab, whose viewer also prints. A browser without a viewer downloads it. */
 export async function viewPdf(pdf: Pdf): Promise<void> {

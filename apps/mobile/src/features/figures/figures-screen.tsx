@@ -3,11 +3,10 @@ import { workshopDate } from '@bike-repair/core/rules/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { call } from '@/platform/api/client';
+import { saveExport } from '@/platform/api/save-export';
 import { useApi } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
-import { saveSpreadsheet } from '@/platform/spreadsheets';
 import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
 import { Column } from '@/ui/layout';
@@ -27,8 +26,10 @@ export function FiguresScreen() {
   const { from, to } = period;
   const query = useApi(getFigures, { query: { from, to } });
   const download = useTask(() =>
-    saveSpreadsheet(`${t(messages.bookkeeping)} ${from} ${to}`, () =>
-      call(exportBookkeeping, { query: { from, to } }),
+    saveExport(
+      exportBookkeeping,
+      { query: { from, to } },
+      `${t(messages.bookkeeping)} ${from} ${to}.csv`,
     ),
   );
   const footer = (

@@ -2,23 +2,21 @@ import { exportPrices, importPrices } from '@bike-repair/core/contract/price-lis
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
-import { call } from '@/platform/api/client';
 import { Refused } from '@/platform/api/errors';
+import { saveExport } from '@/platform/api/save-export';
 import { sendCommand, useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
-import { pickSpreadsheet, saveSpreadsheet } from '@/platform/spreadsheets';
 import { Button } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
 import { ErrorNotice, Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { messages } from './messages';
+import { pickSpreadsheet } from './pick-spreadsheet';
 
 export function PriceFiles() {
   const { t } = useLanguage();
   const [counts, setCounts] = useState<Parameters<typeof messages.imported>[0]>();
-  const download = useTask(() =>
-    saveSpreadsheet(t(messages.priceList), () => call(exportPrices, {})),
-  );
+  const download = useTask(() => saveExport(exportPrices, {}, `${t(messages.priceList)}.csv`));
   const upload = useTask(async (body: Blob | Uint8Array) =>
     setCounts(await sendCommand(importPrices, { body })),
   );
