@@ -9,11 +9,13 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { MapView } from '@/features/map';
 import { WorkshopPrices } from '@/features/price-list';
+import { serverUrl } from '@/platform/api/client';
 import { refreshOpenScreens, useApi } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { useRole } from '@/platform/session';
+import { shareLink } from '@/platform/share-link';
 import { Badge } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Inline } from '@/ui/layout';
@@ -25,7 +27,6 @@ import { Pending } from '@/ui/states';
 import { messages } from './messages';
 import { OpeningBadge } from './opening-badge';
 import { OpeningWeek } from './opening-week';
-import { shareLink } from './share-link';
 import { TransportTerms } from './transport-terms';
 
 /** Also the workshop's public page, so nothing here needs sign-in. */
@@ -47,7 +48,7 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
   const mayBook = useRole() === 'customer' && workshop.bookable;
   const [copied, setCopied] = useState(false);
   const share = useTask(async () =>
-    setCopied((await shareLink(name, `/workshops/${id}`)) === 'copied'),
+    setCopied((await shareLink(`${serverUrl}/workshops/${id}`, name)) === 'copied'),
   );
 
   return (

@@ -1,17 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useOrder } from '@/features/orders';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Panel } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
+import { QrCode } from '@/ui/qr-code';
 import { Screen } from '@/ui/screen';
 import { Pending } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { palettes, radius } from '@/ui/tokens';
 import { messages } from './messages';
 import { printPage } from './print-page';
 import { tagOf, tagPage, type Tag } from './tag';
@@ -41,24 +39,13 @@ export function TagScreen() {
   );
 }
 
-// Scanners need dark on light, also in dark mode.
-const { ink, surface } = palettes.light;
-
-function Preview({ tag: { number, qrCode, lines } }: { tag: Tag }) {
+function Preview({ tag: { number, link, lines } }: { tag: Tag }) {
   const { t } = useLanguage();
   return (
     <>
       <Panel gap="xs" style={{ width: 260, alignSelf: 'center', alignItems: 'center' }}>
         <Text variant="display">{number}</Text>
-        <View
-          role="img"
-          aria-label={t(messages.qrCode)}
-          style={{ backgroundColor: surface, borderRadius: radius.panel }}
-        >
-          <Svg width={200} height={200} viewBox={qrCode.viewBox}>
-            <Path d={qrCode.path} fill={ink} />
-          </Svg>
-        </View>
+        <QrCode text={link} size={200} label={t(messages.qrCode)} />
         {lines.map((line, index) => (
           <Text key={index} variant={index === 0 ? 'strong' : 'small'} align="center">
             {line}

@@ -2,24 +2,13 @@ import type { Order } from '@bike-repair/core/contract/orders';
 import { formatsFor } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
 import { returnMethodNames } from '@bike-repair/core/messages/events';
-import { create } from 'qrcode';
+import { qrShapeOf } from '@/ui/qr-code';
 import { tagLink } from './tag-link';
-
-const quietZone = 4;
-
-function qrCodeOf(text: string) {
-  const { size, data } = create(text, { errorCorrectionLevel: 'Q' }).modules;
-  const squares = Array.from(data, (dark, at) =>
-    dark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : '',
-  );
-  const side = size + 2 * quietZone;
-  return { viewBox: `${-quietZone} ${-quietZone} ${side} ${side}`, path: squares.join('') };
-}
 
 /** What a tag shows. It hangs where anyone can read it, so it has no phone number or address. */
 export const tagOf = (order: Order, language: Language) => ({
   number: `#${order.number}`,
-  qrCode: qrCodeOf(tagLink(order.number)),
+  link: tagLink(order.number),
   lines: [
     order.bike.label,
     order.contact.name,
@@ -32,7 +21,9 @@ export type Tag = ReturnType<typeof tagOf>;
 const asText = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** 56 mm wide, to fit a label printer's 62 mm roll as well as a sheet of paper. */
-export const tagPage = ({ number, qrCode, lines }: Tag) => `<!doctype html>
+export function tagPage({ number, link, lines }: Tag): string {
+  const qrCode = qrShapeOf(link);
+  return `<!doctype html>
 <meta charset="utf-8">
 <title>${number}</title>
 <style>
@@ -46,3 +37,4 @@ export const tagPage = ({ number, qrCode, lines }: Tag) => `<!doctype html>
 <h1>${number}</h1>
 <svg viewBox="${qrCode.viewBox}"><path d="${qrCode.path}"/></svg>
 ${lines.map((line) => `<p>${asText(line)}</p>`).join('')}`;
+}

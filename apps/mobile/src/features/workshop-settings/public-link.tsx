@@ -2,18 +2,16 @@ import type { WorkshopSettings } from '@bike-repair/core/contract/workshop-setti
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
+import { shareLink } from '@/platform/share-link';
 import { Button } from '@/ui/button';
 import { Column, Inline, Panel } from '@/ui/layout';
 import { common } from '@/ui/messages';
 import { ErrorNotice, Notice } from '@/ui/notice';
+import { QrCode } from '@/ui/qr-code';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
 import { messages } from './messages';
-import { shareLink } from './share-link';
 
 export function PublicLink({ settings: { id, publicLink } }: { settings: WorkshopSettings }) {
   const { t } = useLanguage();
@@ -30,9 +28,7 @@ export function PublicLink({ settings: { id, publicLink } }: { settings: Worksho
             {t(messages.linkText)}
           </Text>
         </Column>
-        <View aria-hidden>
-          <QRCode value={publicLink} size={96} quietZone={space.s} />
-        </View>
+        <QrCode text={publicLink} size={112} />
       </Inline>
       <Text selectable variant="small">
         {publicLink}

@@ -1,5 +1,5 @@
-export async function shareLink(title: string, path: string): Promise<'offered' | 'copied'> {
-  const url = location.origin + path;
+export async function shareLink(link: string, title?: string): Promise<'offered' | 'copied'> {
+  const url = new URL(link, location.origin).href;
   if (typeof navigator.share !== 'function') {
     await navigator.clipboard.writeText(url);
     return 'copied';
