@@ -6,9 +6,9 @@ import {
 import type { Country } from '@bike-repair/core/countries';
 import { addressText } from '@bike-repair/core/format';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useState } from 'react';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
+import { useSettled } from '@/platform/use-settled';
 import { Column } from '@/ui/layout';
 import { List, Row } from '@/ui/list';
 import { FieldNote } from '@/ui/text-field';
@@ -21,16 +21,10 @@ interface Props {
   onPick: (suggestion: Suggestion) => void;
 }
 
-const pauseMs = 300;
-
 /** Shows nothing where there is no geocoder, or while it is down. */
 export function Suggestions({ typed, country, near, onPick }: Props) {
   const { t } = useLanguage();
-  const [text, setText] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setText(typed.trim()), pauseMs);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const text = useSettled(typed.trim()) ?? '';
 
   const input =
     text.length >= 3 ? { query: { text, country, lat: near?.lat, lng: near?.lng } } : null;

@@ -1,6 +1,6 @@
 import { findJobs } from '@bike-repair/core/contract/board';
-import { useEffect, useState } from 'react';
 import { useLanguage } from '@/platform/language';
+import { useSettled } from '@/platform/use-settled';
 import { Column } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { PagedList } from '@/ui/paged-list';
@@ -9,16 +9,10 @@ import { space } from '@/ui/tokens';
 import { JobRow } from './job-row';
 import { messages } from './messages';
 
-const typingPauseMs = 300;
-
 /** What the server finds among the jobs that have left the board. It is asked when typing pauses. */
 export function FinishedJobs({ search }: { search: string }) {
   const { t } = useLanguage();
-  const [settled, setSettled] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(search), typingPauseMs);
-    return () => clearTimeout(timer);
-  }, [search]);
+  const settled = useSettled(search);
 
   if (settled !== search) return null;
   return (

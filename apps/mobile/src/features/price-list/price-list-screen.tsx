@@ -1,4 +1,5 @@
 import { listOwnPrices, type WrittenPrice } from '@bike-repair/core/contract/price-list';
+import { matcherFor } from '@bike-repair/core/rules/job-search';
 import { completeNames } from '@bike-repair/core/rules/price-names';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -62,9 +63,8 @@ interface PricesProps {
 function Prices({ prices, onEdit }: PricesProps) {
   const { t, formats } = useLanguage();
   const [search, setSearch] = useState('');
-  const found = prices.filter(({ names }) =>
-    Object.values(names).join().toLowerCase().includes(search.trim().toLowerCase()),
-  );
+  const matches = matcherFor(search);
+  const found = prices.filter(({ names }) => matches(Object.values(names)));
   return (
     <Column>
       <TextField

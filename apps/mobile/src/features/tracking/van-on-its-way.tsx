@@ -1,26 +1,16 @@
 import type { AddressDetails } from '@bike-repair/core/contract/places';
 import type { Whereabouts } from '@bike-repair/core/contract/tracking';
-import dayjs from 'dayjs';
 import House from 'lucide-react-native/icons/house';
 import Truck from 'lucide-react-native/icons/truck';
-import { useEffect, useState } from 'react';
 import { MapView } from '@/features/map';
 import { useLanguage } from '@/platform/language';
+import { useMinutesSince } from '@/platform/use-minutes-since';
 import { Row } from '@/ui/list';
 import { messages } from './messages';
 
 interface Props {
   van: NonNullable<Whereabouts['van']>;
   address: AddressDetails;
-}
-
-function useMinutesSince(time: string): number {
-  const [now, setNow] = useState(() => Date.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 10_000);
-    return () => clearInterval(timer);
-  }, []);
-  return dayjs(now).diff(time, 'minute');
 }
 
 export function VanOnItsWay({ van, address }: Props) {
