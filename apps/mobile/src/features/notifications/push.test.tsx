@@ -5,6 +5,7 @@ import * as Notifications from 'expo-notifications';
 import { signOut } from '@/platform/sign-out';
 import { openApp } from '@test/open-app';
 import { anOrder, customer, staff } from '@test/samples';
+import { getPushToken } from './push';
 
 const granted = { granted: true, canAskAgain: true };
 const data = { orderId: 'order', status: 'requested', title: 'New order', body: '' };
@@ -67,4 +68,21 @@ test('after signing out, even offline, the phone hears and shows nothing more', 
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test('the next user gets no token until the last user’s has been revoked', async () => {
+  await openApp('/settings', { user: customer });
+  await screen.findByText(customer.email);
+  let finishRevoking;
+  Notifications.unregisterForNotificationsAsync.mockReturnValueOnce(
+    new Promise((resolve) => (finishRevoking = resolve)),
+  );
+  await act(signOut);
+  Notifications.getExpoPushTokenAsync.mockClear();
+
+  const token = getPushToken();
+
+  expect(Notifications.getExpoPushTokenAsync).not.toHaveBeenCalled();
+  finishRevoking();
+  expect(await token).toBe('ExponentPushToken[phone]');
 });

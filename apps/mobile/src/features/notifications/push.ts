@@ -29,15 +29,21 @@ export async function pushPermission({ ask = false } = {}): Promise<PushPermissi
   return canAskAgain ? 'askable' : 'blocked';
 }
 
-export const getPushToken = async (): Promise<string> =>
-  (await Notifications.getExpoPushTokenAsync()).data;
+let silencing: Promise<unknown> | undefined;
+
+export async function getPushToken(): Promise<string> {
+  // Or the next user of this phone could be given the token that is being revoked.
+  await silencing;
+  return (await Notifications.getExpoPushTokenAsync()).data;
+}
 
 /** Works without our server, so that a phone that was signed out of offline goes quiet too. */
 export async function silenceDevice(): Promise<void> {
-  await Promise.allSettled([
+  silencing = Promise.allSettled([
     Notifications.unregisterForNotificationsAsync(),
     Notifications.dismissAllNotificationsAsync(),
   ]);
+  await silencing;
 }
 
 /** Also reports the tap that started the app. Returns the function that stops listening. */
