@@ -19,7 +19,7 @@ export async function handOverLegs(context: CallerContext, leaverId: string, dri
   for (const { id } of await ordersDrivenBy(context, leaverId)) {
     const leg = activeLeg(await lockOrder(context, id));
     if (leg?.driverId !== leaverId) continue;
-    await context.db('legs').where({ id: leg.id }).update({ driverId });
+    await context.db('legs').where({ id: leg.id }).update({ driverId, van: null });
     await recordStep(context, await loadOrder(context, id), {
       step: `schedule-${leg.kind}`,
       changes: { driverId },

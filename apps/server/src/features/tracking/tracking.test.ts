@@ -1,4 +1,5 @@
 import { cancel } from '@bike-repair/core/contract/order-actions';
+import { removeMember } from '@bike-repair/core/contract/team';
 import {
   getWhereabouts,
   sharePosition,
@@ -78,6 +79,14 @@ test('a driver who withdraws consent disappears at once', async () => {
   await drive(first, 1);
   await driver.call(stopSharingPosition);
   expect(await keptPositions()).toEqual([]);
+});
+
+test('the position of a driver who is removed does not pass for their successor’s', async () => {
+  await drive(first, 0);
+
+  await first.manager.on(driver, removeMember, { successorId: first.staff.id });
+
+  expect((await seenBy(first)).van).toBeNull();
 });
 
 test('a position that nothing followed is hidden, then erased', async () => {
