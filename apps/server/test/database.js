@@ -1,36 +1,19 @@
-import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
-import { localAdapters } from '#adapters/local.ts';
+import { localServices } from '#cli/local-services.ts';
 import { systemClock } from '#platform/clock.ts';
-import { connect } from '#platform/database/connect.ts';
 import { startPrivatePostgres } from '#platform/database/private-postgres.ts';
 import { prepareDatabase } from '#server.ts';
 
-export function servicesFor(databaseUrl, { clock = systemClock, config } = {}) {
-  const db = connect(databaseUrl);
-  const secret = createSecretKey(randomBytes(32));
-  return {
-    db,
-    clock,
-    log: pino({ level: process.env.LOG_LEVEL ?? 'error' }),
-    config: {
-      demo: false,
-      databaseUrl,
-      secret,
-      publicUrl: 'http://127.0.0.1',
-      trustedProxies: [],
-      mapTiles: null,
-      monitoringUrl: null,
-      legal: null,
-      ...config,
-    },
-    ...localAdapters({ db, clock }),
-  };
-}
+export const servicesFor = (databaseUrl, { clock = systemClock, config } = {}) => ({
+  ...localServices(databaseUrl, { mapTiles: null, ...config }),
+  clock,
+  log: pino({ level: process.env.LOG_LEVEL ?? 'error' }),
+});
 
 /** Makes a database on the run's PostgreSQL: a copy of the migrated one, unless told otherwise. */
 export async function createDatabase({ name = randomUUID(), template = 'migrated' } = {}) {

@@ -8,7 +8,7 @@ import { localPaymentProvider } from './payments/local-provider.ts';
 import { localPushSender } from './push/local-push.ts';
 
 /** Need nothing but PostgreSQL: for the demo and the tests. */
-export function localAdapters({ db }: Pick<Services, 'db' | 'clock'>): Adapters {
+export function localAdapters({ db }: Pick<Services, 'db'>): Adapters {
   return {
     distance: straightLineDistance,
     files: postgresFiles(db),

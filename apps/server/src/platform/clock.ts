@@ -4,3 +4,9 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() };
+
+/** When something happened by a phone's clock, which may run fast. */
+export function notInTheFuture({ clock }: { clock: Clock }, occurredAt?: string | null): string {
+  const now = clock.now().toISOString();
+  return occurredAt && occurredAt < now ? occurredAt : now;
+}

@@ -2,6 +2,7 @@ import type { Leg, StatusEvent } from '@bike-repair/core/contract/orders';
 import { photoIdIn } from '@bike-repair/core/contract/photos';
 import { addressText, workshopAddress } from '@bike-repair/core/format';
 import type { StoredOrder } from '#features/orders/index.ts';
+import { notInTheFuture } from '#platform/clock.ts';
 import type { Services } from '#platform/services.ts';
 import { handoverSteps, type Handover } from './content.ts';
 import { issue, termsOf } from './issue.ts';
@@ -56,7 +57,6 @@ export async function issueTransportRecord(
   leg: Leg,
   { step, note = null, photoId = null, occurredAt }: LastStep,
 ) {
-  const now = acting.clock.now().toISOString();
   const earlier = handoversOfNewestLeg(order);
   const nameOf = await namesOf(acting, [acting.caller?.id, ...earlier.map((each) => each.actorId)]);
   const handovers: Handover[] = [
@@ -71,8 +71,8 @@ export async function issueTransportRecord(
     {
       step,
       confirmedBy: nameOf(acting.caller?.id),
-      occurredAt: occurredAt && occurredAt < now ? occurredAt : now,
-      reportedAt: now,
+      occurredAt: notInTheFuture(acting, occurredAt),
+      reportedAt: acting.clock.now().toISOString(),
       note,
       photoId,
     },

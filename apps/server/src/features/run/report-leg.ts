@@ -5,7 +5,7 @@ import { judgeReport, type ReportOutcome } from '@bike-repair/core/rules/driver-
 import { raiseRefusedHandover } from '#features/incidents/index.ts';
 import { lockOrder } from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
-import { notInTheFuture } from '#features/transport/index.ts';
+import { notInTheFuture } from '#platform/clock.ts';
 import { only } from '#platform/database/query.ts';
 import { route, type CallerContext } from '#platform/http/route.ts';
 import { applyReport, keepLatePhoto } from './apply-report.ts';

@@ -4,6 +4,7 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { activeLeg, isActiveLeg } from '@bike-repair/core/rules/order';
 import type { Effects, StoredOrder } from '#features/orders/index.ts';
+import { notInTheFuture } from '#platform/clock.ts';
 import { only } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 import { transportProblems } from './messages.ts';
@@ -57,10 +58,4 @@ export async function advanceLeg(
     ? legs.where({ id: newest.id }).update(changes)
     : legs.insert({ orderId: order.id, kind, driverId, start, end, ...changes });
   return { ...newest, state, ...only(await write.returning<{ id: string }[]>('id')) };
-}
-
-/** When something happened by a phone's clock, which may run fast. */
-export function notInTheFuture({ clock }: Services, occurredAt: Proof['occurredAt']): string {
-  const now = clock.now().toISOString();
-  return occurredAt && occurredAt < now ? occurredAt : now;
 }
