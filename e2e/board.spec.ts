@@ -6,13 +6,14 @@ import {
   anAddress,
   anOrder,
   aWorkshop,
+  confirm,
   desk,
   expect,
+  sheetOf,
   shown,
   tap,
   test,
 } from './support/fixtures.js';
-import { confirm, sheetOf } from './support/workshop.js';
 
 const rowOf = (page, { number }) => page.getByRole('link', { name: `#${number}` });
 const headingOf = (page, { number }) => page.getByRole('heading', { name: `#${number}` });

@@ -3,8 +3,18 @@ import { getOrder, listOrders } from '@bike-repair/core/contract/orders';
 import { listAddresses } from '@bike-repair/core/contract/places';
 import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import { formatsFor } from '@bike-repair/core/format';
-import { aReturningCustomer, field, locatedAt, option } from './support/booking.js';
-import { aCustomer, anOrder, aWorkshop, expect, shown, tap, test } from './support/fixtures.js';
+import { aReturningCustomer, locatedAt } from './support/booking.js';
+import {
+  aCustomer,
+  anOrder,
+  aWorkshop,
+  expect,
+  field,
+  option,
+  shown,
+  tap,
+  test,
+} from './support/fixtures.js';
 import { signIn } from './support/sign-in.js';
 
 const fault = 'The rear brake does not grip.';
@@ -158,7 +168,7 @@ test('someone at the roadside saves where they stand, then edits and deletes it'
   await tap(page, 'Save');
 
   await tap(page, 'Edit: By the harbour bridge');
-  await field(page, 'Notes for the driver').fill('Yellow jacket');
+  await field(page, /Notes for the driver/).fill('Yellow jacket');
   await tap(page, 'Save');
   await expect(shown(page, '8000 Aarhus C · Yellow jacket')).toBeVisible();
   expect((await customer.call(listAddresses)).items).toMatchObject([{ ...spot, placedBy: 'pin' }]);

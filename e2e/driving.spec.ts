@@ -1,16 +1,18 @@
 import { cancel } from '@bike-repair/core/contract/order-actions';
 import { getPhoto, photoIdIn } from '@bike-repair/core/contract/photos';
 import sharp from 'sharp';
-import { addPhoto, aStop, north, press } from './support/driving.js';
+import { aStop, north } from './support/driving.js';
 import {
   anOrder,
   aWorkshop,
   expect,
   keptForOffline,
+  press,
   shown,
   tap,
   test,
 } from './support/fixtures.js';
+import { choosePhoto } from './support/photos.js';
 
 const onTheRoad = (km) => ({ latitude: north(km).lat, longitude: north(km).lng });
 const fromNow = (minutes) => new Date(Date.now() + minutes * 60_000);
@@ -36,7 +38,7 @@ async function serve(page, stop) {
   await expect(nextStop(page).getByRole('heading', { name: stop.line, exact: true })).toBeVisible();
   if (isPickup) await press(page, 'Set out');
   await press(page, isPickup ? 'Collected' : 'Delivered');
-  await addPhoto(page, { r: stop.red, g: 0, b: 0 });
+  await choosePhoto(page, { picture: { colour: { r: stop.red, g: 0, b: 0 } } });
   await expect(page.getByRole('img', { name: 'Photo of the bicycle' })).toBeVisible();
   stop.arrivedAt = Date.now();
   await press(page, isPickup ? 'Confirm pickup' : 'Confirm delivery');
@@ -168,7 +170,7 @@ test('damage is reported with a photo, and reaches the workshop with the record'
   const page = await open(customer, `/orders/${order.id}`);
   await press(page, 'Report transport damage');
   await page.getByLabel('What is damaged?').fill('The top tube has a new scratch.');
-  await addPhoto(page, 'teal');
+  await choosePhoto(page, { picture: { colour: 'teal' } });
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
   await press(page, 'Send report');
   await expect(shown(page, 'has yet to answer')).toBeVisible();

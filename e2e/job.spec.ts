@@ -1,7 +1,7 @@
 import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
 import sharp from 'sharp';
-import { anOrder, expect, shown, tap, test } from './support/fixtures.js';
-import { aPriceList, chooseAction, confirm, field, sheetOf } from './support/workshop.js';
+import { anOrder, confirm, expect, field, sheetOf, shown, tap, test } from './support/fixtures.js';
+import { aPriceList, chooseAction } from './support/workshop.js';
 
 test('a three-line quote from the price list takes five taps from the job', async ({
   server,

@@ -15,8 +15,9 @@ import { startSmtpServer } from '../apps/server/test/smtp.js';
 import { startStripe } from '../apps/server/test/stripe/stand-in.js';
 import { routeStripeJs } from '../apps/server/test/stripe/stripe-js.js';
 import { expect, shown, tap, test } from './support/fixtures.js';
-import { playJourney, signInWithCode } from './support/journey.js';
+import { playJourney } from './support/journey.js';
 import { payByCard } from './support/money.js';
+import { signInWithCode } from './support/sign-in.js';
 
 test.slow();
 

@@ -8,15 +8,18 @@ import {
   aBooking,
   aCustomer,
   aUser,
+  confirm,
   desk,
   expect,
+  field,
   payFor,
   phone,
+  sheetOf,
   shown,
   tap,
   test,
 } from './support/fixtures.js';
-import { confirm, downloaded, field, sheetOf } from './support/workshop.js';
+import { downloaded } from './support/workshop.js';
 
 async function anImportedWorkshop(server) {
   const email = `${randomUUID()}@example.com`;

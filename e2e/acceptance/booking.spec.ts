@@ -1,8 +1,17 @@
 import { getOrder, listOrders } from '@bike-repair/core/contract/orders';
 import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import { formatsFor } from '@bike-repair/core/format';
-import { aReturningCustomer, field, option } from '../support/booking.js';
-import { aCustomer, aWorkshop, expect, shown, tap, test } from '../support/fixtures.js';
+import { aReturningCustomer } from '../support/booking.js';
+import {
+  aCustomer,
+  aWorkshop,
+  expect,
+  field,
+  option,
+  shown,
+  tap,
+  test,
+} from '../support/fixtures.js';
 
 test('Location denied', async ({ server, open }) => {
   const skagen = { postalCode: '9990', city: 'Skagen', lng: 10.58 };

@@ -1,7 +1,6 @@
 import { updateMe } from '@bike-repair/core/contract/accounts';
 import { formatsFor } from '@bike-repair/core/format';
-import { press } from '../support/driving.js';
-import { anOrder, expect, shown, test } from '../support/fixtures.js';
+import { anOrder, expect, press, shown, test } from '../support/fixtures.js';
 
 test('Delivered notice', async ({ server, open }) => {
   const { order, customer, driver, read } = await anOrder(server, 'out_for_delivery');

@@ -1,7 +1,6 @@
 import { netAtProvider } from '../../apps/server/test/payments.js';
-import { anOrder, expect, shown, tap, test } from '../support/fixtures.js';
+import { anOrder, expect, field, shown, tap, test } from '../support/fixtures.js';
 import { payByCard } from '../support/money.js';
-import { field } from '../support/workshop.js';
 
 async function declineAndChoose(page, returnMethod) {
   await tap(page, 'See the quote');

@@ -3,8 +3,8 @@ import { cancel } from '@bike-repair/core/contract/order-actions';
 import { sharePosition } from '@bike-repair/core/contract/tracking';
 import { aPhoto } from '../../apps/server/test/photos.js';
 import { checkScreen } from '../support/check-screen.js';
-import { aStop, north, press, report } from '../support/driving.js';
-import { anOrder, aWorkshop, expect, shown, test } from '../support/fixtures.js';
+import { aStop, north, report } from '../support/driving.js';
+import { anOrder, aWorkshop, expect, press, shown, test } from '../support/fixtures.js';
 
 async function aDay(server) {
   const workshop = await aWorkshop(server);

@@ -14,6 +14,3 @@ export const locatedAt = ({ lat, lng }) => ({
   permissions: ['geolocation'],
   geolocation: { latitude: lat, longitude: lng },
 });
-
-export const field = (page, name) => page.getByRole('textbox', { name });
-export const option = (page, name) => page.getByRole('radio', { name });

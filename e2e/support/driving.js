@@ -1,7 +1,6 @@
 import { addBike } from '@bike-repair/core/contract/bikes';
 import { schedulePickup, scheduleReturn } from '@bike-repair/core/contract/order-actions';
 import { north, report } from '../../apps/server/test/driving.js';
-import { aPicture } from '../../apps/server/test/photos.js';
 import { aCustomer, anAddress, anAppointment, anOrder } from './fixtures.js';
 
 export { north, report };
@@ -19,14 +18,4 @@ export async function aStop(server, workshop, details = {}) {
   const appointment = { ...anAppointment(server, workshop.driver), ...window };
   const { legs } = await workshop.staff.on(cast.order, schedule, appointment);
   return { ...cast, leg: legs.at(-1) };
-}
-
-/** A button by its whole name, since "Collected" and "Set out" also occur in longer ones. */
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-export async function addPhoto(page, colour) {
-  const buffer = await aPicture({ colour }).jpeg().toBuffer();
-  const choosing = page.waitForEvent('filechooser');
-  await press(page, 'Add photo');
-  await (await choosing).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }

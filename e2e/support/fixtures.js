@@ -75,3 +75,18 @@ export const shown = (page, text, options) =>
   page.getByText(text, options).filter({ visible: true }).first();
 
 export const tap = (page, name, role = 'button') => page.getByRole(role, { name }).click();
+
+/** A button by its whole name, since "Collected" and "Set out" also occur in longer ones. */
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const option = (page, name) => page.getByRole('radio', { name });
+
+export const sheetOf = (page) => page.getByRole('dialog');
+
+/** Presses a sheet's button, and waits until the sheet has done its work. */
+export async function confirm(page, name) {
+  await press(sheetOf(page), name);
+  await expect(sheetOf(page)).toBeHidden();
+}

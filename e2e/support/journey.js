@@ -1,19 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { press } from './driving.js';
-import { expect, shown, tap, test } from './fixtures.js';
+import { confirm, expect, field, press, sheetOf, shown, tap, test } from './fixtures.js';
 import { choosePhoto } from './photos.js';
-import { confirm, field, sheetOf } from './workshop.js';
 
 const bicycle = 'Journey racer';
-
-export async function signInWithCode(page, email, readCode) {
-  await page.getByLabel('E-mail address').fill(email);
-  await tap(page, 'Send code');
-  await expect(page.getByLabel('6-digit code')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await readCode(email));
-  await expect(page).not.toHaveURL(/sign-in/);
-}
 
 async function book(page, workshopName) {
   await tap(page, 'Book a service');

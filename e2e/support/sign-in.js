@@ -1,15 +1,24 @@
 import { expect, tap } from './fixtures.js';
 
-/** From the Sign in screen to the one that asks for the code. Returns the code that was mailed. */
-export async function askForCode(page, server, email) {
+const mailedBy = (server) => (email) =>
+  server.mails.findLast((mail) => mail.to === email.trim().toLowerCase()).code;
+
+async function sendCode(page, email) {
   await page.getByLabel('E-mail address').fill(email);
   await tap(page, 'Send code');
   await expect(page.getByLabel('6-digit code')).toBeVisible();
-  return server.mails.findLast((mail) => mail.to === email.trim().toLowerCase()).code;
 }
 
-export async function signIn(page, server, email) {
-  const code = await askForCode(page, server, email);
-  await page.getByLabel('6-digit code').fill(code);
+/** From the Sign in screen to the one that asks for the code. Returns the code that was mailed. */
+export async function askForCode(page, server, email) {
+  await sendCode(page, email);
+  return mailedBy(server)(email);
+}
+
+export async function signInWithCode(page, email, readCode) {
+  await sendCode(page, email);
+  await page.getByLabel('6-digit code').fill(await readCode(email));
   await expect(page).not.toHaveURL(/sign-in/);
 }
+
+export const signIn = (page, server, email) => signInWithCode(page, email, mailedBy(server));

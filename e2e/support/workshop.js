@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { addPrice } from '@bike-repair/core/contract/price-list';
-import { expect, tap } from './fixtures.js';
+import { sheetOf, tap } from './fixtures.js';
 
 const prices = [
   [{ en: 'Brake pads', da: 'Bremseklodser', de: 'Bremsbeläge' }, 30_000],
@@ -15,18 +15,9 @@ export async function aPriceList(manager) {
   }
 }
 
-export const sheetOf = (page) => page.getByRole('dialog');
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 export async function chooseAction(page, name) {
   await tap(page, 'More actions');
   await tap(sheetOf(page), name);
-}
-
-/** Presses a sheet's button, and waits until the sheet has done its work. */
-export async function confirm(page, name) {
-  await sheetOf(page).getByRole('button', { name, exact: true }).click();
-  await expect(sheetOf(page)).toBeHidden();
 }
 
 export async function downloaded(page, button) {
