@@ -15,7 +15,7 @@ export const bikeDetails = v.object({
   photoUrl: v.nullable(v.string()),
 });
 
-export const bike = v.object({ id: v.string(), ownerId: v.string(), ...bikeDetails.entries });
+const bike = v.object({ id: v.string(), ownerId: v.string(), ...bikeDetails.entries });
 export type Bike = v.InferOutput<typeof bike>;
 
 export const bikeInput = v.object({

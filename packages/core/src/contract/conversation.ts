@@ -31,7 +31,7 @@ export const listMessages = endpoint({
   response: v.object({ ...pageOf(message).entries, unread: v.number() }),
 });
 
-export const messageInput = v.pipe(
+const messageInput = v.pipe(
   v.object({
     text: v.optional(text(0, 2000), ''),
     photoIds: v.optional(v.pipe(v.array(id), v.maxLength(limits.photosPerMessage)), []),

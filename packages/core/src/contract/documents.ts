@@ -4,13 +4,7 @@ import { roles, staffRoles } from '../rules/roles.ts';
 import { endpoint } from './endpoint.ts';
 import { byId, id, text, timestamp } from './fields.ts';
 
-export const documentKinds = [
-  'quote',
-  'receipt',
-  'credit_note',
-  'report',
-  'transport_record',
-] as const;
+const documentKinds = ['quote', 'receipt', 'credit_note', 'report', 'transport_record'] as const;
 export type DocumentKind = (typeof documentKinds)[number];
 
 export const orderDocument = v.object({

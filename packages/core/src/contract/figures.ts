@@ -8,7 +8,7 @@ import { date } from './fields.ts';
 import { say } from './validation.ts';
 
 /** Whole days on the workshop's calendar, both ends included. */
-export const period = v.pipe(
+const period = v.pipe(
   v.object({ from: date, to: date }),
   v.forward(
     v.check(({ from, to }) => from <= to, say(fieldMessages.endAfterStart)),

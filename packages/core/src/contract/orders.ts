@@ -69,7 +69,7 @@ const orderHead = {
   updatedAt: timestamp,
 };
 
-export const orderSummary = v.object({
+const orderSummary = v.object({
   ...orderHead,
   workshopName: v.string(),
   bikeLabel: v.string(),

@@ -19,7 +19,7 @@ export const skills = [
 ] as const;
 export type Skill = (typeof skills)[number];
 
-export const insurance = v.object({
+const insurance = v.object({
   insurer: v.string(),
   policyNumber: v.string(),
   cover: v.string(),

@@ -44,7 +44,7 @@ export const actions = [
 ] as const;
 export type Action = (typeof actions)[number];
 
-export const automaticSteps = ['approve-repair', 'ask-return-choice', 'open-collection'] as const;
+const automaticSteps = ['approve-repair', 'ask-return-choice', 'open-collection'] as const;
 export type AutomaticStep = (typeof automaticSteps)[number];
 
 /** Everything that can stand on an order's timeline. */

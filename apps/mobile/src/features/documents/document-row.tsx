@@ -5,6 +5,7 @@ import {
   documentNames,
   documentNumber,
 } from '@bike-repair/core/messages/documents';
+import { legKindNames } from '@bike-repair/core/messages/legs';
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
@@ -44,7 +45,7 @@ export function DocumentRow({ order, item }: Props) {
   const title = [t(documentNames[kind]), numberOf({ order, item })].filter(Boolean).join(' ');
   const leg = order.legs.find((each) => each.id === item.subjectId);
   const details = [
-    leg && t(messages[leg.kind]),
+    leg && t(legKindNames[leg.kind]),
     totalOre && formats.money(totalOre),
     formats.date(createdAt),
   ];

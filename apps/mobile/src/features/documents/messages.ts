@@ -11,8 +11,6 @@ export const messages = {
     da: 'Tilbud, kvitteringer og rapporter bliver gemt her.',
     de: 'Angebote, Quittungen und Berichte werden hier aufbewahrt.',
   },
-  pickup: { en: 'Pickup', da: 'Afhentning', de: 'Abholung' },
-  return: { en: 'Delivery', da: 'Levering', de: 'Lieferung' },
   share: (name: string) => ({ en: `Share ${name}`, da: `Del ${name}`, de: `${name} teilen` }),
   print: (name: string) => ({ en: `Print ${name}`, da: `Udskriv ${name}`, de: `${name} drucken` }),
   save: (name: string) => ({

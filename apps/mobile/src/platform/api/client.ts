@@ -15,7 +15,7 @@ import { Refused, Unreachable } from './errors';
 /** Empty on the web, where the server also serves the app. */
 export const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 
-export function authHeaders(): Record<string, string> {
+function authHeaders(): Record<string, string> {
   const { token } = useSession.getState();
   return token ? { Authorization: `Bearer ${token}` } : {};
 }

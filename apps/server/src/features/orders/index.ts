@@ -7,7 +7,6 @@ export { insertOrder } from './insert-order.ts';
 export { loadOrder, lockOrder, type StoredOrder } from './load-order.ts';
 export { fieldRequired } from './messages.ts';
 export { orderChannel, refreshScreens, type OrderChange } from './order-changed.ts';
-export { summaryColumns } from './read-orders.ts';
 export { recordStep } from './record-step.ts';
 export { viewOrder } from './view-order.ts';
 export { acceptance } from './workshop-actions.ts';

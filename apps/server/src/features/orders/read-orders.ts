@@ -7,7 +7,7 @@ import { loadOrder } from './load-order.ts';
 import { viewOrder } from './view-order.ts';
 
 /** An `OrderSummary`'s columns, from `orders o`. */
-export const summaryColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId",
+const summaryColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId",
   o.handover, o."returnMethod", o.status, o."waitingFor", o."closeReason",
   iso(o."createdAt") as "createdAt", iso(o."updatedAt") as "updatedAt",
   o.bike ->> 'label' as "bikeLabel", o.bike ->> 'type' as "bikeType",

@@ -1,0 +1,32 @@
+const tests = '**/*.test.{ts,tsx}';
+
+export default {
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  ignoreBinaries: ['bike-repair', 'micromamba'],
+  // The workspace itself, and Jest's own.
+  ignoreDependencies: ['@bike-repair/core', '@jest/globals'],
+  workspaces: {
+    '.': {
+      entry: [
+        'scripts/*.js',
+        'bench/**/main.ts',
+        'bench/floor.ts',
+        'bench/bike-repair.js',
+        'scripts/postcodes/{generate,compare}.ts',
+        'e2e/**/*.spec.ts',
+        `scripts/${tests}`,
+      ],
+      // The scripts start the tools by name, and Fastify's sockets take their types from `ws`.
+      ignoreDependencies: ['@types/ws', 'dependency-cruiser', 'jest', 'prettier'],
+    },
+    'packages/core': { entry: [tests], includeEntryExports: true },
+    'apps/server': { entry: ['src/cli/main.ts', 'src/**/*-worker.ts', 'test/*.cjs', tests] },
+    'apps/mobile': {
+      // Metro finds routes and `.web` twins by their names, so nothing imports them.
+      entry: ['src/app/**', 'src/**/*.web.{ts,tsx}', 'public/*.js', 'scripts/*', tests],
+      paths: { '@test/*': ['./test/*'] },
+      // Expo loads it for `reactCompiler`.
+      ignoreDependencies: ['babel-plugin-react-compiler'],
+    },
+  },
+};
