@@ -93,5 +93,7 @@ export function TaskSheet({
       />
     );
   }
+  // These need no sheet. A new step fails to compile here until it has one.
+  action satisfies 'send-quote' | 'replace-quote' | 'receive' | 'start-repair';
   return null;
 }
