@@ -1,5 +1,5 @@
 import type { JobCard } from '@bike-repair/core/contract/board';
-import { matcherFor } from '@bike-repair/core/rules/job-search';
+import { matcherFor } from '@bike-repair/core/rules/search';
 import { useState } from 'react';
 import { tagNumberIn } from '@/features/tags';
 import { useLanguage } from '@/platform/language';

@@ -1,5 +1,5 @@
 import { listOwnPrices, type WrittenPrice } from '@bike-repair/core/contract/price-list';
-import { matcherFor } from '@bike-repair/core/rules/job-search';
+import { matcherFor } from '@bike-repair/core/rules/search';
 import { completeNames } from '@bike-repair/core/rules/price-names';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';

@@ -1,5 +1,5 @@
 import { listPrices, type Price } from '@bike-repair/core/contract/price-list';
-import { matcherFor } from '@bike-repair/core/rules/job-search';
+import { matcherFor } from '@bike-repair/core/rules/search';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';

@@ -1,9 +1,8 @@
-import { changeRole, leaveTeam, removeMember, type Member } from '@bike-repair/core/contract/team';
-import { router } from 'expo-router';
+import { changeRole, removeMember, type Member } from '@bike-repair/core/contract/team';
 import { useState } from 'react';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
-import { updateUser, useSession } from '@/platform/session';
+import { useSession } from '@/platform/session';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -70,23 +69,5 @@ function RemoveSheet({ member, team, onClose }: Props) {
         />
       )}
     </ConfirmSheet>
-  );
-}
-
-export function LeaveSheet({ onClose }: Pick<Props, 'onClose'>) {
-  const { t } = useLanguage();
-  async function leave() {
-    await updateUser(await sendCommand(leaveTeam, {}));
-    router.dismissTo('/orders');
-  }
-  return (
-    <ConfirmSheet
-      danger
-      title={t(messages.leave)}
-      text={t(messages.leaveText)}
-      confirmLabel={t(messages.leave)}
-      onConfirm={leave}
-      onClose={onClose}
-    />
   );
 }

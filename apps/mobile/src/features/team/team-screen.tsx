@@ -17,7 +17,8 @@ import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { InviteSheet } from './invite-sheet';
-import { LeaveSheet, MemberSheet, nameOf } from './member-sheet';
+import { LeaveSheet } from './leave-sheet';
+import { MemberSheet, nameOf } from './member-sheet';
 import { messages } from './messages';
 import { roleIcons } from './role-choice';
 

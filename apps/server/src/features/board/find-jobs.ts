@@ -1,7 +1,7 @@
 import { findJobs, getBoard, getJobByNumber } from '@bike-repair/core/contract/board';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
-import { searchPatterns } from '@bike-repair/core/rules/job-search';
+import { searchPatterns } from '@bike-repair/core/rules/search';
 import { newestFirst, toPage } from '#platform/database/paging.ts';
 import { empty, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';

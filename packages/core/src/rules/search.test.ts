@@ -1,4 +1,4 @@
-import { matcherFor } from './job-search.ts';
+import { matcherFor } from './search.ts';
 
 const finds = (typed, text) => matcherFor(typed)(text.split('|'));
 

@@ -35,7 +35,7 @@ function wordPattern(word: string): string {
 }
 
 /**
- * What was typed, as patterns that a job's text must all match, whatever its case. They mean the
+ * What was typed, as patterns that a text must all match, whatever its case. They mean the
  * same to JavaScript and to PostgreSQL, so the board and the server find the same jobs.
  */
 export function searchPatterns(typed: string): string[] {
