@@ -56,7 +56,7 @@ test('Pickup booking', async ({ server, open }) => {
   await field(page, 'Notes for the driver').fill('In the yard');
   await tap(page, 'Save');
   await expect(option(page, /^Nørregade 12B/)).toBeChecked();
-  await option(page, formatsFor('en').day(window.start)).click();
+  await option(page, formatsFor('en').day(window.start, new Date())).click();
   await option(page, formatsFor('en').hours(window)).click();
   await field(page, 'Name').fill('Test Rider');
   await field(page, 'Phone').fill('+45 00 00 00 03');

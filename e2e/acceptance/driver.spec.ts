@@ -22,6 +22,6 @@ test('Delivered notice', async ({ server, open }) => {
   const newest = page.getByRole('list', { name: 'Timeline' }).getByRole('listitem').first();
   const { occurredAt } = (await read()).events.at(-1);
   await expect(newest).toContainText('Bicycle delivered');
-  await expect(newest).toContainText(formatsFor('en').dayAndTime(occurredAt));
+  await expect(newest).toContainText(formatsFor('en').dayAndTime(occurredAt, new Date()));
   await expect(shown(run, 'That was the last stop')).toBeVisible();
 });
