@@ -129,7 +129,7 @@ const config: ExpoConfig = {
     appleMerchantId: env.EXPO_PUBLIC_APPLE_MERCHANT_ID,
     ...(env.EAS_PROJECT_ID && { eas: { projectId: env.EAS_PROJECT_ID } }),
   },
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, chunking: { mode: 'granular' } },
 };
 
 export default config;

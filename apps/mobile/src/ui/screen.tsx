@@ -12,7 +12,7 @@ import {
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
-import { usePageTitle } from '@/platform/page';
+import { usePage } from '@/platform/page';
 import { IconButton } from './button';
 import { Column, Inline } from './layout';
 import { common } from './messages';
@@ -66,7 +66,7 @@ export function Screen(props: Props) {
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const column = [styles.column, wide && styles.wideColumn];
-  usePageTitle(beside ? undefined : title);
+  usePage(beside ? undefined : title);
 
   return (
     <View

@@ -1,1 +1,3 @@
-export { OnTheRoad } from './on-the-road';
+import { onDemand } from '@/platform/on-demand';
+
+export const OnTheRoad = onDemand(async () => (await import('./on-the-road')).OnTheRoad);

@@ -1,4 +1,3 @@
 export { orderPathFor, payPathOf, quotePathOf } from './order-path';
 export { StatusBadge } from './status-badge';
-export { Timeline } from './timeline';
 export { useOrder } from './use-order';

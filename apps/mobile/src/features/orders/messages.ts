@@ -17,20 +17,4 @@ export const messages = {
   yourTurn: { en: 'Waiting for you', da: 'Venter på dig', de: 'Wartet auf dich' },
   closed: { en: 'Closed', da: 'Lukket', de: 'Geschlossen' },
   returnPaid: { en: 'Return paid', da: 'Levering betalt', de: 'Rücklieferung bezahlt' },
-  timeline: { en: 'Timeline', da: 'Forløb', de: 'Verlauf' },
-  agreedTime: (window: string) => ({
-    en: `Agreed time: ${window}`,
-    da: `Aftalt tid: ${window}`,
-    de: `Termin: ${window}`,
-  }),
-  earlierSteps: {
-    en: 'Show earlier steps',
-    da: 'Vis tidligere trin',
-    de: 'Frühere Schritte anzeigen',
-  },
-  reported: (time: string) => ({
-    en: `reported ${time}`,
-    da: `meldt ${time}`,
-    de: `gemeldet ${time}`,
-  }),
 } satisfies Messages;

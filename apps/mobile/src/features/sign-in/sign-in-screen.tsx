@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LanguageChoice, useLegalLinks } from '@/features/settings';
 import { useLanguage } from '@/platform/language';
-import { usePageTitle } from '@/platform/page';
+import { usePage } from '@/platform/page';
 import { useSession } from '@/platform/session';
 import { Column, Inline, Rule } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -27,7 +27,7 @@ export function SignInScreen() {
   const styles = useStyles();
   const desk = useIsDesk();
   const { bottom } = useSafeAreaInsets();
-  usePageTitle(t(messages.signIn));
+  usePage(t(messages.signIn));
 
   if (user && (token ?? readingSaved)) {
     // Where the last user was headed is no place for the next one.
