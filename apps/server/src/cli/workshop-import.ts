@@ -18,22 +18,28 @@ function explainFaults(error: unknown): never {
 }
 
 function report(outcome: Awaited<ReturnType<typeof saveWorkshops>>) {
-  const { added, updated, unchanged, workshops } = outcome;
+  const { added, updated, unchanged, welcomed, workshops } = outcome;
   console.log(`Added ${added}, updated ${updated}, unchanged ${unchanged}.`);
+  if (welcomed > 0) console.log(`New managers whom the server will e-mail: ${welcomed}.`);
   const noVat = workshops.filter(({ vatNumber }) => !vatNumber).length;
   const uninsured = workshops.filter(({ insurance }) => !insurance).length;
   if (noVat > 0) console.log(`Not listed until the manager enters a VAT number: ${noVat}.`);
   if (uninsured > 0) console.log(`No pickups until the manager enters insurance: ${uninsured}.`);
 }
 
+type ImportOptions = DataOption & { mail: boolean };
+
+const noMailOption = () => new Option('--no-mail', 'do not tell new managers where to sign in');
+
 export const importFile = new Command('import')
   .description('add or update workshops from CSV')
   .argument('<file>', `UTF-8, with the columns ${workshopColumns.join(', ')}`)
   .addOption(dataOption())
-  .action(async (file: string, options: DataOption) => {
+  .addOption(noMailOption())
+  .action(async (file: string, options: ImportOptions) => {
     const bytes = await readImportFile(file);
     const { unknownColumns, ...outcome } = await withServices(options, (services) =>
-      importWorkshops(services, bytes),
+      importWorkshops(services, bytes, options),
     ).catch(explainFaults);
     report(outcome);
     if (unknownColumns.length > 0) console.log(`Columns not read: ${unknownColumns.join(', ')}.`);
@@ -48,13 +54,15 @@ const columnOptions = workshopColumns.map((column) => {
 export const add = new Command('add')
   .description('add or update one workshop, with an option for each column of import')
   .addOption(dataOption())
-  .action(async (options: DataOption & Partial<Record<string, string>>) => {
+  .addOption(noMailOption())
+  .action(async (options: ImportOptions, command: Command) => {
+    const typed = command.opts<Partial<Record<string, string>>>();
     const cells = Object.fromEntries(
-      columnOptions.map(({ column, option }) => [column, options[option.attributeName()]]),
+      columnOptions.map(({ column, option }) => [column, typed[option.attributeName()]]),
     );
     const faults = new Faults('en', ({ column = '' }) => flagOf(column));
     const outcome = await withServices(options, (services) =>
-      saveWorkshops(services, [{ row: 1, cells }], faults),
+      saveWorkshops(services, [{ row: 1, cells }], faults, options),
     ).catch(explainFaults);
     report(outcome);
     for (const { id } of outcome.workshops) console.log(`Id: ${id}`);

@@ -24,6 +24,7 @@ import { service } from './service/index.ts';
 import { team } from './team/index.ts';
 import { tracking } from './tracking/index.ts';
 import { transport } from './transport/index.ts';
+import { workshopImport } from './workshop-import/index.ts';
 import { workshopSettings } from './workshop-settings/index.ts';
 import { workshops } from './workshops/index.ts';
 
@@ -53,6 +54,7 @@ export const features: readonly Feature[] = [
   team,
   tracking,
   transport,
+  workshopImport,
   workshops,
   workshopSettings,
 ];

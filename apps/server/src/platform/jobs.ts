@@ -32,6 +32,24 @@ export async function enqueue<Payload>(
   );
 }
 
+/** One job for each payload, the first due now and each next one a little later. */
+export async function enqueueSpaced<Payload>(
+  { db }: Services,
+  job: Job<Payload>,
+  payloads: readonly Payload[],
+  millisecondsApart: number,
+): Promise<void> {
+  await query(
+    db,
+    sql`select from graphile_worker.add_jobs(array(
+      select json_populate_record(null::graphile_worker.job_spec, json_build_object(
+        'identifier', ${job.name}::text, 'payload', payload,
+        'max_attempts', ${job.maxAttempts ?? null}::int,
+        'run_at', now() + (place - 1) * ${millisecondsApart}::int * interval '1 millisecond'))
+      from json_array_elements(${JSON.stringify(payloads)}) with ordinality given (payload, place)))`,
+  );
+}
+
 export const workerLogger = (log: Services['log']) =>
   new Logger(() => (level, message) => {
     if (level === 'error') log.error(message);

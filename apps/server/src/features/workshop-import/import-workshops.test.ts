@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { changeSettings, getSettings } from '@bike-repair/core/contract/workshop-settings';
+import { Faults } from '#platform/spreadsheet/index.ts';
 import { anOrder } from '#test/orders.js';
 import { aUser } from '#test/people.js';
 import { useServer } from '#test/use-server.js';
-import { importWorkshops } from './index.ts';
+import { importWorkshops, saveWorkshops } from './index.ts';
 
 const server = useServer();
 const aRow = (details) => ({
@@ -53,6 +54,28 @@ test('a file from a German Excel gives a workshop whose manager can get in', asy
     vatNumber: 'DE123456789',
     vatPercent: 19,
   });
+});
+
+test('a new manager is told once where to sign in, unless the operator says not to', async () => {
+  const [row, quiet] = [aRow(), aRow()];
+  await saveWorkshops(server.services, [{ row: 1, cells: quiet }], new Faults('en'), {
+    mail: false,
+  });
+  expect(await importRows(row)).toMatchObject({ welcomed: 1 });
+  expect(await importRows({ ...row, phone: '11 11 11 11' })).toMatchObject({
+    updated: 1,
+    welcomed: 0,
+  });
+  await server.runJobs();
+
+  const mailsTo = ({ manager_email }) => server.mails.filter(({ to }) => to === manager_email);
+  expect(mailsTo(quiet)).toEqual([]);
+  expect(mailsTo(row)).toMatchObject([
+    {
+      subject: `Nu kan du logge ind hos ${row.name}`,
+      link: { url: `${server.services.config.publicUrl}/workshop` },
+    },
+  ]);
 });
 
 test('running it again keeps what the manager entered, and updates what the file has', async () => {

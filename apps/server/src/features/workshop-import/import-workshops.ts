@@ -5,6 +5,7 @@ import { columns, requiredColumns, type Column } from './cells.ts';
 import { checkRows } from './check-rows.ts';
 import { matchRows } from './match-rows.ts';
 import { saveRows } from './save-rows.ts';
+import { welcomeManagers } from './welcome-manager.ts';
 
 const otherNames: Partial<Record<Column, string[]>> = {
   postal_code: ['postcode', 'zip'],
@@ -21,20 +22,32 @@ const layout = {
   maxRows: 100_000,
 };
 
+interface Options {
+  /** Whether new managers are told where to sign in. */
+  mail?: boolean;
+}
+
 /** Adds or updates every row's workshop and gives it its manager, or else changes nothing. */
-export async function saveWorkshops(services: Services, rows: SheetRow<Column>[], faults: Faults) {
+export async function saveWorkshops(
+  services: Services,
+  rows: SheetRow<Column>[],
+  faults: Faults,
+  { mail = true }: Options = {},
+) {
   const checked = await checkRows(services, rows, faults);
   return inTransaction(services, async (inside) => {
     // Holds back other imports and managers' changes, but neither searches nor bookings.
     await query(inside.db, sql`lock table workshops in share row exclusive mode`);
     const matched = await matchRows(inside, checked, faults);
     faults.throwIfAny();
-    return saveRows(inside, matched);
+    const { appointed, ...outcome } = await saveRows(inside, matched);
+    if (mail) await welcomeManagers(inside, appointed);
+    return { ...outcome, welcomed: mail ? appointed.length : 0 };
   });
 }
 
-export async function importWorkshops(services: Services, bytes: Uint8Array) {
+export async function importWorkshops(services: Services, bytes: Uint8Array, options?: Options) {
   const faults = new Faults('en');
   const { rows, unknownColumns } = readSheet(bytes, layout, faults);
-  return { ...(await saveWorkshops(services, rows, faults)), unknownColumns };
+  return { ...(await saveWorkshops(services, rows, faults, options)), unknownColumns };
 }

@@ -48,24 +48,28 @@ export async function saveRows({ db, clock }: Services, rows: MatchedRow[]) {
       on conflict (id) do update set (${columns}) = (select ${columns} from (select excluded.*) given)`,
   );
 
-  const managers = changed.map(({ values, workshop: { id, country } }) => ({
-    email: values.manager_email,
-    workshopId: id,
-    country,
-    language: country === 'dk' ? 'da' : 'de',
-  }));
-  await query(
+  const newManagers = changed
+    .filter(({ hasManager }) => !hasManager)
+    .map(({ values, workshop: { id, country } }) => ({
+      email: values.manager_email,
+      workshopId: id,
+      country,
+      language: country === 'dk' ? 'da' : 'de',
+    }));
+  const appointed = await query<{ id: string }>(
     db,
     sql`insert into users (email, "workshopId", country, language, role, "isManager", "createdAt")
       select email, "workshopId", country, language, 'staff', true, ${clock.now()}
-      from json_populate_recordset(null::users, ${JSON.stringify(managers)})
+      from json_populate_recordset(null::users, ${JSON.stringify(newManagers)})
       on conflict (email) do update
-        set "workshopId" = excluded."workshopId", role = 'staff', "isManager" = true, "isDriver" = false`,
+        set "workshopId" = excluded."workshopId", role = 'staff', "isManager" = true, "isDriver" = false
+      returning id`,
   );
 
   const added = rows.filter(({ before }) => !before).length;
   return {
     added,
+    appointed,
     updated: changed.length - added,
     unchanged: rows.length - changed.length,
     workshops: planned.map(({ workshop }) => workshop),
