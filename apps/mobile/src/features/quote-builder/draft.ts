@@ -1,4 +1,5 @@
 import type { Order } from '@bike-repair/core/contract/orders';
+import { photoIdIn } from '@bike-repair/core/contract/photos';
 import type { Price } from '@bike-repair/core/contract/price-list';
 import { quoteItem, type Quote, type QuoteItem } from '@bike-repair/core/contract/quotes';
 import { writeAmount } from '@bike-repair/core/contract/typed-numbers';
@@ -43,7 +44,7 @@ const lineOf = (item: QuoteItem, key: number, language: Language): Line => ({
 /** A replacement starts as a copy of the quote that it mends. */
 export const firstDraft = (replaced: Quote | undefined, language: Language): Draft => ({
   lines: replaced?.items.map((item, key) => lineOf(item, key, language)) ?? [],
-  photoIds: [],
+  photoIds: replaced?.photos.map(photoIdIn) ?? [],
 });
 
 const nextKey = (lines: readonly Line[]) => (lines.at(-1)?.key ?? 0) + 1;

@@ -42,7 +42,7 @@ export function useQuoteDraft(order: Order, replacesId: string | undefined) {
       body: {
         items,
         deliveryIncludedOre,
-        photos: saved.get()?.photoIds,
+        photos: (saved.get() ?? draft).photoIds,
         replaces: relation.replaces?.id,
         alternativeTo: relation.alternativeTo?.id,
       },

@@ -138,6 +138,17 @@ test('a quote’s photo reaches the customer, but not the driver', async () => {
   expect(await statusFor(driver, photo)).toBe(404);
 });
 
+test('a replacement keeps a colleague’s photos of the old quote, and no others of theirs', async () => {
+  const { order, staff, manager } = await anOrder(server, 'at_workshop');
+  const [quoted, unused] = [await aPhoto(staff), await aPhoto(staff)];
+  const old = await staff.on(order, sendQuote, { ...quoteOf550, photos: [quoted.id] });
+  const replaceWith = ({ id }) =>
+    manager.on(order, sendQuote, { ...quoteOf550, replaces: old.id, photos: [id] });
+
+  await expect(replaceWith(unused)).rejects.toMatchObject({ status: 404 });
+  expect((await replaceWith(quoted)).photos).toEqual(old.photos);
+});
+
 test('a photo that nothing uses is erased after 30 days, files and all', async () => {
   const { order, customer, staff } = await anOrder(server, 'at_workshop');
   const [unused, ofBike, onOrder] = await Promise.all(

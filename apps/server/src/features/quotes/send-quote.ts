@@ -51,13 +51,14 @@ function draftQuote({ body, clock, paymentProvider }: Sending, order: StoredOrde
 
 async function saveQuote(context: Sending, order: StoredOrder, quote: Quote): Promise<void> {
   const { db, body } = context;
+  const replaces = order.quotes.find(({ id }) => id === quote.replaces);
   await attachPhotos(context, {
     orderId: quote.orderId,
-    photoIds: body.photos,
+    // Those of the quote that it replaces are on the order already, and may be a colleague's.
+    photoIds: body.photos.filter((id) => !replaces?.photos.includes(photoUrlOf(id))),
     audience: 'customer_and_staff',
     field: 'photos',
   });
-  const replaces = order.quotes.find(({ id }) => id === quote.replaces);
   const withdrawn = withdrawnBy(order, { ...quote, replaces }).map(({ id }) => id);
   if (replaces) await db('quotes').whereIn('id', withdrawn).update({ state: 'withdrawn' });
   await db('quotes').insert({ ...quote, items: JSON.stringify(quote.items) });
