@@ -10,6 +10,7 @@ import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Toggle } from '@/ui/toggle';
 import { messages } from './messages';
+import { useStepPhoto } from './use-step-photo';
 
 const byCode = v.object({ code: text(1, 20) });
 const byNote = v.object({ note: noteText });
@@ -25,8 +26,12 @@ export function HandOverSheet({
 }) {
   const { t } = useLanguage();
   const [withoutCode, setWithoutCode] = useState(false);
-  const send = (body: { code: string } | { note: string }) =>
-    sendCommand(handOver, { params: { id: order.id }, body }).then(sheet.onClose);
+  const photo = useStepPhoto();
+  async function send(proof: { code: string } | { note: string }) {
+    const body = { ...proof, photoId: await photo.uploadedId() };
+    await sendCommand(handOver, { params: { id: order.id }, body });
+    sheet.onClose();
+  }
   const codeForm = useForm(byCode, { code: '' }, send);
   const noteForm = useForm(byNote, { note: '' }, send);
 
@@ -55,6 +60,7 @@ export function HandOverSheet({
         />
       )}
       <Toggle label={t(messages.noCode)} value={withoutCode} onChange={setWithoutCode} />
+      {photo.field}
     </FormSheet>
   );
 }

@@ -37,6 +37,7 @@ export const messages = {
     de: 'Ein offenes Angebot passt nicht mehr zur Rückgabe. Es lässt sich erst bezahlen, wenn du es ersetzt.',
   },
   reason: { en: 'Reason', da: 'Begrundelse', de: 'Begründung' },
+  photo: { en: 'Photo', da: 'Billede', de: 'Foto' },
   note: { en: 'Note', da: 'Note', de: 'Notiz' },
   acceptAndSchedule: {
     en: 'Accept and schedule',

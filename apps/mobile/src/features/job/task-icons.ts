@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import FilePen from 'lucide-react-native/icons/file-pen';
@@ -27,6 +28,7 @@ export const taskIcons: Record<Task['action'], Glyph> = {
   'pick-up': Truck,
   dispatch: Truck,
   deliver: Check,
+  'receive-with-photo': Camera,
   receive: Store,
   'send-quote': FilePlus,
   'replace-quote': FilePen,

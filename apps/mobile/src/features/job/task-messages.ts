@@ -30,6 +30,11 @@ export const taskLabels = {
   dispatch: { en: 'Mark out for delivery', da: 'Marker som på vej', de: 'Abfahrt bestätigen' },
   deliver: { en: 'Mark delivered', da: 'Marker som leveret', de: 'Lieferung bestätigen' },
   receive: { en: 'Received at workshop', da: 'Modtaget på værkstedet', de: 'Eingang bestätigen' },
+  'receive-with-photo': {
+    en: 'Receive with a photo',
+    da: 'Modtag med billede',
+    de: 'Eingang mit Foto bestätigen',
+  },
   'send-quote': { en: 'Create quote', da: 'Opret tilbud', de: 'Angebot erstellen' },
   'replace-quote': (number: number) => ({
     en: `Replace quote ${number}`,
@@ -102,6 +107,11 @@ export const consequences = {
     en: 'The customer is told that the bicycle is ready. No more quotes can be sent.',
     da: 'Kunden får besked om, at cyklen er klar. Der kan ikke sendes flere tilbud.',
     de: 'Der Kunde erfährt, dass das Fahrrad fertig ist. Weitere Angebote sind dann nicht möglich.',
+  },
+  'receive-with-photo': {
+    en: 'A photo shows the state that the bicycle came in. The customer sees it too.',
+    da: 'Et billede viser, hvordan cyklen så ud, da den kom ind. Kunden kan også se det.',
+    de: 'Ein Foto belegt den Zustand bei der Annahme. Der Kunde sieht es auch.',
   },
   'pick-up': forTheDriver,
   dispatch: forTheDriver,

@@ -11,6 +11,7 @@ import { ReasonSheet } from './reason-sheet';
 import { ScheduleSheet } from './schedule-sheet';
 import { consequences } from './task-messages';
 import { endsTheJob, labelOf, type Task } from './tasks';
+import { useStepPhoto } from './use-step-photo';
 
 const needingReason = {
   reject: steps.reject,
@@ -25,7 +26,15 @@ const needingYes = {
   'pick-up': steps.pickUp,
   dispatch: steps.dispatch,
   deliver: steps.deliver,
+  'receive-with-photo': steps.receive,
 };
+const takingPhoto: Task['action'][] = [
+  'pick-up',
+  'deliver',
+  'receive-with-photo',
+  'fail-attempt',
+  'note',
+];
 const scheduling = {
   'schedule-pickup': steps.schedulePickup,
   'schedule-return': steps.scheduleReturn,
@@ -48,6 +57,9 @@ export function TaskSheet({
   const { action, quote } = task;
   const sheet = { title: t(labelOf(task, order)), onClose };
   const params = { id: (quote ?? order).id };
+  const photo = useStepPhoto();
+  const photoField = takingPhoto.includes(action) && photo.field;
+  const withPhoto = async <Body,>(body: Body) => ({ ...body, photoId: await photo.uploadedId() });
 
   if (action === 'accept') return <AcceptSheet order={order} onClose={onClose} />;
   if (action === 'choose-return') return <ChangeReturn order={order} onClose={onClose} />;
@@ -67,8 +79,12 @@ export function TaskSheet({
         {...sheet}
         text={t(consequences[action])}
         confirmLabel={sheet.title}
-        onConfirm={() => sendCommand(needingYes[action], { params, body: {} })}
-      />
+        onConfirm={async () =>
+          sendCommand(needingYes[action], { params, body: await withPhoto({}) })
+        }
+      >
+        {photoField}
+      </ConfirmSheet>
     );
   }
   if (isIn(needingReason, action)) {
@@ -78,8 +94,12 @@ export function TaskSheet({
         text={t(consequences[action])}
         label={t(messages.reason)}
         danger={endsTheJob(task)}
-        onSubmit={(reason) => sendCommand(needingReason[action], { params, body: { reason } })}
-      />
+        onSubmit={async (reason) =>
+          sendCommand(needingReason[action], { params, body: await withPhoto({ reason }) })
+        }
+      >
+        {photoField}
+      </ReasonSheet>
     );
   }
   if (action === 'note' || action === 'decline-quote') {
@@ -89,8 +109,12 @@ export function TaskSheet({
         {...sheet}
         text={t(consequences[action])}
         label={t(messages.note)}
-        onSubmit={(note) => sendCommand(endpoint, { params, body: { note } })}
-      />
+        onSubmit={async (note) =>
+          sendCommand(endpoint, { params, body: await withPhoto({ note }) })
+        }
+      >
+        {photoField}
+      </ReasonSheet>
     );
   }
   // These need no sheet. A new step fails to compile here until it has one.

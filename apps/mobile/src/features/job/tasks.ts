@@ -10,7 +10,7 @@ type OrderAction = Exclude<Action, 'pay' | 'decline-quote'>;
 
 /** Something that staff can do with a job, or with one of its quotes. */
 export type Task =
-  | { action: OrderAction; quote?: undefined }
+  | { action: OrderAction | 'receive-with-photo'; quote?: undefined }
   | { action: 'replace-quote' | 'decline-quote'; quote: Quote };
 
 /** Listed last, and in red: they end the job. */
@@ -20,6 +20,7 @@ function tasksOf(order: Order): Task[] {
   const answerable = order.quotes.filter((quote) => !whyNotAnswerable(order, quote));
   const tasks = order.actions.flatMap((action): Task[] => {
     if (action === 'pay') return [];
+    if (action === 'receive') return [{ action }, { action: 'receive-with-photo' }];
     if (action !== 'decline-quote') return [{ action }];
     return answerable.flatMap((quote) => [
       { action: 'replace-quote', quote },
