@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
+import { LeaveRow } from '@/features/team';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { useSession } from '@/platform/session';
@@ -68,6 +69,7 @@ export function SettingsScreen() {
       <Section title={t(messages.yourData)}>
         <List>
           <ExportRow />
+          {user.isDriver && <LeaveRow />}
           <Row
             role="button"
             icon={Trash}

@@ -1,1 +1,2 @@
 export { Invitations } from './invitations';
+export { LeaveRow } from './leave-row';

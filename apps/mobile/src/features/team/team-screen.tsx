@@ -17,7 +17,7 @@ import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { InviteSheet } from './invite-sheet';
-import { LeaveSheet } from './leave-sheet';
+import { LeaveRow } from './leave-row';
 import { MemberSheet, nameOf } from './member-sheet';
 import { messages } from './messages';
 import { roleIcons } from './role-choice';
@@ -28,7 +28,7 @@ export function TeamScreen() {
   const myId = useSession((session) => session.user?.id);
   const query = useApi(listTeam, {});
   const team = query.data?.items ?? [];
-  const [sheet, setSheet] = useState<'invite' | 'leave' | { memberId: string }>();
+  const [sheet, setSheet] = useState<'invite' | { memberId: string }>();
   const close = () => setSheet(undefined);
   const chosen = typeof sheet === 'object' && team.find(({ id }) => id === sheet.memberId);
 
@@ -67,11 +67,8 @@ export function TeamScreen() {
         )}
       </Loaded>
       {manages && <SentInvitations />}
-      {team.length > 1 && (
-        <Button compact kind="quiet" label={t(messages.leave)} onPress={() => setSheet('leave')} />
-      )}
+      {team.length > 1 && <LeaveRow />}
       {sheet === 'invite' && <InviteSheet onClose={close} />}
-      {sheet === 'leave' && <LeaveSheet onClose={close} />}
       {chosen && <MemberSheet member={chosen} team={team} onClose={close} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
-import { listTeam, removeMember } from '@bike-repair/core/contract/team';
+import { leaveTeam, listTeam, removeMember } from '@bike-repair/core/contract/team';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openApp } from '@test/open-app';
-import { manager } from '@test/samples';
+import { driver, manager } from '@test/samples';
 
 const items = [
   { id: 'driver', email: 'driver@example.com', name: null, role: 'driver', openLegs: 2 },
@@ -23,4 +23,14 @@ test('removing a driver asks who takes over their trips', async () => {
       { url: '/api/workshop/team/driver/remove', body: { successorId: manager.id } },
     ]),
   );
+});
+
+test('a driver, who has no team page, leaves the workshop from the settings', async () => {
+  const customer = { ...driver, role: 'customer', isDriver: false, workshopId: null };
+  const server = await openApp('/settings', { user: driver, answers: [[leaveTeam, customer]] });
+  await press('button', 'Leave the workshop');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Leave the workshop' }).at(-1));
+
+  expect(await screen.findByRole('heading', { name: 'Orders' })).toBeOnTheScreen();
+  expect(server.sentTo(leaveTeam)).toHaveLength(1);
 });
