@@ -70,7 +70,7 @@ test('fourteen stops, half of them without coverage, while a customer follows th
   await tap(page, 'Load all 4 deliveries');
   await press(page, 'They are in the van');
   for (const stop of stops.slice(0, 4)) await serve(page, stop);
-  await expect(shown(page, 'Nothing waiting')).toBeVisible();
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
 
   const watching = await open(last.customer, `/orders/${last.order.id}`);
   const whereabouts = watching.getByRole('region', { name: 'Where the bicycle is' });
@@ -110,7 +110,7 @@ test('fourteen stops, half of them without coverage, while a customer follows th
   await serve(page, last);
   await expect(shown(watching, 'Your bicycle has been delivered')).toBeVisible();
   await expect(whereabouts).toHaveCount(0);
-  await expect(shown(page, 'Nothing waiting')).toBeVisible();
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
 
   const arrivals = [];
   for (const [index, stop] of stops.entries()) {

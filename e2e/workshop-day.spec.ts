@@ -66,7 +66,7 @@ for (const [width, viewport] of Object.entries({ desk, phone })) {
   }) => {
     const workshop = await anImportedWorkshop(server);
     const page = await open(workshop.manager, '/inbox', { viewport });
-    const leaveJob = () => tap(page, width === 'desk' ? 'Close job' : 'Back');
+    const leaveJob = () => tap(page, width === 'desk' ? 'Back to the board' : 'Back');
     const openJob = ({ number }) => tap(page, `#${number}`, 'link');
     await expect(shown(page, 'No open jobs')).toBeVisible();
     await importPrices(page);

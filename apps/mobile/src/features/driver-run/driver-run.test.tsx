@@ -86,7 +86,7 @@ test('a handover outlives the session, and goes out only when its own driver is 
     user: { ...driver, id: 'colleague' },
     answers: [...accepting, runOf(stop)],
   });
-  await screen.findByText('Nothing waiting');
+  await screen.findByText('Everything is sent');
   expect(colleague.sentTo(uploadPhoto)).toEqual([]);
   await screen.unmount();
 

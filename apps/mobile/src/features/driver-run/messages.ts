@@ -49,7 +49,7 @@ export const messages = {
   setOut: { en: 'Set out', da: 'Kør af sted', de: 'Losfahren' },
   load: (count: number) => ({
     en: `Load all ${count} deliveries`,
-    da: `Læs alle ${count} leveringer`,
+    da: `Tag alle ${count} leveringer med`,
     de: `Alle ${count} Lieferungen einladen`,
   }),
   loadText: {
@@ -57,7 +57,7 @@ export const messages = {
     da: 'Kunderne får besked om, at cyklerne er ude til levering.',
     de: 'Die Kunden erfahren, dass ihr Fahrrad in Zustellung ist.',
   },
-  loaded: { en: 'They are in the van', da: 'De er i bilen', de: 'Sie sind im Wagen' },
+  loaded: { en: 'They are in the van', da: 'De er i bilen', de: 'Sie sind im Transporter' },
   shortest: {
     en: 'Take the shortest order',
     da: 'Tag den korteste rækkefølge',
@@ -79,7 +79,7 @@ export const messages = {
     da: 'Appen må ikke bruge din position. Giv lov i enhedens indstillinger, og prøv igen.',
     de: 'Die App darf deinen Standort nicht nutzen. Erlaube es in den Einstellungen und versuche es erneut.',
   },
-  photo: { en: 'Photo', da: 'Foto', de: 'Foto' },
+  photo: { en: 'Photo', da: 'Billede', de: 'Foto' },
   conditionPhoto: { en: 'Photo of the bicycle', da: 'Billede af cyklen', de: 'Foto des Fahrrads' },
   removePhoto: { en: 'Remove photo', da: 'Fjern billede', de: 'Foto entfernen' },
   placePhoto: { en: 'Photo of the place', da: 'Billede af stedet', de: 'Foto vom Ort' },
@@ -93,11 +93,11 @@ export const messages = {
     da: 'Meld det, og kør videre',
     de: 'Melden und weiterfahren',
   },
-  whoseStops: { en: 'Whose stops', da: 'Hvis stop', de: 'Wessen Stopps' },
+  whoseStops: { en: 'Whose stops', da: 'Vis stop for', de: 'Stopps anzeigen für' },
   everyone: { en: 'All drivers', da: 'Alle chauffører', de: 'Alle Touren' },
   mine: { en: 'My stops', da: 'Mine stop', de: 'Meine Stopps' },
   move: { en: 'Move', da: 'Flyt', de: 'Verlegen' },
-  openJob: { en: 'Open job', da: 'Åbn opgave', de: 'Auftrag öffnen' },
+  openJob: { en: 'Open job', da: 'Åbn ordre', de: 'Auftrag öffnen' },
 } satisfies Messages;
 
 export const queueMessages = {
@@ -111,7 +111,7 @@ export const queueMessages = {
     da: 'Det, der venter, er gemt på enheden og sendes af sig selv, når appen er åben og har dækning.',
     de: 'Was wartet, bleibt auf diesem Gerät und wird gesendet, sobald die App offen ist und Empfang hat.',
   },
-  allSent: { en: 'Nothing waiting', da: 'Intet venter', de: 'Nichts ausstehend' },
+  allSent: { en: 'Everything is sent', da: 'Alt er sendt', de: 'Alles gesendet' },
   notSent: { en: 'Not sent yet', da: 'Ikke sendt endnu', de: 'Ungesendet' },
   refused: {
     en: 'This stop had been called off or moved. The workshop and the customer have been told. Ask the workshop what to do about the bicycle.',
@@ -130,7 +130,7 @@ export const queueMessages = {
   }),
   photoLost: {
     en: 'This was sent without its photo, which could not be read.',
-    da: 'Det blev sendt uden fotoet, som ikke kunne læses.',
+    da: 'Det blev sendt uden billedet, som ikke kunne læses.',
     de: 'Das wurde ohne Foto gesendet, weil es nicht lesbar war.',
   },
   gotIt: { en: 'Got it', da: 'Forstået', de: 'Verstanden' },

@@ -47,7 +47,7 @@ export const measureTexts: Record<keyof Measures, { title: Localized; meaning: L
     },
   },
   jobs: {
-    title: { en: 'Jobs finished', da: 'Afsluttede opgaver', de: 'Erledigte Aufträge' },
+    title: { en: 'Jobs finished', da: 'Afsluttede ordrer', de: 'Erledigte Aufträge' },
     meaning: {
       en: 'Bicycles back with their owner',
       da: 'Cykler, der er tilbage hos ejeren',

@@ -31,7 +31,7 @@ export const waitLabels: Record<Exclude<Wait, 'nothing'>, Localized> = {
 
 export const messages = {
   inbox: { en: 'Inbox', da: 'Indbakke', de: 'Eingang' },
-  search: { en: 'Search jobs', da: 'Søg i opgaver', de: 'Aufträge suchen' },
+  search: { en: 'Search jobs', da: 'Søg i ordrer', de: 'Aufträge suchen' },
   searchBy: {
     en: 'Number, name, phone or bicycle',
     da: 'Nummer, navn, telefon eller cykel',
@@ -39,7 +39,7 @@ export const messages = {
   },
   openJobs: (count: number) => ({
     en: count === 1 ? '1 open job' : `${count} open jobs`,
-    da: count === 1 ? '1 åben opgave' : `${count} åbne opgaver`,
+    da: count === 1 ? '1 åben ordre' : `${count} åbne ordrer`,
     de: count === 1 ? '1 offener Auftrag' : `${count} offene Aufträge`,
   }),
   needsNewQuote: { en: 'Replace the quote', da: 'Erstat tilbuddet', de: 'Angebot ersetzen' },
@@ -48,7 +48,7 @@ export const messages = {
   minutes: (count: number) => ({ en: `${count} min`, da: `${count} min.`, de: `${count} Min.` }),
   hours: (count: number) => ({ en: `${count} h`, da: `${count} t.`, de: `${count} Std.` }),
   days: (count: number) => ({ en: `${count} days`, da: `${count} dage`, de: `${count} Tage` }),
-  noJobs: { en: 'No open jobs', da: 'Ingen åbne opgaver', de: 'Keine offenen Aufträge' },
+  noJobs: { en: 'No open jobs', da: 'Ingen åbne ordrer', de: 'Keine offenen Aufträge' },
   noJobsText: {
     en: 'New orders show here the moment that they are placed.',
     da: 'Nye ordrer vises her, så snart de bliver bestilt.',
@@ -56,15 +56,15 @@ export const messages = {
   },
   noMatch: {
     en: 'No open job matches.',
-    da: 'Ingen åben opgave passer.',
+    da: 'Ingen åben ordre passer.',
     de: 'Kein offener Auftrag passt.',
   },
   nothingHere: { en: 'Nothing waits here', da: 'Intet venter her', de: 'Hier wartet nichts' },
   finished: { en: 'Finished', da: 'Afsluttede', de: 'Abgeschlossen' },
-  showFinished: { en: 'Finished jobs', da: 'Afsluttede opgaver', de: 'Abgeschlossene Aufträge' },
+  showFinished: { en: 'Finished jobs', da: 'Afsluttede ordrer', de: 'Abgeschlossene Aufträge' },
   noneFinished: {
     en: 'No finished job found.',
-    da: 'Ingen afsluttede opgaver fundet.',
+    da: 'Ingen afsluttede ordrer fundet.',
     de: 'Kein abgeschlossener Auftrag gefunden.',
   },
 } satisfies Messages;

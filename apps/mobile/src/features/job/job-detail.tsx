@@ -1,7 +1,6 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import { jobName } from '@bike-repair/core/format';
 import { bikeTypeNames } from '@bike-repair/core/messages/vocabulary';
-import { waitTexts } from '@bike-repair/core/messages/waits';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
@@ -26,6 +25,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { headlineOf } from './headline';
 import { JobActions } from './job-actions';
 import { messages } from './messages';
 import { Trips } from './trips';
@@ -78,7 +78,7 @@ function Job({ order }: { order: Order }) {
       <Panel>
         <StatusBadge order={order} />
         <Text variant="heading" aria-live="polite">
-          {order.closeReason ?? order.cancelReason ?? t(waitTexts[order.waitingFor])}
+          {order.closeReason ?? order.cancelReason ?? t(headlineOf(order))}
         </Text>
         {misfitQuotes(order).length > 0 && <Notice tone="attention" text={t(messages.misfit)} />}
       </Panel>

@@ -1,9 +1,9 @@
 import type { Messages } from '@bike-repair/core/language';
 
 export const messages = {
-  job: { en: 'Job', da: 'Opgave', de: 'Auftrag' },
-  closeJob: { en: 'Close job', da: 'Luk opgaven', de: 'Ansicht schließen' },
-  tag: { en: 'Tag', da: 'Mærke', de: 'Anhänger' },
+  job: { en: 'Job', da: 'Ordre', de: 'Auftrag' },
+  closeJob: { en: 'Back to the board', da: 'Tilbage til oversigten', de: 'Zurück zur Übersicht' },
+  tag: { en: 'Tag', da: 'Ordreseddel', de: 'Etikett' },
   more: { en: 'More actions', da: 'Flere handlinger', de: 'Weitere Aktionen' },
   callCustomer: { en: 'Call customer', da: 'Ring til kunden', de: 'Anrufen' },
   call: (phone: string) => ({
@@ -12,7 +12,7 @@ export const messages = {
     de: `${phone} anrufen`,
   }),
   customer: { en: 'Customer', da: 'Kunde', de: 'Kunde' },
-  fault: { en: 'Fault', da: 'Fejl', de: 'Defekt' },
+  fault: { en: 'Fault', da: 'Fejlbeskrivelse', de: 'Fehlerbeschreibung' },
   transport: { en: 'Transport', da: 'Transport', de: 'Transport' },
   pickup: { en: 'Pickup', da: 'Afhentning', de: 'Abholung' },
   bringsIt: { en: 'The customer brings it', da: 'Kunden afleverer selv', de: 'Wird gebracht' },

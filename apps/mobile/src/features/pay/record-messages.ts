@@ -51,11 +51,11 @@ export const recordMessages = {
     da: `Op til ${amount} kan refunderes.`,
     de: `Bis zu ${amount} können erstattet werden.`,
   }),
-  reason: { en: 'Reason', da: 'Årsag', de: 'Grund' },
+  reason: { en: 'Reason', da: 'Begrundelse', de: 'Begründung' },
   reasonIsShown: {
     en: 'The customer sees it.',
     da: 'Kunden kan se den.',
-    de: 'Er steht auf der Gutschrift.',
+    de: 'Sie steht auf der Gutschrift.',
   },
   setUp: { en: 'Set up payments', da: 'Opsæt betaling', de: 'Zahlungen einrichten' },
   goOn: { en: 'Continue at Stripe', da: 'Fortsæt hos Stripe', de: 'Bei Stripe fortfahren' },

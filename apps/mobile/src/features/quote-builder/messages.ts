@@ -22,7 +22,7 @@ export const messages = {
   noPrices: {
     en: 'With a price list, a line takes one tap. A manager sets it up under Workshop.',
     da: 'Med en prisliste tager en linje ét tryk. En leder opretter den under Værksted.',
-    de: 'Mit einer Preisliste genügt ein Tipp pro Position. Die Leitung legt sie unter Werkstatt an.',
+    de: 'Mit einer Preisliste genügt ein Fingertipp pro Position. Die Leitung legt sie unter „Betrieb“ an.',
   },
   lines: { en: 'Lines', da: 'Linjer', de: 'Positionen' },
   lineCount: (count: number) => ({

@@ -3,6 +3,7 @@ import { formatsFor } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
 import { returnMethodNames } from '@bike-repair/core/messages/events';
 import { qrShapeOf } from '@/ui/qr-code';
+import { messages } from './messages';
 import { tagLink } from './tag-link';
 
 /** What a tag shows. It hangs where anyone can read it, so it has no phone number or address. */
@@ -12,7 +13,8 @@ export const tagOf = (order: Order, language: Language) => ({
   lines: [
     order.bike.label,
     order.contact.name,
-    `${returnMethodNames[order.returnMethod][language]} · ${formatsFor(language).day(order.createdAt)}`,
+    messages.booked(formatsFor(language).day(order.createdAt))[language],
+    returnMethodNames[order.returnMethod][language],
     order.workshop.name,
   ].filter((line) => line !== null),
 });

@@ -9,7 +9,7 @@ export const roleTexts: Record<TeamRole, Localized> = {
   },
   staff: {
     en: 'Handles every job, sends quotes, and can drive too.',
-    da: 'Håndterer alle opgaver, sender tilbud og kan også køre.',
+    da: 'Håndterer alle ordrer, sender tilbud og kan også køre.',
     de: 'Bearbeitet alle Aufträge, sendet Angebote und kann auch fahren.',
   },
   manager: {
@@ -73,7 +73,7 @@ export const messages = {
   join: { en: 'Join the team', da: 'Kom med på holdet', de: 'Dem Team beitreten' },
   joinText: {
     en: 'This account will show the workshop’s jobs instead of your own bookings, for as long as you are on the team.',
-    da: 'Så længe du er på holdet, viser kontoen værkstedets opgaver i stedet for dine egne bestillinger.',
+    da: 'Så længe du er på holdet, viser kontoen værkstedets ordrer i stedet for dine egne bestillinger.',
     de: 'Solange du im Team bist, zeigt dieses Konto die Aufträge der Werkstatt statt deiner eigenen Buchungen.',
   },
   name: { en: 'Your name', da: 'Dit navn', de: 'Dein Name' },

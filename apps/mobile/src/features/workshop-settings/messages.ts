@@ -56,7 +56,7 @@ export const messages = {
   viewPage: { en: 'See the page', da: 'Se siden', de: 'Seite ansehen' },
   disabled: {
     en: 'The operator has disabled this workshop. It takes no new bookings, but you can finish the jobs you have.',
-    da: 'Operatøren har deaktiveret værkstedet. Der kommer ingen nye bestillinger, men I kan gøre jeres opgaver færdige.',
+    da: 'Operatøren har deaktiveret værkstedet. Der kommer ingen nye bestillinger, men I kan gøre jeres ordrer færdige.',
     de: 'Der Betreiber hat diese Werkstatt deaktiviert. Neue Buchungen sind nicht möglich, laufende Aufträge könnt ihr abschließen.',
   },
   finishSetup: {

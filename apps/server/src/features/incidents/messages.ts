@@ -34,8 +34,8 @@ export const refusalTexts = {
   },
   team: {
     en: 'The stop had been called off or moved. It stays on the board until the workshop has sorted it out.',
-    da: 'Stoppet var aflyst eller flyttet. Det bliver på tavlen, til værkstedet har fået styr på det.',
-    de: 'Der Stopp war abgesagt oder verlegt. Er bleibt in der Übersicht, bis die Werkstatt ihn geklärt hat.',
+    da: 'Stoppet var aflyst eller flyttet. Det bliver i indbakken, til værkstedet har fået styr på det.',
+    de: 'Der Stopp war abgesagt oder verlegt. Er bleibt im Eingang, bis die Werkstatt ihn geklärt hat.',
   },
   backWithOwner: {
     en: 'The bicycle is back with you, free of charge.',

@@ -1,0 +1,11 @@
+import type { Order } from '@bike-repair/core/contract/orders';
+import type { Localized } from '@bike-repair/core/language';
+import { waitTexts } from '@bike-repair/core/messages/waits';
+import { headlines } from './task-messages';
+
+/** What the job waits for. Where that is the workshop itself, it says what to do. */
+export function headlineOf({ waitingFor, actions }: Order): Localized {
+  if (waitingFor === 'repair' && actions.includes('start-repair')) return headlines.start;
+  const texts = { ...waitTexts, ...headlines };
+  return texts[waitingFor];
+}
