@@ -49,6 +49,7 @@ export function RunScreen() {
 
   return (
     <Screen
+      wide={view === 'team'}
       title={t(messages.run)}
       subtitle={dayName}
       scrollKey={next?.id}

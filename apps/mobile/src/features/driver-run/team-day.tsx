@@ -16,6 +16,7 @@ import { List, Section } from '@/ui/list';
 import { Sheet } from '@/ui/sheet';
 import { Pending } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useIsDesk } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { messages } from './messages';
 import { StopWindow } from './stop-window';
@@ -42,6 +43,8 @@ export function TeamDay({ date, empty }: { date: string | undefined; empty: Reac
 const canMove = ({ kind, state }: Stop) =>
   state === 'scheduled' || (state === 'under_way' && kind === 'pickup');
 
+const tableRow = { flexDirection: 'row', alignItems: 'center', paddingVertical: space.s } as const;
+
 interface Props {
   day: DriverDay;
   date: string;
@@ -51,6 +54,7 @@ interface Props {
 function DriverStops({ day: { name, stops }, date, onMove }: Props) {
   const { t } = useLanguage();
   const online = useOnline();
+  const desk = useIsDesk();
   const done = stops.filter((stop) => !isActiveLeg(stop)).length;
   const action = (label: string, stop: Stop) =>
     ({ compact: true, kind: 'quiet', label, fullLabel: `${label}: ${stop.address.line}` }) as const;
@@ -62,11 +66,22 @@ function DriverStops({ day: { name, stops }, date, onMove }: Props) {
     >
       <List>
         {stops.map((stop) => (
-          <Column key={stop.id} gap="xxs" style={{ paddingTop: space.m }}>
-            <StopWindow stop={stop} date={date} />
-            <Text variant="strong">{addressText(stop.address)}</Text>
-            <Text variant="small" color="muted">{`#${stop.orderNumber} · ${stop.bike.label}`}</Text>
-            <Inline wrap gap="xl">
+          <Column
+            key={stop.id}
+            gap={desk ? 'l' : 'xxs'}
+            style={desk ? tableRow : { paddingTop: space.m }}
+          >
+            <Column style={desk && { width: '36%' }}>
+              <StopWindow stop={stop} date={date} />
+            </Column>
+            <Column grow={desk} gap="xxs">
+              <Text variant="strong">{addressText(stop.address)}</Text>
+              <Text
+                variant="small"
+                color="muted"
+              >{`#${stop.orderNumber} · ${stop.bike.label}`}</Text>
+            </Column>{' '}
+            <Inline wrap gap="xl" style={desk && { width: 220 }}>
               <Button
                 {...action(t(messages.openJob), stop)}
                 onPress={() => router.push(`/jobs/${stop.orderId}`)}

@@ -68,12 +68,12 @@ function Panels({ figures }: { figures: Figures }) {
   }
   return (
     <>
-      <MeasurePanel figures={figures} measure="takingsOre" />
       <Columns gap="m">
+        <MeasurePanel figures={figures} measure="takingsOre" />
         <MeasurePanel figures={figures} measure="jobs" />
-        <MeasurePanel figures={figures} measure="acceptedShare" />
       </Columns>
       <Columns gap="m">
+        <MeasurePanel figures={figures} measure="acceptedShare" />
         <MeasurePanel figures={figures} measure="minutesToQuote" />
         <MeasurePanel figures={figures} measure="turnaroundMinutes" />
       </Columns>

@@ -49,7 +49,7 @@ export function MeasurePanel({ figures, measure }: { figures: Figures; measure: 
           key={bars[0]?.label}
           bars={bars}
           write={write}
-          height={measure === 'takingsOre' ? 140 : 72}
+          height={measure === 'takingsOre' || measure === 'jobs' ? 120 : 72}
         />
       )}
     </Panel>

@@ -18,7 +18,8 @@ import { tabIcons, tabsOf, type Tab } from './tabs';
 
 function useTabs() {
   const { t } = useLanguage();
-  const section = usePathname().split('/')[1];
+  const [, first] = usePathname().split('/');
+  const section = first === 'jobs' ? 'inbox' : first;
   return tabsOf[useRole()].map((tab: Tab) => ({
     tab,
     label: t(messages[tab]),

@@ -8,7 +8,9 @@ import { PaymentOnboarding } from '@/features/pay';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Badge } from '@/ui/badge';
+import { Columns } from '@/ui/columns';
 import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -33,7 +35,7 @@ export function DetailsScreen() {
   const { t } = useLanguage();
   const query = useSettings();
   return (
-    <Screen title={t(pages.details)} backTo="/workshop" onRefresh={query.refresh}>
+    <Screen wide title={t(pages.details)} backTo="/workshop" onRefresh={query.refresh}>
       <Loaded query={query}>{(settings) => <Details settings={settings} />}</Loaded>
     </Screen>
   );
@@ -62,38 +64,42 @@ function Details({ settings }: { settings: WorkshopSettings }) {
 
   return (
     <>
-      <Section title={t(messages.shop)}>
-        <List>
-          {row('contact', t(messages.contact), [settings.name, settings.phone])}
-          {row('address', t(messages.address), [workshopAddress(settings)])}
-          {row('position', t(messages.position), [lat.toFixed(4), lng.toFixed(4)], ', ')}
-          {row(
-            'skills',
-            t(messages.skills),
-            settings.skills.map((skill) => t(skillNames[skill])),
-            ', ',
-          )}
-        </List>
-      </Section>
-      <Section title={t(messages.transport)}>
-        <List>
-          {row('pickups', t(messages.pickups), [
-            formats.distance(settings.pickupRadiusKm),
-            t(messages.atMost(settings.pickupsPerWindow)),
-          ])}
-          {row('insurance', t(messages.insurance), insurance && Object.values(insurance))}
-        </List>
-      </Section>
-      <Section title={t(messages.receipts)}>
-        <List>
-          {row(
-            'vatNumber',
-            t(messages.vat),
-            vatNumber ? [vatNumber, `${formats.number(settings.vatPercent)}\u00a0%`] : null,
-          )}
-        </List>
-      </Section>
-      {manages && <PaymentOnboarding />}
+      <Columns>
+        <Section title={t(messages.shop)}>
+          <List>
+            {row('contact', t(messages.contact), [settings.name, settings.phone])}
+            {row('address', t(messages.address), [workshopAddress(settings)])}
+            {row('position', t(messages.position), [lat.toFixed(4), lng.toFixed(4)], ', ')}
+            {row(
+              'skills',
+              t(messages.skills),
+              settings.skills.map((skill) => t(skillNames[skill])),
+              ', ',
+            )}
+          </List>
+        </Section>
+        <Column gap="xl">
+          <Section title={t(messages.transport)}>
+            <List>
+              {row('pickups', t(messages.pickups), [
+                formats.distance(settings.pickupRadiusKm),
+                t(messages.atMost(settings.pickupsPerWindow)),
+              ])}
+              {row('insurance', t(messages.insurance), insurance && Object.values(insurance))}
+            </List>
+          </Section>
+          <Section title={t(messages.receipts)}>
+            <List>
+              {row(
+                'vatNumber',
+                t(messages.vat),
+                vatNumber ? [vatNumber, `${formats.number(settings.vatPercent)}\u00a0%`] : null,
+              )}
+            </List>
+          </Section>
+          {manages && <PaymentOnboarding />}
+        </Column>
+      </Columns>
       {Editor && <Editor settings={settings} onClose={() => setEditing(undefined)} />}
     </>
   );

@@ -7,6 +7,7 @@ import { useForm } from '@/platform/form';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
 import { Icon } from '@/ui/icon';
@@ -26,13 +27,13 @@ export function HoursScreen() {
   const { t } = useLanguage();
   const query = useSettings();
   return (
-    <Screen title={t(pages.hours)} backTo="/workshop" onRefresh={query.refresh}>
+    <Screen wide title={t(pages.hours)} backTo="/workshop" onRefresh={query.refresh}>
       <Loaded query={query}>
         {(settings) => (
-          <>
+          <Columns>
             <WeeklyHours settings={settings} />
             <ClosedDates settings={settings} />
-          </>
+          </Columns>
         )}
       </Loaded>
     </Screen>
