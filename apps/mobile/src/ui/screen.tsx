@@ -38,6 +38,8 @@ interface Props {
   /** The content goes back to its top when this changes. */
   scrollKey?: string | undefined;
   wide?: boolean;
+  /** Takes all of the window's width, for a board. */
+  fullWidth?: boolean;
   /** For a second screen beside the main one, at desk width. */
   beside?: boolean;
   children: ReactNode;
@@ -65,7 +67,7 @@ export function Screen(props: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
-  const column = [styles.column, wide && styles.wideColumn];
+  const column = [styles.column, wide && styles.wideColumn, props.fullWidth && styles.fullWidth];
   usePage(beside ? undefined : title);
 
   return (
@@ -157,6 +159,7 @@ const useStyles = themed((colors) => ({
   screen: { flex: 1, minWidth: 0, backgroundColor: colors.ground },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.l },
   wideColumn: { maxWidth: size.wideColumn },
+  fullWidth: { maxWidth: '100%' },
   header: { paddingTop: space.l, paddingBottom: space.m },
   back: { marginLeft: -space.m },
   content: { paddingTop: space.xs, paddingBottom: space.xxl },

@@ -3,13 +3,13 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Archive from 'lucide-react-native/icons/archive';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 import { NewOrderSheet, type Decision } from '@/features/job';
 import { ScanSheet, scanTitle, tagNumberIn } from '@/features/tags';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
-import { IconButton } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Pending } from '@/ui/states';
@@ -30,6 +30,10 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
+const LabelledTool = (props: ComponentProps<typeof IconButton>) => (
+  <Button compact kind="secondary" {...props} />
+);
+
 export function Board({ wide, selectedId, onOpen }: Props) {
   const { t } = useLanguage();
   const board = useApi(getBoard, {});
@@ -48,14 +52,15 @@ export function Board({ wide, selectedId, onOpen }: Props) {
     onOpen(job.id);
   }
 
+  const Tool = wide ? LabelledTool : IconButton;
   const actions = (
     <>
-      <IconButton
+      <Tool
         icon={showsFinished ? Inbox : Archive}
         label={t(showsFinished ? messages.inbox : messages.showFinished)}
         onPress={() => setShowsFinished(!showsFinished)}
       />
-      <IconButton icon={ScanQrCode} label={t(scanTitle)} onPress={() => setSheet('scan')} />
+      <Tool icon={ScanQrCode} label={t(scanTitle)} onPress={() => setSheet('scan')} />
     </>
   );
   return (
@@ -64,7 +69,7 @@ export function Board({ wide, selectedId, onOpen }: Props) {
       subtitle={jobs && t(messages.openJobs(jobs.length))}
       actions={actions}
       scroll={false}
-      wide
+      fullWidth
     >
       <TextField
         hideLabel
