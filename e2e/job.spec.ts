@@ -1,6 +1,6 @@
 import { addDays, fromWorkshopTime, toWorkshopTime } from '@bike-repair/core/rules/calendar';
-import sharp from 'sharp';
 import { anOrder, confirm, expect, field, sheetOf, shown, tap, test } from './support/fixtures.js';
+import { choosePhoto } from './support/photos.js';
 import { aPriceList, chooseAction } from './support/workshop.js';
 
 test('a three-line quote from the price list takes five taps from the job', async ({
@@ -32,7 +32,7 @@ test('a three-line quote from the price list takes five taps from the job', asyn
   ]);
 });
 
-test('typed lines outlive a reload, and an unclear amount is asked about', async ({
+test('typed lines outlive a reload, an unclear amount is asked about, and a replacement keeps the photo', async ({
   server,
   open,
 }) => {
@@ -47,16 +47,7 @@ test('typed lines outlive a reload, and an unclear amount is asked about', async
   await tap(page, 'Send quote');
   await expect(shown(page, 'Thousands or decimals?')).toBeVisible();
   await field(page, 'Price of line 1').fill('1.234,50');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page.getByRole('group', { name: 'Photos' }), /photo/i),
-  ]);
-  const picture = sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } });
-  await chooser.setFiles({
-    name: 'wheel.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await picture.jpeg().toBuffer(),
-  });
+  await choosePhoto(page);
   await expect(
     page.getByRole('group', { name: 'Photos' }).getByRole('button', { name: /Remove/ }),
   ).toBeVisible();
@@ -69,6 +60,12 @@ test('typed lines outlive a reload, and an unclear amount is asked about', async
     groupId: order.quotes[0].groupId,
     deliveryIncludedOre: 10_000,
   });
+
+  await chooseAction(page, 'Replace quote 2');
+  await tap(page, 'Send quote');
+  await expect(page).toHaveURL(`/jobs/${order.id}`);
+  const [, original, replacement] = (await read()).quotes;
+  expect(replacement.photos).toEqual(original.photos);
 });
 
 test('a quote that no longer fits is replaced, and a phoned decline recorded', async ({
@@ -129,10 +126,29 @@ test('a wrong code hands nothing over, but a note can', async ({ server, open })
 
   await tap(page, 'The customer has no code', 'switch');
   await field(page, 'Note').fill('Showed an ID card.');
+  await choosePhoto(page);
   await confirm(page, 'Hand over');
 
   expect((await read()).events.at(-1)).toMatchObject({
     status: 'collected',
     note: 'Showed an ID card.',
+    photoUrl: expect.any(String),
   });
+});
+
+test('staff confirm a pickup and its arrival, each with a photo', async ({ server, open }) => {
+  const { order, staff, read } = await anOrder(server, 'pickup_scheduled');
+  const page = await open(staff, `/jobs/${order.id}`);
+  await tap(page, 'Mark picked up');
+  await choosePhoto(page);
+  await confirm(page, 'Mark picked up');
+  await chooseAction(page, 'Receive with a photo');
+  await choosePhoto(page);
+  await confirm(page, 'Receive with a photo');
+
+  await expect(shown(page, 'Look it over, and send a quote.')).toBeVisible();
+  expect((await read()).events.slice(-2)).toMatchObject([
+    { status: 'picked_up', photoUrl: expect.any(String) },
+    { status: 'at_workshop', photoUrl: expect.any(String) },
+  ]);
 });
