@@ -1,7 +1,7 @@
+import { skills } from '@bike-repair/core/contract/workshops';
 import { Command, Option } from 'commander';
 import {
   importWorkshops,
-  requiredColumns,
   saveWorkshops,
   workshopColumns,
 } from '#features/workshop-import/index.ts';
@@ -45,10 +45,27 @@ export const importFile = new Command('import')
     if (unknownColumns.length > 0) console.log(`Columns not read: ${unknownColumns.join(', ')}.`);
   });
 
+const columnHelp: Record<(typeof workshopColumns)[number], string> = {
+  name: 'as customers see it',
+  address: 'street and number',
+  postal_code: 'such as 8000',
+  country: 'dk or de',
+  phone: 'the number that customers call',
+  skills: `optional: any of ${skills.join(', ')}`,
+  opening_hours: 'such as "Mo-Fr 09:00-17:30; Sa 10:00-14:00"',
+  pickup_radius_km: '0 to 100, where 0 means no pickups',
+  manager_email: 'who signs in first, and invites the team',
+  lat: 'optional, with --lng: else the postal code’s centre',
+  lng: 'optional, with --lat',
+  vat_number: 'optional, but it is not listed without one',
+  insurer: 'optional, but there are no pickups without one',
+  policy_number: 'needed with --insurer',
+  cover: 'needed with --insurer, such as "50,000 kr a bicycle"',
+};
+
 const flagOf = (column: string) => `--${column.replaceAll('_', '-')}`;
 const columnOptions = workshopColumns.map((column) => {
-  const description = requiredColumns.includes(column) ? 'required' : 'optional';
-  return { column, option: new Option(`${flagOf(column)} <value>`, description) };
+  return { column, option: new Option(`${flagOf(column)} <value>`, columnHelp[column]) };
 });
 
 export const add = new Command('add')
