@@ -80,7 +80,7 @@ function DriverStops({ day: { name, stops }, date, onMove }: Props) {
                 variant="small"
                 color="muted"
               >{`#${stop.orderNumber} · ${stop.bike.label}`}</Text>
-            </Column>{' '}
+            </Column>
             <Inline wrap gap="xl" style={desk && { width: 220 }}>
               <Button
                 {...action(t(messages.openJob), stop)}
