@@ -3,6 +3,13 @@ import { anOrder, confirm, expect, field, sheetOf, shown, tap, test } from './su
 import { choosePhoto } from './support/photos.js';
 import { aPriceList, chooseAction } from './support/workshop.js';
 
+async function addPhoto(page) {
+  await choosePhoto(page);
+  await expect(
+    page.getByRole('group', { name: /^Photo/ }).getByRole('button', { name: /Remove/ }),
+  ).toBeVisible();
+}
+
 test('a three-line quote from the price list takes five taps from the job', async ({
   server,
   open,
@@ -47,10 +54,7 @@ test('typed lines outlive a reload, an unclear amount is asked about, and a repl
   await tap(page, 'Send quote');
   await expect(shown(page, 'Thousands or decimals?')).toBeVisible();
   await field(page, 'Price of line 1').fill('1.234,50');
-  await choosePhoto(page);
-  await expect(
-    page.getByRole('group', { name: 'Photos' }).getByRole('button', { name: /Remove/ }),
-  ).toBeVisible();
+  await addPhoto(page);
   await tap(page, 'Send quote');
 
   await expect(page).toHaveURL(`/jobs/${order.id}`);
@@ -126,7 +130,7 @@ test('a wrong code hands nothing over, but a note can', async ({ server, open })
 
   await tap(page, 'The customer has no code', 'switch');
   await field(page, 'Note').fill('Showed an ID card.');
-  await choosePhoto(page);
+  await addPhoto(page);
   await confirm(page, 'Hand over');
 
   expect((await read()).events.at(-1)).toMatchObject({
@@ -140,10 +144,10 @@ test('staff confirm a pickup and its arrival, each with a photo', async ({ serve
   const { order, staff, read } = await anOrder(server, 'pickup_scheduled');
   const page = await open(staff, `/jobs/${order.id}`);
   await tap(page, 'Mark picked up');
-  await choosePhoto(page);
+  await addPhoto(page);
   await confirm(page, 'Mark picked up');
   await chooseAction(page, 'Receive with a photo');
-  await choosePhoto(page);
+  await addPhoto(page);
   await confirm(page, 'Receive with a photo');
 
   await expect(shown(page, 'Look it over, and send a quote.')).toBeVisible();

@@ -36,16 +36,21 @@ async function launch(source: PhotoSource, most: number) {
 }
 
 /** Empty if the user changed their mind. What it throws, `ErrorNotice` can explain. */
-export async function pickPhotos(source: PhotoSource, most: number): Promise<PickedPhoto[]> {
+export async function pickOriginals(source: PhotoSource, most: number): Promise<string[]> {
   const { assets } = await launch(source, most);
+  // A browser's chooser knows no limit.
+  return assets?.slice(0, most).map(({ uri }) => uri) ?? [];
+}
+
+/** In turn, to hold one picture in memory at a time. */
+export async function shrinkAll(originals: readonly string[]): Promise<PickedPhoto[]> {
   const photos = [];
-  // In turn, to hold one picture in memory at a time. A browser's chooser knows no limit.
-  for (const { uri } of assets?.slice(0, most) ?? []) photos.push(await shrink(uri));
+  for (const uri of originals) photos.push(await shrink(uri));
   return photos;
 }
 
 export const pickPhoto = async (source: PhotoSource = 'camera'): Promise<PickedPhoto | undefined> =>
-  (await pickPhotos(source, 1))[0];
+  (await shrinkAll(await pickOriginals(source, 1)))[0];
 
 /** Returns the photo's id: the same one, however often it is sent with this key. */
 export async function uploadPhoto({ bytes }: Pick<PickedPhoto, 'bytes'>, idempotencyKey: string) {

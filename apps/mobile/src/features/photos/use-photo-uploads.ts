@@ -4,7 +4,7 @@ import { newKey } from '@/platform/api/idempotency-keys';
 import { useTask } from '@/platform/api/use-command';
 import { holdForms } from '@/platform/form';
 import type { PhotoSource } from './device';
-import { pickPhotos, uploadPhoto, type PickedPhoto } from './pick-photo';
+import { pickOriginals, shrinkAll, uploadPhoto, type PickedPhoto } from './pick-photo';
 
 export interface PhotoList {
   /** The ids of uploaded photos. */
@@ -40,9 +40,10 @@ export function usePhotoUploads(list: PhotoList) {
     }
   }
 
-  const { run, busy, error } = useTask(async (source?: PhotoSource) =>
-    holdForms(send(source ? await pickPhotos(source, room) : [])),
-  );
+  const { run, busy, error } = useTask(async (source?: PhotoSource) => {
+    const originals = source ? await pickOriginals(source, room) : [];
+    await holdForms(shrinkAll(originals).then(send));
+  });
   return { ...list, unsent, room, busy, error, discard, add: run, retry: () => run() };
 }
 
