@@ -64,7 +64,9 @@ function Panels({ figures }: { figures: Figures }) {
   const { t } = useLanguage();
   const { takingsOre, jobs, ...rest } = figures.total;
   if (takingsOre === 0 && jobs === 0 && Object.values(rest).every((value) => value === null)) {
-    return <EmptyState icon={ChartColumn} title={t(messages.nothing)} />;
+    return (
+      <EmptyState icon={ChartColumn} title={t(messages.nothing)} text={t(messages.nothingText)} />
+    );
   }
   return (
     <>

@@ -26,6 +26,11 @@ export const messages = {
     da: 'Intet i denne periode',
     de: 'Nichts in diesem Zeitraum',
   },
+  nothingText: {
+    en: 'Figures come with the first quote. Try an earlier period.',
+    da: 'Tallene kommer med det første tilbud. Prøv en tidligere periode.',
+    de: 'Zahlen gibt es ab dem ersten Angebot. Versuch einen früheren Zeitraum.',
+  },
   exportBookkeeping: {
     en: 'Export for bookkeeping',
     da: 'Eksporter til bogføring',

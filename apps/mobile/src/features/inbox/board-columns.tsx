@@ -12,7 +12,7 @@ export function BoardColumns({ lanes }: { lanes: Lane[] }) {
   return (
     <ScrollView horizontal style={styles.board} contentContainerStyle={styles.lanes}>
       {lanes.map((lane, index) => (
-        <View key={lane.name} style={[styles.lane, index > 0 && styles.ruled]}>
+        <View key={lane.name} style={[styles.lane, index > 0 ? styles.ruled : styles.withButtons]}>
           <View style={styles.heading}>
             <LaneHeading lane={lane} />
           </View>
@@ -41,6 +41,7 @@ const useStyles = themed((colors) => ({
   },
   lanes: { flexGrow: 1 },
   lane: { flexGrow: 1, width: 176 },
+  withButtons: { width: 212 },
   ruled: { borderLeftWidth: 1, borderColor: colors.hairline },
   heading: {
     minHeight: 66,

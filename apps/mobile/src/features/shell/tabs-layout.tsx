@@ -1,7 +1,7 @@
 import { Redirect, Tabs } from 'expo-router';
 import { useRole } from '@/platform/session';
 import { AboveTabBar } from '@/ui/screen';
-import { useIsDesk } from '@/ui/theme';
+import { useColors, useIsDesk } from '@/ui/theme';
 import { TabBar } from './main-menu';
 import { tabsOf } from './tabs';
 
@@ -12,10 +12,14 @@ export function Home() {
 /** A link to another role's tab leads to this role's first. */
 export function TabsLayout() {
   const desk = useIsDesk();
+  const backgroundColor = useColors().ground;
   const tabs = tabsOf[useRole()];
   return (
     <AboveTabBar value={!desk}>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={() => (desk ? null : <TabBar />)}>
+      <Tabs
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+        tabBar={() => (desk ? null : <TabBar />)}
+      >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab} name={tab} />
         ))}

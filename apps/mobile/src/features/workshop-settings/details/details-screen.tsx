@@ -64,7 +64,7 @@ function Details({ settings }: { settings: WorkshopSettings }) {
 
   return (
     <>
-      <Columns>
+      <Columns gap="xxl">
         <Section title={t(messages.shop)}>
           <List>
             {row('contact', t(messages.contact), [settings.name, settings.phone])}

@@ -30,7 +30,7 @@ export function HoursScreen() {
     <Screen wide title={t(pages.hours)} backTo="/workshop" onRefresh={query.refresh}>
       <Loaded query={query}>
         {(settings) => (
-          <Columns>
+          <Columns gap="xxl">
             <WeeklyHours settings={settings} />
             <ClosedDates settings={settings} />
           </Columns>
