@@ -8,7 +8,7 @@ export async function readImportFile(file: string): Promise<Buffer> {
   if (stats.isDirectory()) throw new OperatorError(`${file} is a folder. Name a file.`);
   if (stats.size > limits.importFileBytes) {
     const limit = `${limits.importFileBytes / 2 ** 20} MB`;
-    throw new OperatorError(`${file} is too large. The limit is ${limit}: split it in parts.`);
+    throw new OperatorError(`${file} is too large. The limit is ${limit}.`);
   }
   return readFile(file);
 }

@@ -20,8 +20,10 @@ const row = (country, code, place, lat, lng, state = 'SN') => [
 const file = (rows, delimiter = '\t') =>
   Buffer.from(rows.map((cells) => cells.join(delimiter)).join('\r\n'));
 const lookUp = (country, code) => server.stranger.call(getPostcode, { params: { country, code } });
+const codesOf = (country) =>
+  server.db('postcodes').where({ country }).orderBy('code').pluck('code');
 
-test('an import moves a code to the middle of its places, and outlasts a restart', async () => {
+test('an import replaces its country’s codes, each at the middle of its places, for good', async () => {
   const { codes, skipped } = readGeoNames(
     file([
       row('DE', '01067', 'Altdorf', 51, 13.6),
@@ -32,7 +34,7 @@ test('an import moves a code to the middle of its places, and outlasts a restart
     ]),
   );
   expect(skipped).toEqual({ companies: 1, abroad: 1 });
-  await importPostcodes(server.services, codes);
+  await importPostcodes(server.services, codes, { force: true });
   await loadBundledPostcodes(server.services);
 
   expect(await lookUp('de', '01067')).toEqual({
@@ -42,7 +44,21 @@ test('an import moves a code to the middle of its places, and outlasts a restart
     lng: 13.7,
   });
   expect(await lookUp('de', '01001')).toMatchObject({ place: 'Neudorf' });
-  expect(await lookUp('de', '10115')).toMatchObject({ place: 'Berlin' });
+  expect(await codesOf('de')).toEqual(['01001', '01067']);
+  expect(await lookUp('dk', '8000')).toMatchObject({ place: 'Aarhus C' });
+});
+
+test('a file that was cut off is refused, and one that lacks a single code removes it', async () => {
+  const before = await codesOf('dk');
+  const importing = (codes) => {
+    const rows = codes.map((code) => row('DK', code, 'Aarhus C', 56.1, 10.2));
+    return importPostcodes(server.services, readGeoNames(file(rows)).codes);
+  };
+
+  await expect(importing(before.slice(200))).rejects.toThrow(`lacks 200 of the ${before.length}`);
+  expect(await codesOf('dk')).toEqual(before);
+  expect(await importing(before.slice(1))).toBe(1);
+  expect(await codesOf('dk')).toEqual(before.slice(1));
 });
 
 test('a file that went through a spreadsheet reads the same', () => {
