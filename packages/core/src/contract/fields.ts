@@ -68,9 +68,11 @@ export const date = v.pipe(
   v.check(isRealDate, say(fieldMessages.date)),
 );
 
-/** Taken with any offset, and kept in UTC. */
+/** Taken with any offset, with or without seconds, and kept in UTC. */
 export const instant = v.pipe(
   v.string(),
+  v.metadata({ format: 'date-time' }),
+  v.transform((value) => value.replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')),
   v.isoTimestamp(say(fieldMessages.instant)),
   v.check(
     (value) => isRealDate(value) && !Number.isNaN(Date.parse(value)),

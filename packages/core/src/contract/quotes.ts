@@ -42,7 +42,7 @@ export const sendQuote = endpoint({
     deliveryIncludedOre: v.optional(ore(0), 0),
     alternativeTo: v.nullish(id),
     replaces: v.nullish(id),
-    photos: v.optional(v.pipe(v.array(id), v.maxLength(limits.photosPerQuote)), []),
+    photos: v.nullish(v.pipe(v.array(id), v.maxLength(limits.photosPerQuote)), []),
   }),
   response: quote,
   creates: true,

@@ -47,6 +47,13 @@ describe('on Wednesday 24 March 2027 at 10:00', () => {
     expect(codes(late)).toEqual(['pickup_window_invalid']);
   });
 
+  test('a window may be given without seconds, and with any offset', async () => {
+    const typed = { start: '2027-03-30T07:00Z', end: '2027-03-30T11:00+02:00' };
+    expect(await book(await nineToFive(), during(typed))).toMatchObject(
+      during({ start: '2027-03-30T07:00:00.000Z', end: '2027-03-30T09:00:00.000Z' }),
+    );
+  });
+
   test('a window across the lunch break is not valid', async () => {
     const workshop = await nineToFive({ openingHours: 'Mo-Fr 09:00-12:00,12:30-17:00' });
     const order = await book(

@@ -49,6 +49,12 @@ test('totals, items and quotes each have their limit', async () => {
   expect(await whyNotSent(work)).toBe('too_many_quotes');
 });
 
+test('a quote’s optional fields may be sent as null', async () => {
+  const { send } = await aBicycleToQuote(inPerson);
+  const quote = await send({ ...work, alternativeTo: null, replaces: null, photos: null });
+  expect(quote).toMatchObject({ totalOre: 20_000, photos: [] });
+});
+
 test('the repair waits until every quote is answered', async () => {
   const { customer, send, read } = await aBicycleToQuote();
   const first = await send(withDelivery);
