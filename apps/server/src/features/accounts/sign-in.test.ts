@@ -23,6 +23,16 @@ test('an address and a code are taken as people type them, and make one user', a
   expect((await signInByCode(server, { email: 'KUNDE@example.dk ' })).user.id).toBe(user.id);
 });
 
+test('a code keeps its leading zero', async () => {
+  let email, code;
+  do code = await aCode(server, { email: (email = anEmail()) });
+  while (!code.startsWith('0'));
+
+  expect((await refusalOf(email, code.slice(1))).fields.code).toContain('6 digits');
+  const { user } = await server.stranger.call(redeemCode, { body: { email, code } });
+  expect(user.email).toBe(email);
+});
+
 test('the first of two codes says to use the newest', async () => {
   const email = anEmail();
   const first = await aCode(server, { email });
