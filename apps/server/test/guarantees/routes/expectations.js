@@ -1,0 +1,110 @@
+import { orderExpectations } from './order-expectations.js';
+import * as people from './people.js';
+
+const { allow, on, anyone, signedIn, customers, teams, allStaff, managers } = people;
+
+const here = { lat: 56.15, lng: 10.21 };
+const bike = { label: 'Racer', type: 'road' };
+const address = { line: 'Ny Vej 2', postalCode: '8000', country: 'dk', ...here };
+const price = { names: { en: 'New chain' }, amountOre: 19_900 };
+const insurance = { insurer: 'Test Forsikring', policyNumber: 'T-2', cover: '10.000 kr.' };
+const body = (fields) => () => ({ body: fields });
+const query = (fields) => () => ({ query: fields });
+const postcode = () => ({ params: { country: 'dk', code: '8000' } });
+
+function thisWeek(w) {
+  const dayAfter = (days) => new Date(+w.server.clock.now() + days * 86_400_000).toISOString();
+  return { query: { from: dayAfter(-3).slice(0, 10), to: dayAfter(3).slice(0, 10) } };
+}
+
+/** Those with an order, a leg or a workshop still to see to are let in, and then told so. */
+const mayHaveToWait = { mayConflict: true };
+
+const open = [
+  allow('GET /healthz', anyone),
+  allow('GET /readyz', anyone),
+  allow('GET /api/openapi.json', anyone),
+  allow('GET /api/service', anyone),
+  allow('GET /.well-known/apple-app-site-association', anyone),
+  allow('GET /.well-known/assetlinks.json', anyone),
+  allow('GET /postcodes/:country/:code', anyone, postcode),
+  allow('GET /api/postcodes/:country/:code', anyone, postcode),
+  allow('GET /api/workshops', anyone, query(here)),
+  allow('GET /api/workshops/:id', anyone, (w) => on(w.workshop)),
+  allow('GET /api/workshops/:id/prices', anyone, (w) => on(w.workshop)),
+  allow('GET /api/workshops/:id/pickup-windows', anyone, (w) => on(w.workshop)),
+  allow('GET /api/workshops/:id/pickup-reach', anyone, (w) => ({ ...on(w.workshop), query: here })),
+  allow('POST /api/auth/code', anyone, body({ email: 'new@example.com' })),
+  allow('POST /api/auth/token', anyone, (w) => ({ body: w.signIn })),
+  allow('POST /api/demo/sign-in', anyone, body({ email: 'customer@example.com' })),
+  // Only Stripe's signature opens it.
+  allow('POST /api/webhooks/stripe', [], body({}), { needsStripe: true, refusal: 400 }),
+];
+
+const own = [
+  allow('POST /api/auth/sign-out', signedIn),
+  allow('GET /api/me', signedIn),
+  allow('PATCH /api/me', signedIn, body({ language: 'da' })),
+  allow('DELETE /api/me', signedIn, undefined, mayHaveToWait),
+  allow('GET /api/me/export', signedIn),
+  allow('GET /api/notifications', signedIn),
+  allow('POST /api/notifications/read', signedIn),
+  allow('GET /api/places/suggestions', signedIn, query({ text: 'Nørregade', country: 'dk' })),
+  allow('GET /api/places/nearest', signedIn, query(here)),
+
+  allow('GET /api/bikes', customers),
+  allow('POST /api/bikes', customers, body(bike)),
+  allow('GET /api/bikes/:id', ['customer'], (w) => on(w.bike)),
+  allow('PUT /api/bikes/:id', ['customer'], (w) => on(w.bike, bike)),
+  allow('DELETE /api/bikes/:id', ['customer'], (w) => on(w.bike)),
+  allow('GET /api/bikes/:id/history', people.customerAndStaff, (w) => on(w.bike)),
+  allow('GET /api/addresses', customers),
+  allow('POST /api/addresses', customers, body(address)),
+  allow('PUT /api/addresses/:id', ['customer'], (w) => on(w.address, address)),
+  allow('DELETE /api/addresses/:id', ['customer'], (w) => on(w.address)),
+
+  allow('GET /api/invitations', signedIn),
+  allow('POST /api/invitations/:id/accept', ['invitee'], (w) => on(w.invitation, {})),
+  allow('POST /api/invitations/:id/decline', ['invitee'], (w) => on(w.invitation)),
+];
+
+const workshop = [
+  allow('GET /api/run', teams),
+  allow('DELETE /api/run/position', teams),
+  allow('GET /api/runs', allStaff),
+  allow('GET /api/transport-alerts', allStaff),
+  allow('GET /api/workshop/board', allStaff),
+  allow('GET /api/workshop/jobs', allStaff),
+  allow('GET /api/workshop/jobs/:number', people.staff, (w) => ({
+    params: { number: w.ready.number },
+  })),
+
+  allow('GET /api/workshop', allStaff),
+  allow('PATCH /api/workshop', managers, body({ position: here, insurance })),
+  allow('GET /api/workshop/figures', managers, thisWeek),
+  allow('GET /api/workshop/bookkeeping', managers, thisWeek),
+  allow('GET /api/workshop/payment-account', managers),
+  allow('POST /api/workshop/payment-account/link', managers, undefined, { needsStripe: true }),
+
+  allow('GET /api/workshop/prices', allStaff),
+  allow('POST /api/workshop/prices', managers, body(price)),
+  allow('PUT /api/workshop/prices/:id', ['manager'], (w) => on(w.price, price)),
+  allow('DELETE /api/workshop/prices/:id', ['manager'], (w) => on(w.price)),
+  allow('POST /api/workshop/prices/import', managers, body(Buffer.from('name,price\nTube,120\n'))),
+  allow('GET /api/workshop/prices/export', managers),
+
+  allow('GET /api/workshop/team', allStaff),
+  allow('PATCH /api/workshop/team/:id', ['manager'], (w) => on(w.people.staff, { role: 'driver' })),
+  allow('POST /api/workshop/team/:id/remove', ['manager'], (w) => on(w.people.colleague, {})),
+  allow('POST /api/workshop/leave', teams, undefined, mayHaveToWait),
+  allow('GET /api/workshop/invitations', managers),
+  allow(
+    'POST /api/workshop/invitations',
+    managers,
+    body({ email: 'a@example.com', role: 'staff' }),
+  ),
+  allow('DELETE /api/workshop/invitations/:id', ['manager'], (w) => on(w.invitation)),
+];
+
+/** Written from the rules and not from the contract, so that each checks the other. */
+export const expectations = [...open, ...own, ...workshop, ...orderExpectations];

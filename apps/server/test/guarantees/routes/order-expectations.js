@@ -1,0 +1,103 @@
+import { aCard, quoteOf550 } from '#test/orders.js';
+import { allow, customerAndStaff, on, onTheOrder, road, signedIn, staff } from './people.js';
+
+const reason = { reason: 'A good reason.' };
+const proof = (w, { photoId }) => ({ photoId, occurredAt: w.appointment.start });
+const recordOf = ({ documents }, kind) => documents.find((each) => each.kind === kind);
+const newAddress = { line: 'Ny Vej 2', postalCode: '8000', country: 'dk', lat: 56.15, lng: 10.2 };
+const item = { text: 'Chain', amountOre: 9000, translations: { da: 'Kæde' } };
+
+const step = (action, who, stage, body = () => ({})) =>
+  allow(`POST /api/orders/:id/${action}`, who, (w, me) => on(w[stage], body(w, me)));
+const read = (path, who, stage) => allow(`GET /api/orders/:id${path}`, who, (w) => on(w[stage]));
+
+export const orderExpectations = [
+  allow('POST /api/orders', ['customer'], (w) => ({
+    body: {
+      workshopId: w.workshop.id,
+      bikeId: w.bike.id,
+      fault: 'The chain comes off.',
+      handover: 'pickup',
+      pickupAddressId: w.address.id,
+      pickupWindowStart: w.appointment.start,
+      pickupWindowEnd: w.appointment.end,
+      returnMethod: 'delivery',
+    },
+  })),
+  allow('GET /api/orders', signedIn),
+  read('', onTheOrder, 'delivered'),
+  read('', customerAndStaff, 'requested'),
+  read('/whereabouts', onTheOrder, 'underWay'),
+
+  step('accept', staff, 'requested'),
+  step('accept-and-schedule', staff, 'requested', (w) => w.appointment),
+  step('reject', staff, 'requested', () => reason),
+  step('cancel', customerAndStaff, 'scheduled', () => reason),
+  step('schedule-pickup', staff, 'scheduled', (w) => w.appointment),
+  step('switch-to-dropoff', staff, 'scheduled'),
+  step('fail-attempt', road, 'scheduled', (w, me) => ({ ...reason, ...proof(w, me) })),
+  step('pick-up', road, 'scheduled', proof),
+  step('receive', staff, 'pickedUp', proof),
+  step('no-repair', staff, 'atWorkshop', () => reason),
+  step('start-repair', staff, 'inRepair'),
+  step('mark-ready', staff, 'inRepair'),
+  step('choose-return', customerAndStaff, 'ready', () => ({
+    returnMethod: 'delivery',
+    returnAddress: newAddress,
+  })),
+  step('schedule-return', staff, 'ready', (w) => w.appointment),
+  step('dispatch', road, 'ready', proof),
+  step('deliver', road, 'underWay', proof),
+  step('hand-over', staff, 'toCollect', (w) => ({ code: w.toCollect.collectionCode })),
+  step('note', staff, 'underWay', () => ({ note: 'Running late.' })),
+  step('close', ['manager'], 'underWay', () => reason),
+
+  step('quotes', staff, 'atWorkshop', (_, me) => ({
+    ...quoteOf550,
+    items: [item],
+    photos: [me.photoId],
+  })),
+  allow('POST /api/quotes/:id/decline', customerAndStaff, (w) =>
+    on(w.quoted.quotes[0], { note: 'By phone.' }),
+  ),
+
+  read('/checkout', ['customer'], 'quoted'),
+  step('payments', ['customer'], 'quoted', (w) => ({
+    kind: 'quote',
+    quoteId: w.quoted.quotes[0].id,
+    method: aCard(),
+  })),
+  allow('GET /api/payments/:id/client-secret', ['customer'], (w) => on(w.pendingPayment)),
+  allow('POST /api/payments/:id/cancel', ['customer'], (w) => on(w.pendingPayment)),
+  allow('POST /api/payments/:id/refunds', ['manager'], (w) =>
+    on(w.delivered.payments[0], { amountOre: 5000 }),
+  ),
+
+  read('/messages', customerAndStaff, 'inRepair'),
+  step('messages', customerAndStaff, 'inRepair', () => ({ text: 'Hello' })),
+  step('messages/read', customerAndStaff, 'inRepair', (w) => ({ messageId: w.message.id })),
+  step('messages/read', staff, 'inRepair', (w) => ({ messageId: w.note.id })),
+  step('reports', staff, 'inRepair', () => ({ text: 'The frame is sound.' })),
+
+  allow('GET /api/documents/:id', customerAndStaff, (w) => on(recordOf(w.delivered, 'quote'))),
+  allow('GET /api/documents/:id', customerAndStaff, (w) => on(recordOf(w.delivered, 'receipt'))),
+  allow('GET /api/documents/:id', onTheOrder, (w) => on(recordOf(w.delivered, 'transport_record'))),
+  allow('POST /api/photos', signedIn, (w) => ({ body: w.jpeg })),
+  allow('GET /api/photos/:id', ['customer'], (w) => on({ id: w.people.customer.photoId })),
+  allow('GET /api/photos/:id', onTheOrder, (w) => on({ id: w.photos.ofBike })),
+  allow('GET /api/photos/:id', customerAndStaff, (w) => on({ id: w.photos.inQuote })),
+  allow('GET /api/photos/:id', staff, (w) => on({ id: w.photos.inNote })),
+
+  allow('POST /api/legs/:id/reports', road, (w, me) =>
+    on(w.scheduled.legs[0], { kind: 'handed_over', ...proof(w, me) }),
+  ),
+  allow('PUT /api/run/position', ['driver'], (w) => ({
+    body: { legId: w.underWay.legs.at(-1).id, lat: 56.16, lng: 10.2 },
+  })),
+  read('/damage-reports', customerAndStaff, 'delivered'),
+  step('damage-reports', ['customer'], 'delivered', () => ({ description: 'A bent mudguard.' })),
+  allow('POST /api/damage-reports/:id/answer', staff, (w) => on(w.damage, { answer: 'Sorry.' })),
+  allow('POST /api/refused-handovers/:id/settle', staff, (w) =>
+    on(w.refusedHandover, { outcome: 'back_with_owner' }),
+  ),
+];
