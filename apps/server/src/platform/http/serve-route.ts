@@ -39,11 +39,15 @@ const sendDownload = (reply: FastifyReply, type: string, { bytes, fileName }: Do
     .type(type)
     .send(bytes);
 
+/** A small body can hold a list of thousands of faults, and would get megabytes back. */
+const faultsNamed = 100;
+
 function parseInput(endpoint: Endpoint, request: FastifyRequest, language: Language) {
   const parse = (schema: v.GenericSchema | undefined, input: unknown) => {
     if (!schema) return undefined;
     const result = v.safeParse(schema, input, validationIn(language));
-    if (!result.success) throw new InvalidInput(messagesByField(result.issues));
+    if (!result.success)
+      throw new InvalidInput(messagesByField(result.issues.slice(0, faultsNamed)));
     return result.output;
   };
   const params = endpoint.params && v.safeParse(endpoint.params, request.params);
