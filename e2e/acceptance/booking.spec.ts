@@ -53,7 +53,7 @@ test('Pickup booking', async ({ server, open }) => {
   await field(page, 'Street and number').fill('Nørregade 12B, 3. th.');
   await field(page, 'Postal code').fill('8000');
   await expect(shown(page, 'which picks up here')).toBeVisible();
-  await field(page, 'Notes for the driver').fill('In the yard');
+  await field(page, /Notes for the driver/).fill('In the yard');
   await tap(page, 'Save');
   await expect(option(page, /^Nørregade 12B/)).toBeChecked();
   await option(page, formatsFor('en').day(window.start, new Date())).click();
