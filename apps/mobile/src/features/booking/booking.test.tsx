@@ -3,8 +3,9 @@ import { bookOrder } from '@bike-repair/core/contract/booking';
 import { listAddresses } from '@bike-repair/core/contract/places';
 import { getService } from '@bike-repair/core/contract/service';
 import { getWorkshop, listPickupWindows } from '@bike-repair/core/contract/workshops';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp } from '@test/open-app';
+import { press } from '@test/press';
 import { address, anOrder, customer, workshopDetail } from '@test/samples';
 import { Linking } from 'react-native';
 
@@ -28,8 +29,6 @@ async function openBook(path, booked) {
   await fireEvent.changeText(screen.getByLabelText('What needs doing?'), 'The chain slips.');
   return server;
 }
-
-const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 test('"book again" brings its bicycle, the terms open, and a closed workshop says when it opens', async () => {
   const browser = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

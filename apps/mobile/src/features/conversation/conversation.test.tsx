@@ -5,11 +5,12 @@ import {
 } from '@bike-repair/core/contract/conversation';
 import { getOrder } from '@bike-repair/core/contract/orders';
 import { getPhoto, uploadPhoto } from '@bike-repair/core/contract/photos';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openApp } from '@test/open-app';
+import { press } from '@test/press';
 import { anOrder, customer } from '@test/samples';
 
 jest.mock('expo-image-picker');
@@ -42,8 +43,6 @@ const openMessages = (answers = []) =>
       [getPhoto, jpeg],
     ],
   });
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function cameraGivesHeic() {
   const shrunk = new File(Paths.cache, 'shrunk.jpg');

@@ -1,11 +1,12 @@
 import { getDocument } from '@bike-repair/core/contract/documents';
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { beginSession } from '@/platform/session';
 import { leaveDevice } from '@/platform/sign-out';
 import { fakeServer } from '@test/fake-server';
+import { press } from '@test/press';
 import { anOrder, customer } from '@test/samples';
 import { DocumentList } from './document-list';
 
@@ -29,8 +30,6 @@ async function showReceipt(answer = new TextEncoder().encode('%PDF-1.7')) {
   await render(<DocumentList order={anOrder(customer, { documents: [receipt] })} />);
   return server;
 }
-
-const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
   jest.clearAllMocks();

@@ -5,10 +5,9 @@ import { sendQuote } from '@bike-repair/core/contract/quotes';
 import { listTeam } from '@bike-repair/core/contract/team';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openApp } from '@test/open-app';
+import { press } from '@test/press';
 import { aJobCard, anOrder, staff } from '@test/samples';
 
-const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 const aMember = (id, role, openLegs) => ({
   id,

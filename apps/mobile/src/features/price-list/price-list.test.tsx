@@ -1,9 +1,10 @@
 import { exportPrices, importPrices, listOwnPrices } from '@bike-repair/core/contract/price-list';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { files } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { openApp } from '@test/open-app';
+import { press } from '@test/press';
 import { manager, staff } from '@test/samples';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -26,7 +27,6 @@ jest.mock('@/platform/downloads', () => ({
 const chain = { id: 'chain', names: { da: 'Kæde', en: null, de: null }, amountOre: 35_000 };
 const list = [listOwnPrices, { items: [chain], next: null }];
 const csv = new Uint8Array(Buffer.from('navn;pris\nKæde;350'));
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a file picked on the phone is sent as it is, and backing out sends nothing', async () => {
   const answers = [list, [importPrices, { added: 1, updated: 0, unchanged: 0 }]];

@@ -1,10 +1,11 @@
 import { getBoard, getJobByNumber } from '@bike-repair/core/contract/board';
 import { getOrder } from '@bike-repair/core/contract/orders';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { printAsync } from 'expo-print';
 import { Linking } from 'react-native';
 import { openApp } from '@test/open-app';
+import { press } from '@test/press';
 import { aJobCard, anOrder, staff } from '@test/samples';
 
 jest.mock('expo-linking', () => ({
@@ -23,7 +24,6 @@ const answers = [
   [getJobByNumber, aJobCard(order)],
   [getOrder, order],
 ];
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openScanner(permission) {
   const ask = jest.fn();

@@ -2,6 +2,7 @@ import { changeSettings, getSettings } from '@bike-repair/core/contract/workshop
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { openApp } from '@test/open-app';
+import { press } from '@test/press';
 import { manager, staff, workshopCard } from '@test/samples';
 
 const settings = {
@@ -22,7 +23,6 @@ const answers = [
   [getSettings, settings],
   [changeSettings, settings],
 ];
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('staff get a smaller menu, and can share the booking link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });

@@ -1,0 +1,4 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+export const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
