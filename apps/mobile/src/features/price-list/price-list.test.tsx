@@ -17,6 +17,7 @@ jest.mock('expo-file-system', () => {
   return { files, File };
 });
 jest.mock('@/platform/downloads', () => ({
+  ...jest.requireActual('@/platform/downloads'),
   async download({ fileName, fetchBytes }) {
     const uri = `file:///cache/${fileName}`;
     require('expo-file-system').files.set(uri, await fetchBytes());
