@@ -24,6 +24,7 @@ const checks = [
   ['Server types', words('tsc -p .')],
   ['Format', words('prettier --check .')],
   ['Import rules', words('depcruise packages/core/src apps/server/src apps/mobile/src')],
+  ['Unused code', words('knip --no-progress')],
 ];
 
 const failed = [];
