@@ -12,25 +12,20 @@ export function InboxScreen() {
 }
 
 export function JobScreen() {
+  const desk = useIsDesk();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <Desk id={id} onClose={() => router.dismissTo('/inbox')} />;
+  return desk ? <Desk id={id} onClose={() => router.dismissTo('/inbox')} /> : <JobDetail id={id} />;
 }
 
-/**
- * The whole board, which narrows to a list while a job stands beside it. On a narrow screen the job
- * stands alone, but in the same place, so that turning a tablet keeps an open sheet and its text.
- */
+/** The whole board, which narrows to a list while a job stands beside it. */
 function Desk({ id, onClose }: { id: string | undefined; onClose: () => void }) {
   const styles = useStyles();
-  const desk = useIsDesk();
   return (
     <View style={styles.desk}>
-      {desk && (
-        <View style={id ? styles.list : styles.whole}>
-          <Board wide={!id} selectedId={id} onOpen={(job) => router.setParams({ id: job })} />
-        </View>
-      )}
-      {id && <JobDetail key={id} id={id} onClose={desk ? onClose : undefined} />}
+      <View style={id ? styles.list : styles.whole}>
+        <Board wide={!id} selectedId={id} onOpen={(job) => router.setParams({ id: job })} />
+      </View>
+      {id && <JobDetail key={id} id={id} onClose={onClose} />}
     </View>
   );
 }
