@@ -52,7 +52,11 @@ test(
     const { order, leg, customer, driver } = await aStop(server, workshop, { km: 3 });
     await report(server, driver, leg, 'set_out');
     await driver.call(sharePosition, { body: { legId: leg.id, ...north(1), ageSeconds: 130 } });
-    const estimate = { en: 'Estimated arrival', da: 'Anslået ankomst', de: 'Geschätzte Ankunft' };
+    const estimate = {
+      en: 'Estimated arrival',
+      da: 'Forventet ankomst',
+      de: 'Voraussichtliche Ankunft',
+    };
     return {
       person: customer,
       path: `/orders/${order.id}`,
