@@ -12,7 +12,7 @@ function drawColumnHeads(sheet: Sheet): void {
     { text: sheet.say(labels.description), style: 'muted', width: amountColumn.x },
     { text: sheet.say(labels.amountWithVat), style: 'muted', ...amountColumn },
   );
-  sheet.skip(4);
+  sheet.moveDown(4);
   sheet.rule(colours.plum);
 }
 
@@ -22,9 +22,9 @@ function drawLine(sheet: Sheet, line: Line, keepWith: number): void {
     { text: sheet.formats.exactMoney(line.amountOre), ...amountColumn },
   ];
   if (sheet.makeRoom(sheet.heightOf(...cells) + 2 * padding + keepWith)) drawColumnHeads(sheet);
-  sheet.skip(padding);
+  sheet.moveDown(padding);
   sheet.row(...cells);
-  sheet.skip(padding - 2);
+  sheet.moveDown(padding - 2);
   sheet.rule();
 }
 
@@ -35,30 +35,30 @@ function drawTotals(sheet: Sheet, { totalOre, vatOre, vatPercent }: Amounts, tot
       { text, style, x: totalsLeft, width: amountColumn.x - totalsLeft },
       { text: formats.exactMoney(ore), style, ...amountColumn },
     );
-    sheet.skip(3);
+    sheet.moveDown(3);
   };
-  sheet.skip(12);
+  sheet.moveDown(12);
   drawSum(say(labels.withoutVat), totalOre - vatOre, 'muted');
   drawSum(say(labels.vat(formats.number(vatPercent))), vatOre, 'muted');
-  sheet.skip(4);
+  sheet.moveDown(4);
   pdf
     .rect(page.margin + totalsLeft - 12, pdf.y, contentWidth - totalsLeft + 24, 34)
     .fill(colours.paper);
-  sheet.skip(9);
+  sheet.moveDown(9);
   drawSum(totalLabel, totalOre, 'total');
-  sheet.skip(4);
+  sheet.moveDown(4);
 }
 
 /** The lines, their totals, and closing notes. The totals never stand alone on a page. */
 export function drawAmounts(sheet: Sheet, amounts: Amounts, totalLabel: string, notes: string[]) {
   const closing: Cell = { text: notes.join('\n'), style: 'muted' };
   const tail = totalsHeight + 20 + sheet.heightOf(closing);
-  sheet.skip(20);
+  sheet.moveDown(20);
   drawColumnHeads(sheet);
   amounts.lines.forEach((line, index, { length }) =>
     drawLine(sheet, line, index === length - 1 ? tail : 0),
   );
   drawTotals(sheet, amounts, totalLabel);
-  sheet.skip(20);
+  sheet.moveDown(20);
   sheet.row(closing);
 }

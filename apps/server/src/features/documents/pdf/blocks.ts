@@ -12,18 +12,18 @@ export function drawFacts(sheet: Sheet, facts: Fact[], x = 0, width = contentWid
       { text: label, style: 'muted', x, width: labelWidth - 8 },
       { text: onOneLine(value), x: x + labelWidth, width: width - labelWidth },
     );
-    sheet.skip(3);
+    sheet.moveDown(3);
   }
 }
 
 /** `keepWith` is the height of what must follow on the same page. */
 export function drawHeading(sheet: Sheet, text: string, keepWith = 48): void {
-  sheet.skip(16);
+  sheet.moveDown(16);
   sheet.makeRoom(34 + keepWith);
   sheet.row({ text, style: 'heading' });
-  sheet.skip(4);
+  sheet.moveDown(4);
   sheet.rule();
-  sheet.skip(8);
+  sheet.moveDown(8);
 }
 
 interface PhotoBox {
@@ -51,6 +51,6 @@ export function drawPhotoGrid(sheet: Sheet, heading: string, jpegs: Uint8Array[]
       .forEach((jpeg, column) =>
         drawPhoto(sheet, jpeg, { x: column * (width + gap), width, height }),
       );
-    sheet.skip(height + gap);
+    sheet.moveDown(height + gap);
   }
 }

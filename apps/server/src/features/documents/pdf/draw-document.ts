@@ -47,7 +47,7 @@ function drawBody(sheet: Sheet, { content, photos }: Manuscript): void {
     case 'report':
       drawHeading(sheet, say(labels.findings));
       sheet.write({ text: content.text.replace(/(\r?\n\s*){3,}/g, '\n\n') });
-      sheet.skip(8);
+      sheet.moveDown(8);
       if (content.author) sheet.row({ text: say(notes.writtenBy(content.author)), style: 'muted' });
       drawPhotoGrid(sheet, say(labels.photos), [...photos.values()]);
       break;

@@ -38,7 +38,7 @@ function drawLetterhead(sheet: Sheet, { seller }: Letterhead): void {
   pdf.rect(0, 0, page.width, 6).fill(colours.plum);
   pdf.y = top;
   sheet.row(name);
-  sheet.skip(2);
+  sheet.moveDown(2);
   sheet.row(details);
   pdf.y = bottom + 22;
 }
@@ -49,12 +49,12 @@ export function drawHead(sheet: Sheet, content: Content): void {
   const { name, address } = content.customer;
   drawLetterhead(sheet, content);
   sheet.row({ text: say(documentNames[content.kind]), style: 'title' });
-  sheet.skip(12);
+  sheet.moveDown(12);
 
   const top = pdf.y;
   const width = contentWidth / 2 - 24;
   if (name ?? address) sheet.row({ text: say(labels.customer), style: 'muted', width });
-  sheet.skip(3);
+  sheet.moveDown(3);
   if (name) sheet.row({ text: onOneLine(name), style: 'strong', width });
   if (address) sheet.row({ text: onOneLine(address).replace(/, (?=\d{4,5} )/, '\n'), width });
   const belowCustomer = pdf.y;
@@ -92,7 +92,7 @@ export function drawMargins(sheet: Sheet, content: Content): void {
     }
     pdf.y = page.bottom + 20;
     sheet.rule();
-    sheet.skip(8);
+    sheet.moveDown(8);
     sheet.row(
       { text: firm, style: 'small', width },
       { text: say(labels.page(index + 1, count)), style: 'small', x: width, align: 'right' },

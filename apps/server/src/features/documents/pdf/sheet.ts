@@ -133,7 +133,7 @@ export class Sheet {
     return isFull;
   }
 
-  skip(points: number): void {
+  moveDown(points: number): void {
     this.pdf.y += points;
   }
 
