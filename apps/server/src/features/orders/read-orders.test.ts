@@ -79,3 +79,14 @@ describe('paging', () => {
     expect(problem).toMatchObject({ status: 422, detail: expect.stringContaining(name) });
   });
 });
+
+test('a running copy goes on when a newer one’s migration adds columns', async () => {
+  await anOrder(server, 'in_repair');
+  for (const table of ['orders', 'workshops', 'payments']) {
+    await server.db.schema.alterTable(table, (columns) => columns.text('addedLater'));
+  }
+
+  const { order, customer } = await anOrder(server, 'in_repair');
+
+  expect(await customer.on(order, getOrder)).toMatchObject({ status: 'in_repair' });
+});
