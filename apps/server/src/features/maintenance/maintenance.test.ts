@@ -1,11 +1,13 @@
 import { getDocument } from '@bike-repair/core/contract/documents';
 import { getOrder } from '@bike-repair/core/contract/orders';
+import { jest } from '@jest/globals';
 import { enqueue, runDueJobs } from '#platform/jobs.ts';
 import { aCard, anOrder, payFor } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';
 import { useServer } from '#test/use-server.js';
 import { findConcerns } from './concerns.ts';
 import { eraseExpired } from './erase-expired.ts';
+import { releaseAbandonedJobs } from './release-jobs.ts';
 
 const server = useServer();
 const has = async (table, where) => (await server.db(table).where(where)).length > 0;
@@ -92,4 +94,26 @@ describe('what needs a person', () => {
     await sweepAt(Date.now() + 31 * 24 * 3_600_000);
     expect(await concern('failed_jobs')).not.toContain('doomed');
   });
+});
+
+test('a job that a killed worker held is done after five minutes, and not before', async () => {
+  const job = { name: 'held-job', run: jest.fn() };
+  await enqueue(server.services, job, {});
+  await server
+    .db('graphile_worker._private_jobs')
+    .whereIn(
+      'id',
+      server.db('graphile_worker.jobs').where({ task_identifier: job.name }).select('id'),
+    )
+    .update({ locked_at: server.clock.now(), locked_by: 'killed' });
+
+  for (const [minutes, runs] of [
+    [4, 0],
+    [2, 1],
+  ]) {
+    server.clock.advanceMinutes(minutes);
+    await releaseAbandonedJobs.run(server.services);
+    await runDueJobs(server.services, [job]);
+    expect(job.run).toHaveBeenCalledTimes(runs);
+  }
 });

@@ -1,3 +1,4 @@
+import { stepTitles } from '@bike-repair/core/messages/steps';
 import { sql } from '#platform/database/query.ts';
 
 // Written out, and not derived from the transition table, so that a slip in either one shows.
@@ -60,7 +61,8 @@ export const orderInvariants = {
       where before <> status or next not in ('approve-repair', 'ask-return-choice') group by 1
     ) steps full join (
       select "orderId", array_agg(n.status order by sequence) as told
-      from notifications n join orders o on o.id = "orderId" and o."customerId" = "userId" group by 1
+      from notifications n join orders o on o.id = "orderId" and o."customerId" = "userId"
+      where title = any(${Object.values(stepTitles).flatMap(Object.values)}) group by 1
     ) notices using ("orderId") where due is distinct from told`,
 
   'after a final status come only refunds': sql`
