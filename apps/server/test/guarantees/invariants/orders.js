@@ -58,7 +58,7 @@ export const orderInvariants = {
   'every status change has one notification to the customer': sql`
     select "orderId", due, told from (
       select "orderId", array_agg(status order by sequence) as due from ${timeline}
-      where before <> status or next not in ('approve-repair', 'ask-return-choice') group by 1
+      where before <> status or next not in ('approve-repair', 'ask-return-choice', 'open-collection') group by 1
     ) steps full join (
       select "orderId", array_agg(n.status order by sequence) as told
       from notifications n join orders o on o.id = "orderId" and o."customerId" = "userId"

@@ -1,0 +1,41 @@
+import * as fc from 'fast-check';
+import { playScenario } from './simulation/play-scenario.js';
+import { scenario } from './simulation/scenario.js';
+import { startWorld } from './simulation/world.js';
+
+const { SEED, RUNS, REPLAY } = process.env;
+const isQuickRun = !SEED && !RUNS;
+const numRuns = Number(RUNS ?? 10);
+
+let world;
+beforeAll(async () => (world = await startWorld()));
+afterAll(() => world.stop());
+
+test(
+  'whatever people and the payment provider do at once, no rule breaks and every order can end',
+  async () => {
+    await fc.assert(
+      fc.property(scenario, (each) => playScenario(world, each)),
+      {
+        seed: Number(SEED ?? 1),
+        numRuns,
+        // Shrinking takes minutes, so it waits until a failure is replayed.
+        ...(REPLAY ? { path: REPLAY } : { endOnFailure: true }),
+      },
+    );
+
+    if (!isQuickRun) return console.log(world.tally);
+    // A run that met none of these would prove nothing.
+    expect(Object.keys(world.tally)).toEqual(
+      expect.arrayContaining([
+        'refused requests',
+        'repeated requests',
+        'applied payments',
+        'failed payments',
+        'late payments refunded',
+        'step refund',
+      ]),
+    );
+  },
+  Math.min(numRuns * 30_000, 2 ** 31 - 1),
+);

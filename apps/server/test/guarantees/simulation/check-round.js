@@ -1,0 +1,64 @@
+import { isOpen } from '@bike-repair/core/rules/order';
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+const added = (before, after) => after.filter(({ id }) => !idsOf(before).includes(id));
+const refundsOf = ({ payments }) => payments.flatMap(({ refunds }) => refunds);
+
+// A payment or refund may have settled between two answers to one key.
+const gistOf = ({ status, body }) => ({ status, body: 'amountOre' in body ? body.id : body });
+
+/** What must hold for one answer. `earlier` is the first answer to the same key. */
+export function checkAnswer({ outsiders, provider }, request, answer, earlier) {
+  const { role, name } = request;
+  const waitsForProvider = name === 'give-up' && provider.network.state !== 'up';
+  if (answer.status === 503 && waitsForProvider) return;
+
+  const fail = (why) => {
+    throw new Error(`${why}: ${role}’s ${name} got ${answer.status} ${answer.text.slice(0, 200)}`);
+  };
+  if (answer.status >= 500) fail('The server failed');
+  if (role in outsiders && ![403, 404].includes(answer.status)) fail('An outsider got through');
+  const { quotes = [], payments = [] } = answer.body;
+  if (role === 'driver' && quotes.length + payments.length > 0) fail('A driver saw money');
+  if (earlier && name !== 'read') expect(gistOf(answer)).toEqual(gistOf(earlier));
+}
+
+/** What was stored stays: the timeline only grows, and a quote is only ever answered, once. */
+function checkHistory(before, after) {
+  expect(after.events.slice(0, before.events.length)).toEqual(before.events);
+  expect(after.documents.slice(0, before.documents.length)).toEqual(before.documents);
+  before.quotes.forEach((quote, index) => {
+    const { state, answeredAt } = isOpen(quote) ? after.quotes[index] : quote;
+    expect(after.quotes[index]).toEqual({ ...quote, state, answeredAt });
+  });
+}
+
+/** Each accepted command left exactly its own trace, and saw the timeline that was then stored. */
+function checkTraces(before, after, accepted) {
+  const answersTo = (command) =>
+    idsOf(accepted.filter(({ name }) => name === command).map(({ answer }) => answer.body)).sort();
+  const byHand = refundsOf(after).filter(({ automatic }) => !automatic);
+  expect(idsOf(added(before.quotes, after.quotes)).sort()).toEqual(answersTo('send-quote'));
+  expect(idsOf(added(before.payments, after.payments)).sort()).toEqual(answersTo('pay'));
+  expect(idsOf(added(refundsOf(before), byHand)).sort()).toEqual(answersTo('refund'));
+
+  for (const { role, answer } of accepted) {
+    const seen = role === 'driver' ? [] : idsOf(answer.body.events ?? []);
+    expect(idsOf(after.events).slice(0, seen.length)).toEqual(seen);
+  }
+
+  // A driver's report takes no, one or two steps, by how late it comes.
+  if (accepted.some(({ name }) => name === 'report')) return;
+  const steps = accepted
+    .map(({ name }) => name.split(' ')[0])
+    .filter((name) => !['pay', 'give-up', 'refund'].includes(name));
+  const taken = added(before.events, after.events).filter(({ actorId }) => actorId);
+  expect(taken.map(({ step }) => step).sort()).toEqual(steps.sort());
+}
+
+/** `accepted` are the round's commands on this order that went through, without their repeats. */
+export function checkOrder(before, after, { accepted, providerActed }) {
+  checkHistory(before, after);
+  checkTraces(before, after, accepted);
+  if (accepted.length === 0 && !providerActed) expect(after).toEqual(before);
+}
