@@ -1,8 +1,9 @@
 import { json } from 'node:stream/consumers';
 import { getMe } from '@bike-repair/core/contract/accounts';
+import { addBike, deleteBike } from '@bike-repair/core/contract/bikes';
 import { cancel } from '@bike-repair/core/contract/order-actions';
 import { aPicture } from '../apps/server/test/photos.js';
-import { aCustomer, anOrder, expect, shown, tap, test } from './support/fixtures.js';
+import { aCustomer, anOrder, expect, option, shown, tap, test } from './support/fixtures.js';
 
 test('a customer changes contact details and language, and exports them', async ({
   server,
@@ -35,6 +36,8 @@ test('a bicycle is renamed, booked again from its history, and deleted', async (
   open,
 }) => {
   const { customer, order } = await anOrder(server, 'delivered');
+  // An only bicycle would be chosen anyway.
+  const other = await customer.call(addBike, { body: { label: 'Racer', type: 'road' } });
   const page = await open(customer, '/settings');
   await tap(page, 'Bicycles', 'link');
   await tap(page, /Blue city bike/, 'link');
@@ -45,7 +48,9 @@ test('a bicycle is renamed, booked again from its history, and deleted', async (
   await tap(page, 'Save bicycle');
   await expect(page.getByRole('heading', { name: 'Old blue' })).toBeVisible();
   await tap(page, 'Book again at Test Cykler');
-  await expect(page).toHaveURL(`/book/${order.workshopId}?bikeId=${order.bikeId}`);
+  await expect(option(page, 'Old blue')).toBeChecked();
+  await expect(page).toHaveURL(`/book/${order.workshopId}`);
+  await customer.on(other, deleteBike);
 
   await page.goBack();
   await tap(page, 'Delete bicycle');
@@ -63,7 +68,7 @@ test('a bicycle is renamed, booked again from its history, and deleted', async (
     mimeType: 'image/png',
     buffer: await aPicture().png().toBuffer(),
   });
-  await expect(page.getByRole('dialog').getByRole('img')).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('img', { name: 'Photo 1' })).toBeVisible();
   await tap(page, 'Save bicycle');
   await expect(
     page.getByRole('link', { name: /Photo.*The family bike.*Cargo bike/ }),
