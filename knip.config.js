@@ -20,7 +20,15 @@ export default {
       ignoreDependencies: ['@types/ws', 'dependency-cruiser', 'jest', 'prettier'],
     },
     'packages/core': { entry: [tests], includeEntryExports: true },
-    'apps/server': { entry: ['src/cli/main.ts', 'src/**/*-worker.ts', 'test/*.cjs', tests] },
+    'apps/server': {
+      entry: [
+        'src/cli/main.ts',
+        'src/**/*-worker.ts',
+        'test/*.cjs',
+        'test/guarantees/soak/{main,server-process}.js',
+        tests,
+      ],
+    },
     'apps/mobile': {
       // Metro finds routes and `.web` twins by their names, so nothing imports them.
       entry: ['src/app/**', 'src/**/*.web.{ts,tsx}', 'public/*.js', 'scripts/*', tests],
