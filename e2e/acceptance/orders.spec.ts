@@ -6,6 +6,7 @@ test('Cancel rule', async ({ server, open }) => {
 
   const page = await open(customer, `/orders/${onItsWay.id}`);
   await expect(shown(page, 'Your bicycle is on its way to the workshop')).toBeVisible();
+  await expect(shown(page, onItsWay.fault)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Cancel order' })).toHaveCount(0);
 
   await page.goto(`/orders/${fresh.id}`);

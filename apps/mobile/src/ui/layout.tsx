@@ -1,5 +1,5 @@
-import { View, type ViewProps } from 'react-native';
-import { themed } from './theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleForEach, themed } from './theme';
 import { radius, space, type Space } from './tokens';
 
 interface Props extends ViewProps {
@@ -8,10 +8,17 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const growing = { flex: 1, minWidth: 0 };
+const gaps = StyleSheet.create(styleForEach(space, (gap) => ({ gap })));
+const flow = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  top: { alignItems: 'flex-start' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
 
 export function Column({ gap = 'm', grow, style, ...props }: Props) {
-  return <View {...props} style={[{ gap: space[gap] }, grow && growing, style]} />;
+  return <View {...props} style={[gaps[gap], grow && flow.grow, style]} />;
 }
 
 interface InlineProps extends Props {
@@ -21,13 +28,8 @@ interface InlineProps extends Props {
 }
 
 export function Inline({ gap = 's', wrap, spread, top, style, ...props }: InlineProps) {
-  const flow = {
-    flexDirection: 'row',
-    alignItems: top ? 'flex-start' : 'center',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-  } as const;
-  return <Column {...props} gap={gap} style={[flow, style]} />;
+  const flows = [flow.inline, top && flow.top, wrap && flow.wrap, spread && flow.spread];
+  return <Column {...props} gap={gap} style={[flows, style]} />;
 }
 
 /** For the one thing on a screen that stands out from the paper. */

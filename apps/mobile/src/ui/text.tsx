@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors } from './theme';
+import { styleForEach, themed } from './theme';
 import { typeScale, type Color } from './tokens';
 
 interface Props extends TextProps {
@@ -10,15 +10,21 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-const variants = StyleSheet.create(typeScale);
+const shared = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useInks = themed((colors) => styleForEach(colors, (color) => ({ color })));
 
 export function Text({ variant = 'body', color = 'ink', align, level, style, ...props }: Props) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[variants[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[shared.text, shared[variant], inks[color], align && shared[align], style]}
     />
   );
 }

@@ -22,4 +22,13 @@ export function themed<const Styles extends Parameters<typeof StyleSheet.create>
   };
 }
 
+/** A style for each token. The web makes a class of it once, where an inline style is redone at every draw. */
+export const styleForEach = <Name extends string, Token, Style>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => Style,
+) =>
+  Object.fromEntries(
+    Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]),
+  ) as Record<Name, Style>;
+
 export const useIsDesk = (): boolean => useWindowDimensions().width >= size.deskFrom;

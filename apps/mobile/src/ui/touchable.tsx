@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { size } from './tokens';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -33,11 +33,17 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...props 
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
-        { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+        styles.target,
         style,
-        pressed && { opacity: 0.6 },
-        disabled && { opacity: 0.45 },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

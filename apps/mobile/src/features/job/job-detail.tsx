@@ -18,6 +18,7 @@ import { QuoteList } from '@/features/quotes';
 import { Timeline } from '@/features/timeline';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { IconButton } from '@/ui/button';
 import { Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
@@ -90,15 +91,17 @@ function Job({ order }: { order: Order }) {
         <Customer contact={order.contact} />
         <ConversationLink order={order} />
       </List>
-      <QuoteList order={order} />
-      <Section title={t(messages.transport)}>
-        <Trips order={order} />
-      </Section>
-      <ReportDamage order={order} />
-      <PaymentList order={order} />
-      <DocumentList order={order} />
-      <Timeline order={order} />
-      <ServiceHistory bikeId={order.bikeId} />
+      <BelowTheFold>
+        <QuoteList order={order} />
+        <Section title={t(messages.transport)}>
+          <Trips order={order} />
+        </Section>
+        <ReportDamage order={order} />
+        <PaymentList order={order} />
+        <DocumentList order={order} />
+        <Timeline order={order} />
+        <ServiceHistory bikeId={order.bikeId} />
+      </BelowTheFold>
     </>
   );
 }

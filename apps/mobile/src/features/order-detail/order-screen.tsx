@@ -14,6 +14,7 @@ import { Timeline } from '@/features/timeline';
 import { Whereabouts } from '@/features/tracking';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Column } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -63,28 +64,30 @@ function Sections({ order, onChangeReturn }: { order: Order; onChangeReturn: () 
       <Whereabouts order={order} />
       {order.waitingFor !== 'nothing' && <PushOffer />}
       <QuoteList order={order} />
-      <Section title={t(messages.workshop)}>
-        <List>
-          <Row
-            icon={Store}
-            title={workshop.name}
-            subtitle={workshop.phone}
-            onPress={() => router.push(`/workshops/${workshop.id}`)}
-          />
-          <ConversationLink order={order} />
-        </List>
-      </Section>
-      <Timeline order={order} />
-      <Column gap="s">
-        <Journey order={order} onChangeReturn={onChangeReturn} />
-        <ReportDamage order={order} />
-      </Column>
-      <PaymentList order={order} />
-      <DocumentList order={order} />
-      <Section title={t(messages.fault)}>
-        <Text selectable>{order.fault}</Text>
-      </Section>
-      <CancelOrder order={order} />
+      <BelowTheFold>
+        <Section title={t(messages.workshop)}>
+          <List>
+            <Row
+              icon={Store}
+              title={workshop.name}
+              subtitle={workshop.phone}
+              onPress={() => router.push(`/workshops/${workshop.id}`)}
+            />
+            <ConversationLink order={order} />
+          </List>
+        </Section>
+        <Timeline order={order} />
+        <Column gap="s">
+          <Journey order={order} onChangeReturn={onChangeReturn} />
+          <ReportDamage order={order} />
+        </Column>
+        <PaymentList order={order} />
+        <DocumentList order={order} />
+        <Section title={t(messages.fault)}>
+          <Text selectable>{order.fault}</Text>
+        </Section>
+        <CancelOrder order={order} />
+      </BelowTheFold>
     </>
   );
 }

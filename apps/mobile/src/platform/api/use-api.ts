@@ -38,7 +38,8 @@ export function useApi<E extends Endpoint>(
 ): Query<Answer<E>> {
   const userId = useSession((session) => session.user?.id);
   const key = input && keyOf(userId, endpoint, input);
-  const saved = key && !transient ? readSavedAnswer(key[1], endpoint.response) : undefined;
+  const readSaved = () =>
+    key && !transient ? readSavedAnswer(key[1], endpoint.response) : undefined;
 
   const swr = useSWR<unknown, unknown, Key | null>(
     key,
@@ -52,7 +53,7 @@ export function useApi<E extends Endpoint>(
   // What the server now refuses, such as a job that was handed to someone else, is not shown.
   const data = isFinalAnswer(swr.error)
     ? undefined
-    : ((swr.data ?? saved) as Answer<E> | undefined);
+    : ((swr.data ?? readSaved()) as Answer<E> | undefined);
   return { data, error: swr.error, refresh: () => swr.mutate() };
 }
 
