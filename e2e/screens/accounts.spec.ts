@@ -2,6 +2,7 @@ import { messages as bikes } from '../../apps/mobile/src/features/bikes/messages
 import { messages as monitoring } from '../../apps/mobile/src/features/monitoring/messages.ts';
 import { messages as settings } from '../../apps/mobile/src/features/settings/messages.ts';
 import { messages as signIn } from '../../apps/mobile/src/features/sign-in/messages.ts';
+import { common } from '../../apps/mobile/src/ui/messages.ts';
 import { anEmail } from '../../apps/server/test/sign-in.js';
 import { breakDates } from '../support/break-dates.js';
 import { checkScreen } from '../support/check-screen.js';
@@ -29,7 +30,7 @@ test(
   checkScreen(() => ({
     path: '/sign-in',
     async prepare(page, t) {
-      await page.getByLabel(t(signIn.email)).fill(anEmail());
+      await page.getByLabel(t(common.email)).fill(anEmail());
       await tap(page, t(signIn.sendCode));
       await page.getByLabel(t(signIn.code)).fill('0042');
     },

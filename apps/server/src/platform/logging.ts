@@ -1,4 +1,4 @@
-import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
 
 const secrets = [
   /(?<=:\/\/)[^\s"/@]{1,300}(?=@)/, // a URL's user and password
@@ -27,8 +27,11 @@ function describeError(error: unknown): object {
   };
 }
 
+// One write for many requests. What is left is flushed at exit.
+const inBatches = () => destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+
 /** Writes one JSON object a line. */
-export const createLogger = (level: string, destination?: DestinationStream): Logger =>
+export const createLogger = (level: string, output: DestinationStream = inBatches()): Logger =>
   pino(
     {
       level,
@@ -41,5 +44,5 @@ export const createLogger = (level: string, destination?: DestinationStream): Lo
         res: () => undefined,
       },
     },
-    destination,
+    output,
   );
