@@ -50,6 +50,7 @@ export function checkScreen(arrange) {
     for (const language of process.env.SCREENSHOTS.split(',')) {
       const page = await openScreen(open, await arrange(server), language, phone);
       await picture(page, `${title.replace(/\W+/g, '-').toLowerCase()}.${language}`);
+      await page.context().close();
     }
   };
 }
@@ -61,9 +62,18 @@ async function check(page) {
   expect(await violations(page)).toEqual([]);
 }
 
+const heightOutOfSight = () =>
+  Math.max(
+    ...[...document.querySelectorAll('*')]
+      .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+      .map((element) => element.scrollHeight - element.clientHeight),
+    0,
+  );
+
 async function picture(page, name) {
   // `tall` shows what would take scrolling on a phone.
-  const sizes = { phone, tall: { ...phone, height: 1600 }, desk };
+  const tall = { ...phone, height: phone.height + (await page.evaluate(heightOutOfSight)) };
+  const sizes = { phone, tall, desk };
   for (const [size, viewport] of Object.entries(sizes)) {
     await page.setViewportSize(viewport);
     for (const colorScheme of size === 'tall' ? ['light'] : ['light', 'dark']) {
