@@ -50,7 +50,7 @@ create table idempotency_keys (
   "userId" uuid not null,
   key text not null,
   fingerprint bytea not null,
-  status smallint,
+  status smallint not null,
   body text,
   "createdAt" timestamptz not null,
   primary key ("userId", key)

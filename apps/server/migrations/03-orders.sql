@@ -1,7 +1,12 @@
+-- Version 7, which starts with the time: new rows then fill one end of an index, not all its pages.
+create function time_ordered_uuid() returns uuid language sql
+return (lpad(to_hex((extract(epoch from clock_timestamp()) * 1000)::bigint), 12, '0')
+  || '7' || substr(gen_random_uuid()::text, 16))::uuid;
+
 -- An order keeps its own copies of bicycle, contact and addresses. The ids beside them are no
 -- foreign keys, because the saved originals can be deleted.
 create table orders (
-  id uuid primary key default gen_random_uuid(),
+  id uuid primary key default time_ordered_uuid(),
   number bigint generated always as identity (start with 1001) unique,
   "customerId" uuid not null references users,
   "workshopId" uuid not null references workshops,

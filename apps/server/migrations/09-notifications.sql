@@ -1,5 +1,5 @@
 create table notifications (
-  id uuid primary key default gen_random_uuid(),
+  id uuid primary key default time_ordered_uuid(),
   sequence bigint generated always as identity,
   "userId" uuid not null,
   "orderId" uuid not null references orders on delete cascade,
@@ -21,6 +21,12 @@ create table devices (
   "sessionId" uuid not null
 );
 create index on devices ("userId");
+
+-- Pushes wait here for a moment, until a worker makes one job of many.
+create table push_outbox (
+  "notificationId" uuid not null,
+  "deviceId" uuid not null
+);
 
 -- Pushes that the service has taken, but not yet said the fate of.
 create table push_tickets (

@@ -1,4 +1,4 @@
-import type { Services } from '#platform/services.ts';
+import type { OwnedServices } from '#platform/services.ts';
 import { straightLineDistance } from './distance/straight-line.ts';
 import { postgresFiles } from './files/postgres-files.ts';
 import { noGeocoder } from './geocoder/geocoder.ts';
@@ -8,7 +8,7 @@ import { localPaymentProvider } from './payments/local-provider.ts';
 import { localPushSender } from './push/local-push.ts';
 
 /** Need nothing but PostgreSQL: for the demo and the tests. */
-export function localAdapters({ db }: Pick<Services, 'db'>): Adapters {
+export function localAdapters({ db }: Pick<OwnedServices, 'db'>): Adapters {
   return {
     distance: straightLineDistance,
     files: postgresFiles(db),

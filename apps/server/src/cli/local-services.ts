@@ -4,10 +4,10 @@ import { systemClock } from '#platform/clock.ts';
 import { openStreetMap, type Config } from '#platform/config.ts';
 import { connect } from '#platform/database/connect.ts';
 import { createLogger } from '#platform/logging.ts';
-import type { Services } from '#platform/services.ts';
+import type { OwnedServices } from '#platform/services.ts';
 
 /** Services that reach nothing but PostgreSQL. */
-export function localServices(databaseUrl: string, settings?: Partial<Config>): Services {
+export function localServices(databaseUrl: string, settings?: Partial<Config>): OwnedServices {
   const db = connect(databaseUrl);
   const config: Config = {
     demo: false,

@@ -11,7 +11,7 @@ import { systemClock } from '#platform/clock.ts';
 import type { Config } from '#platform/config.ts';
 import { connect } from '#platform/database/connect.ts';
 import { createLogger } from '#platform/logging.ts';
-import type { Services } from '#platform/services.ts';
+import type { OwnedServices } from '#platform/services.ts';
 import type { Environment } from './environment.ts';
 
 const configFrom = (env: Environment, databaseUrl: string): Config => ({
@@ -38,7 +38,7 @@ const configFrom = (env: Environment, databaseUrl: string): Config => ({
 });
 
 /** Names every adapter, so that no local one can reach production by default. */
-export function productionServices(env: Environment, databaseUrl: string): Services {
+export function productionServices(env: Environment, databaseUrl: string): OwnedServices {
   const { s3 } = env;
   const db = connect(databaseUrl);
   const log = createLogger(env.LOG_LEVEL);

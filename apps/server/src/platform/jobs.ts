@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger,
@@ -7,13 +8,16 @@ import {
   type Runner,
   type RunnerOptions,
 } from 'graphile-worker';
-import { query, sql } from './database/query.ts';
+import { isOutage } from './database/outage.ts';
+import { query, sql, write } from './database/query.ts';
 import type { Services } from './services.ts';
 
 export interface Job<Payload = undefined> {
   name: string;
   /** A crontab pattern, for a sweep that runs by itself. */
   schedule?: string;
+  /** For a sweep too frequent to be queued. Every worker runs it, so it must bear company. */
+  everyMs?: number;
   maxAttempts?: number;
   run(services: Services, payload: Payload): Promise<void>;
 }
@@ -25,7 +29,7 @@ export async function enqueue<Payload>(
   payload: Payload,
   runAt?: Date,
 ): Promise<void> {
-  await query(
+  await write(
     db,
     sql`select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload ?? {})},
       run_at => ${runAt ?? null}, max_attempts => ${job.maxAttempts ?? null})`,
@@ -39,7 +43,7 @@ export async function enqueueSpaced<Payload>(
   payloads: readonly Payload[],
   millisecondsApart: number,
 ): Promise<void> {
-  await query(
+  await write(
     db,
     sql`select from graphile_worker.add_jobs(array(
       select json_populate_record(null::graphile_worker.job_spec, json_build_object(
@@ -70,6 +74,17 @@ function optionsFor(services: Services, jobs: readonly Job<never>[]): RunnerOpti
   };
 }
 
+async function repeat(services: Services, job: Job<never>, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await job.run(services, undefined as never).catch((error: unknown) => {
+      if (!isOutage(error)) services.log.error({ err: error, job: job.name }, 'A sweep failed');
+    });
+    await sleep(job.everyMs, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+const frequentOf = (jobs: readonly Job<never>[]) => jobs.filter(({ everyMs }) => everyMs);
+
 /** Works until it is stopped, and starts over if an outage makes the runner give up. */
 export async function startWorker(services: Services, jobs: readonly Job<never>[]) {
   const sweeps = jobs.flatMap(({ name, schedule }) =>
@@ -89,10 +104,11 @@ export async function startWorker(services: Services, jobs: readonly Job<never>[
     return runner;
   }
 
-  const stopped = Promise.withResolvers<'stopped'>();
+  const stopping = new AbortController();
+  const stopped = once(stopping.signal, 'abort').then(() => 'stopped');
 
   async function keepWorking(runner: Runner | undefined): Promise<void> {
-    if ((await Promise.race([stopped.promise, runner?.promise])) === 'stopped') {
+    if ((await Promise.race([stopped, runner?.promise])) === 'stopped') {
       return runner?.stop().catch(() => undefined);
     }
     services.log.warn('The worker gave up, and starts again');
@@ -100,14 +116,19 @@ export async function startWorker(services: Services, jobs: readonly Job<never>[
     return keepWorking(await start().catch(() => undefined));
   }
 
-  const working = keepWorking(await start());
+  const working = Promise.all([
+    keepWorking(await start()),
+    ...frequentOf(jobs).map((job) => repeat(services, job, stopping.signal)),
+  ]);
   return {
-    stop() {
-      stopped.resolve('stopped');
-      return working;
+    async stop() {
+      stopping.abort();
+      await working;
     },
   };
 }
 
-export const runDueJobs = (services: Services, jobs: readonly Job<never>[]): Promise<void> =>
-  runOnce({ ...optionsFor(services, jobs), concurrency: 1 });
+export async function runDueJobs(services: Services, jobs: readonly Job<never>[]): Promise<void> {
+  for (const job of frequentOf(jobs)) await job.run(services, undefined as never);
+  await runOnce({ ...optionsFor(services, jobs), concurrency: 1 });
+}

@@ -3,16 +3,21 @@ import type { Logger } from 'pino';
 import type { Adapters } from '#adapters/index.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config.ts';
+import type { Database } from './database/query.ts';
+import { transact } from './database/transaction.ts';
 
 /** All that a use case needs from outside itself. Inside a transaction, `db` is that transaction. */
 export interface Services extends Adapters {
-  db: Knex;
+  db: Database;
   clock: Clock;
   config: Config;
   log: Logger;
 }
 
+/** As a command makes them, with the whole pool to migrate and to close. */
+export type OwnedServices = Services & { db: Knex };
+
 export const inTransaction = <S extends Services, Result>(
   services: S,
   work: (services: S) => Promise<Result>,
-): Promise<Result> => services.db.transaction((db) => work({ ...services, db }));
+): Promise<Result> => transact(services.db, (db) => work({ ...services, db }));

@@ -1,11 +1,9 @@
-import DataLoader from 'dataloader';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
 import type { Logger } from 'pino';
 import type { Push, PushResult, PushSender } from './push-sender.ts';
 
 // Expo refuses a push over 4,096 bytes, and the body is in it twice: shown, and as data.
 const longestBody = 400;
-const gatherMs = 25;
 
 function messageOf({ pushToken, payload }: Push): ExpoPushMessage {
   const letters = Array.from(payload.body);
@@ -52,21 +50,15 @@ export function expoPushSender(log: Logger, accessToken?: string): PushSender {
     }
   }
 
-  // Jobs that run side by side share a call, of which Expo takes only six at a time.
-  const outbox = new DataLoader(sendBatch, {
-    cache: false,
-    maxBatchSize: Expo.pushNotificationChunkSizeLimit,
-    batchScheduleFn: (send) => setTimeout(send, gatherMs),
-  });
-
-  // A malformed token would have its whole batch refused.
-  const sendOne = async (push: Push) =>
-    Expo.isExpoPushToken(push.pushToken)
-      ? outbox.load(messageOf(push))
-      : { result: 'rejected' as const };
-
   return {
-    send: (pushes) => Promise.all(pushes.map(sendOne)),
+    async send(pushes) {
+      // A malformed token would have its whole batch refused.
+      const wellFormed = pushes.filter(({ pushToken }) => Expo.isExpoPushToken(pushToken));
+      const batches = expo.chunkPushNotifications(wellFormed.map(messageOf));
+      const results = (await Promise.all(batches.map(sendBatch))).flat();
+      const resultsByPush = new Map(wellFormed.map((push, index) => [push, results[index]]));
+      return pushes.map((push) => resultsByPush.get(push) ?? { result: 'rejected' });
+    },
 
     async receipts(tickets) {
       const batches = expo.chunkPushNotificationReceiptIds([...tickets]);

@@ -22,7 +22,7 @@ import { bookingProblems, bookingWarnings } from './messages.ts';
 import { claimWindow } from './pickup-windows.ts';
 
 type Booking = Context<typeof bookOrder>;
-type Pickup = Pick<Order, 'pickupAddressId' | 'pickupAddress'>;
+type SavedAddress = Awaited<ReturnType<typeof savedAddress>>;
 
 /** Locks the customer, so that bookings made at once cannot pass the limit together. */
 async function contactWithinLimit({ db, caller }: CallerContext) {
@@ -43,37 +43,49 @@ async function contactWithinLimit({ db, caller }: CallerContext) {
 }
 
 async function bookableWorkshop(context: Booking) {
-  const workshop = await findWorkshop(context, context.body.workshopId, 'workshopId');
-  return workshop.bookable ? workshop : refuse(orderProblems.notBookable, 'workshopId');
+  const { workshopId, handover, returnMethod } = context.body;
+  const workshop = await findWorkshop(context, workshopId, 'workshopId');
+  if (!workshop.bookable) refuse(orderProblems.notBookable, 'workshopId');
+  if (handover === 'pickup' && !offersPickup(workshop))
+    refuse(bookingProblems.noPickup, 'handover');
+  if (returnMethod === 'delivery' && !workshop.insurance) {
+    refuse(orderProblems.noDelivery, 'returnMethod');
+  }
+  return workshop;
 }
 
-async function copyAddress(context: Booking, workshop: WorkshopRow, id: string, field: string) {
-  const address = await findSavedAddress(context, context.caller.id, id, field);
-  return withDistance(context, workshop, address);
+async function savedAddress(context: Booking, id: string | null | undefined, field: string) {
+  if (!id) refuse(fieldRequired, field);
+  return { id, details: await findSavedAddress(context, context.caller.id, id, field) };
 }
 
-async function pickupOf(context: Booking, workshop: WorkshopRow) {
-  if (context.body.handover !== 'pickup') return { pickupAddressId: null, pickupAddress: null };
-  if (!offersPickup(workshop)) refuse(bookingProblems.noPickup, 'handover');
-  const pickupAddressId = context.body.pickupAddressId ?? refuse(fieldRequired, 'pickupAddressId');
-  const pickupAddress = await copyAddress(context, workshop, pickupAddressId, 'pickupAddressId');
+/** The saved addresses of the legs that are asked for. The return defaults to the pickup's. */
+function addressesOf(context: Booking) {
+  const { handover, pickupAddressId, returnMethod } = context.body;
+  const returnAddressId = context.body.returnAddressId ?? pickupAddressId;
+  const pickup =
+    handover === 'pickup' ? savedAddress(context, pickupAddressId, 'pickupAddressId') : null;
+  if (returnMethod !== 'delivery') return [pickup, null] as const;
+  const isSame = pickup && returnAddressId === pickupAddressId;
+  return [
+    pickup,
+    isSame ? pickup : savedAddress(context, returnAddressId, 'returnAddressId'),
+  ] as const;
+}
+
+async function pickupOf(context: Booking, workshop: WorkshopRow, saved: SavedAddress | null) {
+  if (!saved) return { pickupAddressId: null, pickupAddress: null };
+  const pickupAddress = await withDistance(context, workshop, saved.details);
   if (!picksUpAt(workshop, pickupAddress.distanceKm)) {
     refuse(bookingProblems.outsideRadius(workshop.pickupRadiusKm), 'pickupAddressId');
   }
-  return { pickupAddressId, pickupAddress };
+  return { pickupAddressId: saved.id, pickupAddress };
 }
 
-async function returnOf(context: Booking, workshop: WorkshopRow, pickup: Pickup) {
-  const { body } = context;
-  if (body.returnMethod !== 'delivery') return { returnAddressId: null, returnAddress: null };
-  if (!workshop.insurance) refuse(orderProblems.noDelivery, 'returnMethod');
-  const returnAddressId =
-    body.returnAddressId ?? body.pickupAddressId ?? refuse(fieldRequired, 'returnAddressId');
-  const known = returnAddressId === pickup.pickupAddressId ? pickup.pickupAddress : null;
-  const returnAddress =
-    known ?? (await copyAddress(context, workshop, returnAddressId, 'returnAddressId'));
-  return { returnAddressId, returnAddress };
-}
+const returnOf = async (context: Booking, workshop: WorkshopRow, saved: SavedAddress | null) => ({
+  returnAddressId: saved?.id ?? null,
+  returnAddress: saved && (await withDistance(context, workshop, saved.details)),
+});
 
 function closedWarning(workshop: WorkshopRow, now: Date) {
   const { openNow, opensAt } = openingAt(now)(workshop);
@@ -82,15 +94,14 @@ function closedWarning(workshop: WorkshopRow, now: Date) {
 
 export const bookOrderRoute = route(bookOrder, async (context) => {
   const { clock, caller, body } = context;
-  const [contact, workshop, { label, type, brand, photoUrl, photoId }] = await inOrder([
+  const [contact, workshop, { label, type, brand, photoUrl, photoId }, from, to] = await inOrder([
     contactWithinLimit(context),
     bookableWorkshop(context),
     findOwnBike(context, body.bikeId, 'bikeId'),
+    ...addressesOf(context),
   ]);
-  const [pickup, { window, warning }] = await inOrder([
-    pickupOf(context, workshop),
-    claimWindow(context, workshop),
-  ]);
+  const pickup = await pickupOf(context, workshop, from);
+  const { window, warning } = await claimWindow(context, workshop);
   const inserted = await insertOrder(context, {
     customerId: caller.id,
     contact,
@@ -104,7 +115,7 @@ export const bookOrderRoute = route(bookOrder, async (context) => {
     pickupWindowStart: window?.start ?? null,
     pickupWindowEnd: window?.end ?? null,
     returnMethod: body.returnMethod,
-    ...(await returnOf(context, workshop, pickup)),
+    ...(await returnOf(context, workshop, to)),
   });
   const photoIds = photoId ? [photoId] : [];
   await attachPhotos(context, {

@@ -50,7 +50,9 @@ const concerns: Concern[] = [
     kind: 'overdue_jobs',
     title: 'Jobs overdue by a quarter of an hour (is a worker running?)',
     rows: (ago) => sql`select run_at as since, task_identifier as what from graphile_worker.jobs
-      where (attempts < max_attempts or locked_at is not null) and run_at < ${ago(0.25)}`,
+      where (attempts < max_attempts or locked_at is not null) and run_at < ${ago(0.25)}
+      union all select n."createdAt", 'a push' from push_outbox
+        join notifications n on n.id = "notificationId" where n."createdAt" < ${ago(0.25)}`,
   },
 ];
 

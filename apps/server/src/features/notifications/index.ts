@@ -1,4 +1,5 @@
 import type { Feature } from '#platform/feature.ts';
+import { batchPushes } from './batch-pushes.ts';
 import { checkReceipts } from './check-receipts.ts';
 import { listRoutes } from './list-notifications.ts';
 import { mailNotification } from './mail-notification.ts';
@@ -9,5 +10,5 @@ export { notify, type Notice } from './notify.ts';
 
 export const notifications: Feature = {
   routes: listRoutes,
-  jobs: [pushNotifications, checkReceipts, mailNotification],
+  jobs: [batchPushes, pushNotifications, checkReceipts, mailNotification],
 };

@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { getMe, signOut, updateMe } from '@bike-repair/core/contract/accounts';
 import { listNotifications, readNotifications } from '@bike-repair/core/contract/notifications';
-import { accept, cancel, deliver, schedulePickup } from '@bike-repair/core/contract/order-actions';
+import {
+  accept,
+  addNote,
+  cancel,
+  deliver,
+  schedulePickup,
+} from '@bike-repair/core/contract/order-actions';
+import { countConcerns } from '#features/maintenance/index.ts';
 import { anAppointment, anOrder } from '#test/orders.js';
 import { aCustomer, aUser } from '#test/people.js';
 import { useServer } from '#test/use-server.js';
+import { batchPushes } from './batch-pushes.ts';
 import { checkReceipts } from './check-receipts.ts';
 
 // A token's name decides how the service treats it.
@@ -130,11 +138,35 @@ test('a driver is told when a leg goes to someone else, or is cancelled', async 
   expect(await titlesOf(staff)).toContain('Taken off your run');
 });
 
-test('notifications are unread until the list has been seen', async () => {
+test('pushes that wait together go out a hundred to a job, each once and in order', async () => {
+  const { order, customer, staff } = await anOrder(server, 'accepted');
+  await server.runJobs();
+  const phone = await aDevice(customer);
+  const notes = Array.from({ length: 101 }, (_, index) => `Note ${index}`);
+  for (const note of notes) await staff.on(order, addNote, { note });
+
+  await Promise.all([batchPushes.run(server.services), batchPushes.run(server.services)]);
+
+  expect(await server.db('graphile_worker.jobs')).toHaveLength(2);
+  expect((await pushedTo(phone)).map(({ body }) => /Note \d+/.exec(body)[0])).toEqual(notes);
+});
+
+test('a push that no worker takes is brought to the operator’s attention', async () => {
+  const { order, customer, staff } = await anOrder(server);
+  await server.runJobs();
+  await aDevice(customer);
+
+  await staff.on(order, accept);
+  server.clock.advanceMinutes(16);
+
+  expect(await countConcerns(server.services)).toMatchObject({ overdue_jobs: 1 });
+});
+
+test('notifications are unread until the list has been seen, unless they tell of one’s own doing', async () => {
   const { customer } = await anOrder(server, 'accepted');
   const states = async () => (await customer.call(listNotifications)).items.map(({ read }) => read);
 
-  expect(await states()).toEqual([false, false]);
+  expect(await states()).toEqual([false, true]);
   await customer.call(readNotifications);
   expect(await states()).toEqual([true, true]);
 });

@@ -1,9 +1,9 @@
 import type { Localized } from '@bike-repair/core/language';
 import type { Status } from '@bike-repair/core/rules/order';
-import { query, sql } from '#platform/database/query.ts';
+import type { Caller } from '#platform/auth/sessions.ts';
+import { empty, sql, write } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 import { mailNotification } from './mail-notification.ts';
-import { pushNotifications } from './push-notifications.ts';
 
 export interface Notice {
   orderId: string;
@@ -16,31 +16,29 @@ export interface Notice {
   alsoByEmail?: boolean;
 }
 
-/** Tells each person in their own language. Commits with the change that it is about. */
-export async function notify({ db, clock }: Services, notice: Notice): Promise<void> {
-  const {
-    orderId,
-    status,
-    title,
-    body,
-    userIds = [],
-    staffOf = null,
-    alsoByEmail = false,
-  } = notice;
-  await query(
+/**
+ * Tells each person in their own language. Commits with the change that it is about.
+ * What the caller is told of their own doing is no news to them, and starts as read.
+ */
+export async function notify(
+  { db, clock, caller }: Services & { caller?: Caller },
+  { orderId, status, title, body, userIds = [], staffOf, alsoByEmail }: Notice,
+): Promise<void> {
+  const staff = sql`or ("workshopId" = ${staffOf} and ("isManager" or not "isDriver"))`;
+  const mails = sql`graphile_worker.add_job(${mailNotification.name}, json_build_object('id', id))
+    from told`;
+  await write(
     db,
     sql`with told as (
-        insert into notifications ("userId", "orderId", status, title, body, "createdAt")
-        select id, ${orderId}, ${status}, ${title}::json ->> language, ${body}::json ->> language, ${clock.now()}
-        from users
-        where id = any(${userIds}) or ("workshopId" = ${staffOf} and ("isManager" or not "isDriver"))
+        insert into notifications ("userId", "orderId", status, title, body, read, "createdAt")
+        select id, ${orderId}, ${status}, ${title}::json ->> language, ${body}::json ->> language,
+          id is not distinct from ${caller?.id ?? null}, ${clock.now()}
+        from users where id = any(${userIds}) ${staffOf ? staff : empty}
         returning id, "userId"
+      ), queued as (
+        insert into push_outbox ("notificationId", "deviceId")
+        select told.id, devices.id from told join devices using ("userId")
       )
-      select (graphile_worker.add_job(${pushNotifications.name}, json_build_object('retries', 0,
-          'targets', json_agg(json_build_object('notificationId', told.id, 'deviceId', devices.id))))).id
-        from told join devices using ("userId") having count(*) > 0
-      union all
-      select (graphile_worker.add_job(${mailNotification.name}, json_build_object('id', id))).id
-        from told where ${alsoByEmail}`,
+      select ${alsoByEmail ? mails : empty}`,
   );
 }

@@ -21,7 +21,8 @@ async function pushesFor({ db }: Services, targets: Target[]) {
     sql`select target.*, d."pushToken", n."orderId", n.status, n.title, n.body
       from json_to_recordset(${JSON.stringify(targets)}) target ("notificationId" uuid, "deviceId" uuid)
       join notifications n on n.id = target."notificationId"
-      join devices d on d.id = target."deviceId" and d."userId" = n."userId"`,
+      join devices d on d.id = target."deviceId" and d."userId" = n."userId"
+      order by n.sequence`,
   );
   return rows.map(({ notificationId, deviceId, pushToken, ...payload }) => ({
     notificationId,

@@ -1,4 +1,4 @@
-import { query, sql, type Sql } from '#platform/database/query.ts';
+import { sql, write, type Sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 import type { StoredOrder } from './load-order.ts';
 
@@ -22,5 +22,5 @@ export function orderChanged({ id, customerId, workshopId, legs }: ChangedOrder)
 
 /** For a change that is no step on the timeline, such as a failed payment or a message. */
 export async function refreshScreens({ db }: Services, order: ChangedOrder): Promise<void> {
-  await query(db, sql`select ${orderChanged(order)}`);
+  await write(db, sql`select ${orderChanged(order)}`);
 }

@@ -4,7 +4,7 @@ import { photoUrlOf } from '@bike-repair/core/contract/photos';
 import type { Status, Step } from '@bike-repair/core/rules/order';
 import { automaticTransitionOf } from '@bike-repair/core/rules/order-flow';
 import { waitingFor } from '@bike-repair/core/rules/waiting-for';
-import { query, sql } from '#platform/database/query.ts';
+import { sql, write } from '#platform/database/query.ts';
 import { announceStep } from './announce-step.ts';
 import type { Acting, StoredOrder } from './load-order.ts';
 import { orderChanged } from './order-changed.ts';
@@ -99,7 +99,7 @@ async function save(
   event: StatusEvent,
   photoId: string | null,
 ) {
-  await query(
+  await write(
     db,
     sql`with changed as (
         update orders set status = ${order.status}, "waitingFor" = ${order.waitingFor},

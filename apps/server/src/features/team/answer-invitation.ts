@@ -35,7 +35,10 @@ export const answeringRoutes = [
   route(acceptInvitation, async (context) => {
     const { db, caller, params, body } = context;
     // Booking takes the same lock.
-    const me = await db<User>('users').where({ id: caller.id }).forNoKeyUpdate().first('role');
+    const me = await db('users')
+      .where({ id: caller.id })
+      .forNoKeyUpdate()
+      .first<Pick<User, 'role'> | undefined>('role');
     const { role, workshopId } = await takeInvitation(context, params.id);
     if (me?.role !== 'customer') refuse(teamProblems.worksElsewhere);
 

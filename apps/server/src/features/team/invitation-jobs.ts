@@ -14,7 +14,10 @@ export const mailInvitation: Job<{ id: string; language: Language }> = {
     const [invitation] = await findInvitations(services, sql`i.id = ${payload.id}`);
     if (!invitation) return;
     const { email, workshopName, role } = invitation;
-    const account = await services.db<User>('users').where({ email }).first('language');
+    const account = await services
+      .db('users')
+      .where({ email })
+      .first<Pick<User, 'language'> | undefined>('language');
     const { language } = account ?? payload;
     await services.mailer.send({
       to: email,

@@ -4,7 +4,7 @@ import { runMigrations } from 'graphile-worker';
 import type { Knex } from 'knex';
 import { workerLogger } from '../jobs.ts';
 import { paths } from '../paths.ts';
-import type { Services } from '../services.ts';
+import type { OwnedServices } from '../services.ts';
 
 const sqlFiles: Knex.MigrationSource<string> = {
   getMigrations: async () => (await readdir(paths.migrations)).sort(),
@@ -19,13 +19,13 @@ const sqlFiles: Knex.MigrationSource<string> = {
 };
 
 /** Copies that start together take turns. A crash lets go of the lock with its connection. */
-export const oneCopyAtATime = ({ db }: Services, work: () => Promise<void>): Promise<void> =>
+export const oneCopyAtATime = ({ db }: OwnedServices, work: () => Promise<void>): Promise<void> =>
   db.transaction(async (holder) => {
     await holder.raw("select pg_advisory_xact_lock(hashtext('prepare database'))");
     await work();
   });
 
-export async function migrate({ db, config, log }: Services): Promise<void> {
+export async function migrate({ db, config, log }: OwnedServices): Promise<void> {
   await runMigrations({ connectionString: config.databaseUrl, logger: workerLogger(log) });
   await db.migrate.latest({ migrationSource: sqlFiles });
 }

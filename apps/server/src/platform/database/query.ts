@@ -1,44 +1,49 @@
 import type { Knex } from 'knex';
 import type { Client, QueryResultRow } from 'pg';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { execute } from './execute.ts';
 
 export { empty, type Sql } from 'sql-template-tag';
 export { sql };
 
-interface Connections {
-  acquireConnection(): Promise<Client>;
-  releaseConnection(connection: Client): Promise<void>;
-}
-
-const statementNames = new Map<string, string>();
-
-function nameOf(text: string): string {
-  let name = statementNames.get(text);
-  if (!name) statementNames.set(text, (name = `statement_${statementNames.size}`));
-  return name;
-}
-
-function holdWritesUntilNextTick({ connection: { stream } }: Client): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+/** The pool, which is knex, or one transaction on it. Call it for knex's query builder. */
+export interface Database {
+  (table: string): Knex.QueryBuilder;
+  client: {
+    acquireConnection(): Promise<Client>;
+    releaseConnection(connection: Client): Promise<void>;
+  };
+  /** Set in a transaction. */
+  held?: { connection: () => Client; onFailure: (error: Error) => void };
 }
 
 /**
- * Runs SQL as a prepared statement on knex's connection, for what is hot or reads better as SQL.
+ * Runs SQL as a prepared statement, for what is hot or reads better as SQL.
  * Each distinct text stays prepared, so pass lists as `= any(${list})`, and name the columns: one
  * that a migration adds to a `*` would break the copies that are running.
  * In a transaction, statements that are started together share a round trip, and run in that order.
  */
-export async function query<Row extends QueryResultRow>(db: Knex, statement: Sql): Promise<Row[]> {
-  const { text, values } = statement;
-  const connections = db.client as Connections;
-  const connection = await connections.acquireConnection();
+export async function query<Row extends QueryResultRow>(
+  { client, held }: Database,
+  statement: Sql,
+): Promise<Row[]> {
+  if (held) return (await execute<Row>(held.connection(), statement)).rows;
+  const connection = await client.acquireConnection();
   try {
-    holdWritesUntilNextTick(connection);
-    return (await connection.query<Row>({ name: nameOf(text), text, values })).rows;
+    return (await execute<Row>(connection, statement)).rows;
   } finally {
-    await connections.releaseConnection(connection);
+    await client.releaseConnection(connection);
   }
+}
+
+/**
+ * For a statement whose rows nobody needs. A transaction does not wait for it: it goes out with
+ * whatever comes next, which sees its effect, and if it fails the transaction does.
+ */
+export async function write(db: Database, statement: Sql): Promise<void> {
+  const { held } = db;
+  if (held) execute(held.connection(), statement).catch(held.onFailure);
+  else await query(db, statement);
 }
 
 /** A subquery's rows as one JSON column. Its times need `iso()`. */

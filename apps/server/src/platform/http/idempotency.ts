@@ -3,7 +3,7 @@ import type { Endpoint } from '@bike-repair/core/contract/endpoint';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import type { FastifyRequest } from 'fastify';
-import { only, query, sql } from '../database/query.ts';
+import { query, sql, write } from '../database/query.ts';
 import type { CallerContext } from './route.ts';
 
 export interface Attempt {
@@ -40,37 +40,37 @@ export function attemptOf(request: FastifyRequest, endpoint: Endpoint, body: unk
   return { key, fingerprint: fingerprint.digest() } satisfies Attempt;
 }
 
-/** A concurrent request with the same key waits here until the first one has committed. */
-export async function claim(context: CallerContext, attempt: Attempt, answer?: StoredAnswer) {
-  const { db, clock, caller } = context;
-  const claimed = await query(
-    db,
-    sql`insert into idempotency_keys ("userId", key, fingerprint, status, body, "createdAt")
-      values (${caller.id}, ${attempt.key}, ${attempt.fingerprint},
-        ${answer?.status ?? null}, ${answer?.body ?? null}, ${clock.now()})
-      on conflict do nothing returning key`,
-  );
-  if (claimed.length > 0) return;
+const insertion = ({ clock, caller }: CallerContext, attempt: Attempt, answer: StoredAnswer) =>
+  sql`insert into idempotency_keys ("userId", key, fingerprint, status, body, "createdAt")
+    values (${caller.id}, ${attempt.key}, ${attempt.fingerprint}, ${answer.status}, ${answer.body},
+      ${clock.now()})`;
 
-  const earlier = only(
-    await query<StoredAnswer & { fingerprint: Buffer }>(
-      db,
-      sql`select fingerprint, status, body from idempotency_keys
-        where "userId" = ${caller.id} and key = ${attempt.key}`,
-    ),
-  );
-  if (!earlier.fingerprint.equals(attempt.fingerprint)) refuse(problems.keyReused);
-  throw new Replay(earlier);
-}
+/** A transaction's last statement. If the key has an answer already, it undoes all before it. */
+export const keepAnswer = (context: CallerContext, attempt: Attempt, answer: StoredAnswer) =>
+  write(context.db, insertion(context, attempt, answer));
 
-export async function remember(
+/** Keeps nothing if the key has an answer already. */
+export const keepRefusal = (context: CallerContext, attempt: Attempt, answer: StoredAnswer) =>
+  write(context.db, sql`${insertion(context, attempt, answer)} on conflict do nothing`);
+
+export const replaceAnswer = (
   { db, caller }: CallerContext,
   { key }: Attempt,
   answer: StoredAnswer,
-) {
-  await query(
+) =>
+  write(
     db,
     sql`update idempotency_keys set status = ${answer.status}, body = ${answer.body}
       where "userId" = ${caller.id} and key = ${key}`,
   );
+
+export async function replayIfAnswered({ db, caller }: CallerContext, attempt: Attempt) {
+  const [earlier] = await query<StoredAnswer & { fingerprint: Buffer }>(
+    db,
+    sql`select fingerprint, status, body from idempotency_keys
+      where "userId" = ${caller.id} and key = ${attempt.key}`,
+  );
+  if (!earlier) return;
+  if (!earlier.fingerprint.equals(attempt.fingerprint)) refuse(problems.keyReused);
+  throw new Replay(earlier);
 }

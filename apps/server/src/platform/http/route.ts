@@ -34,14 +34,14 @@ export interface Route {
 
 /**
  * For work that must partly happen outside the transaction, such as calling the payment provider.
- * `commit` runs its part once per idempotency key. On a repeat, nothing after it runs either.
+ * `commit` takes effect once per idempotency key. On a repeat, nothing after it runs.
  */
 export const stagedRoute = <E extends Endpoint>(
   endpoint: E,
   handle: (context: Context<E>, commit: Commit<E>) => Promise<Result<E>> | Result<E>,
 ): Route => ({ endpoint, handle });
 
-/** A signed-in change runs in one transaction, once per idempotency key. */
+/** A signed-in change is one transaction, which commits once per idempotency key. */
 export const route = <E extends Endpoint>(endpoint: E, handle: Handler<E>): Route =>
   stagedRoute(endpoint, (context, commit) =>
     endpoint.method === 'GET' || endpoint.access === 'public' ? handle(context) : commit(handle),

@@ -1,8 +1,17 @@
 import type { Endpoint } from '@bike-repair/core/contract/endpoint';
 import type { Language } from '@bike-repair/core/language';
 import { Refusal } from '@bike-repair/core/problem';
+import { isOutage } from '../database/outage.ts';
 import { inTransaction } from '../services.ts';
-import { claim, remember, Replay, type Attempt, type StoredAnswer } from './idempotency.ts';
+import {
+  keepAnswer,
+  keepRefusal,
+  replaceAnswer,
+  Replay,
+  replayIfAnswered,
+  type Attempt,
+  type StoredAnswer,
+} from './idempotency.ts';
 import { refusalBody } from './problems.ts';
 import type { CallerContext, Route } from './route.ts';
 
@@ -30,19 +39,21 @@ export async function runRoute(
   async function commit(work: Work) {
     try {
       committed = await inTransaction(context, async (inside) => {
-        if (attempt) await claim(inside, attempt);
         const result = await work(inside);
         const answer = answerWith(result);
-        if (attempt) await remember(inside, attempt, answer);
+        if (attempt) await keepAnswer(inside, attempt, answer);
         return { result, answer };
       });
       return committed.result;
     } catch (error) {
+      if (!attempt || isOutage(error)) throw error;
       // A refusal is an answer too: a late repeat must not succeed once the order has moved on.
-      if (attempt && error instanceof Refusal && error.problem.status < 429) {
+      if (error instanceof Refusal && error.problem.status < 429) {
         const body = JSON.stringify(refusalBody(error, context.language));
-        await claim(context, attempt, { status: error.problem.status, body });
+        await keepRefusal(context, attempt, { status: error.problem.status, body });
       }
+      // A repeat does its work anew, and always fails: at the latest when it keeps its answer.
+      await replayIfAnswered(context, attempt);
       throw error;
     }
   }
@@ -51,7 +62,7 @@ export async function runRoute(
     const result = await handle(context as never, commit as never);
     if (committed && committed.result === result) return committed.answer;
     const answer = answerWith(result);
-    if (committed && attempt) await remember(context, attempt, answer);
+    if (committed && attempt) await replaceAnswer(context, attempt, answer);
     return answer;
   } catch (error) {
     if (error instanceof Replay) return error.answer;

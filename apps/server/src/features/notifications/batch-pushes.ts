@@ -1,0 +1,21 @@
+import { sql, write } from '#platform/database/query.ts';
+import type { Job } from '#platform/jobs.ts';
+import { pushNotifications } from './push-notifications.ts';
+
+/** As many as Expo takes in one call. */
+const pushesPerJob = 100;
+
+/** Turns the outbox into jobs. A job for each push would cost more than the change that it tells of. */
+export const batchPushes: Job = {
+  name: 'batch-pushes',
+  everyMs: 250,
+  run: ({ db }) =>
+    write(
+      db,
+      sql`with taken as (delete from push_outbox returning "notificationId", "deviceId")
+        select graphile_worker.add_job(${pushNotifications.name},
+          json_build_object('retries', 0, 'targets', json_agg(target)))
+        from (select to_json(taken) as target, row_number() over () - 1 as place from taken) numbered
+        group by place / ${pushesPerJob}`,
+    ),
+};

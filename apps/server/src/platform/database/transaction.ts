@@ -1,0 +1,52 @@
+import pg from 'pg';
+import { execute } from './execute.ts';
+import { sql, type Database } from './query.ts';
+
+const [begin, commit, rollback] = [sql`begin`, sql`commit`, sql`rollback`];
+
+/** What PostgreSQL answers to every statement after one that failed. */
+const followsFailure = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.code === '25P02';
+
+/**
+ * Knex's own transactions wait for `begin` and send `commit` alone. Here `begin` travels with the
+ * first statements and `commit` with the last, so a change can take just two round trips.
+ * A transaction inside another becomes part of it.
+ */
+export async function transact<Result>(
+  pool: Database,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  if (pool.held) return work(pool);
+  const connection = await pool.client.acquireConnection();
+  let isOver = false;
+  let firstFailure: Error | undefined;
+  const onFailure = (error: Error) => void (firstFailure ??= error);
+
+  // By now the connection may serve someone else.
+  function heldConnection(): pg.Client {
+    if (isOver) throw new Error('The transaction is over');
+    return connection;
+  }
+  const db: Database = Object.assign((table: string) => pool(table).connection(heldConnection()), {
+    client: pool.client,
+    held: { connection: heldConnection, onFailure },
+  });
+
+  try {
+    execute(connection, begin).catch(onFailure);
+    const result = await work(db);
+    isOver = true;
+    const { command } = await execute(connection, commit);
+    if (command !== 'COMMIT') throw firstFailure ?? new Error('A statement failed');
+    return result;
+  } catch (error) {
+    if (!isOver) {
+      isOver = true;
+      await execute(connection, rollback).catch(() => undefined);
+    }
+    throw followsFailure(error) ? (firstFailure ?? error) : error;
+  } finally {
+    await pool.client.releaseConnection(connection);
+  }
+}
