@@ -3,6 +3,7 @@ create table users (
   email text unique, -- null once the account is deleted
   role text not null default 'customer' check (role in ('customer', 'staff')),
   "workshopId" uuid references workshops,
+  "formerWorkshopIds" uuid[] not null default '{}', -- whose documents may bear their name
   "isDriver" boolean not null default false,
   "isManager" boolean not null default false,
   language text not null check (language in ('da', 'en', 'de')),

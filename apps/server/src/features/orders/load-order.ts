@@ -5,6 +5,7 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { orderScope } from '#platform/auth/scope.ts';
 import type { Caller } from '#platform/auth/sessions.ts';
+import { lookUp } from '#platform/database/look-up.ts';
 import { columnsOf, jsonList, jsonRow, query, sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 
@@ -50,7 +51,7 @@ const inScope = ({ caller }: Acting, id: string) =>
   sql`from orders o where o.id = ${id} and ${caller ? orderScope(caller) : sql`true`}`;
 
 export async function loadOrder(acting: Acting, id: string): Promise<StoredOrder> {
-  const [order] = await query<StoredOrder>(
+  const [order] = await lookUp<StoredOrder>(
     acting.db,
     sql`select ${wholeOrder} ${inScope(acting, id)}`,
   );

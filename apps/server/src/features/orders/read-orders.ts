@@ -1,7 +1,8 @@
 import { getOrder, listOrders, type OrderSummary } from '@bike-repair/core/contract/orders';
 import { orderScope } from '#platform/auth/scope.ts';
+import { lookUp } from '#platform/database/look-up.ts';
 import { newestFirst, toPage } from '#platform/database/paging.ts';
-import { empty, query, sql } from '#platform/database/query.ts';
+import { empty, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import { loadOrder } from './load-order.ts';
 import { viewOrder } from './view-order.ts';
@@ -16,7 +17,7 @@ const summaryColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bi
 export const readRoutes = [
   route(listOrders, async ({ db, caller, query: filter }) => {
     const inStatus = filter.status.length > 0 ? sql`and o.status = any(${filter.status})` : empty;
-    const rows = await query<OrderSummary>(
+    const rows = await lookUp<OrderSummary>(
       db,
       sql`select ${summaryColumns} from orders o
         where ${orderScope(caller)} ${inStatus} and ${newestFirst(sql`o.number`, filter)}`,

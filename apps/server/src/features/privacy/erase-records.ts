@@ -50,6 +50,7 @@ export function eraseOwnRecords(services: Services, userId: string): Promise<voi
     sql`delete from photos where "ownerId" = ${userId}
       and not exists (select from order_photos where "photoId" = photos.id)`,
     sql`delete from invitations where email = (select email from users where id = ${userId})`,
-    sql`update users set email = null, name = null, phone = null where id = ${userId}`,
+    sql`update users set email = null, name = null, phone = null, "formerWorkshopIds" = '{}'
+      where id = ${userId}`,
   ]);
 }

@@ -1,27 +1,24 @@
-import { findUser } from '#features/accounts/index.ts';
 import { eraseDocumentFiles } from '#features/documents/index.ts';
 import type { CallerContext } from '#platform/http/route.ts';
-import { query, sql } from '#platform/database/query.ts';
+import { only, query, sql } from '#platform/database/query.ts';
 import { enqueue } from '#platform/jobs.ts';
 
 const signatureFields = ['author', 'driver', 'confirmedBy'];
 
 /**
- * Takes the caller's name off the reports and transport records of the workshops where they have
- * worked. The PDFs are made anew when they are next opened.
+ * Takes the caller's name off the reports and transport records of the workshops that they have
+ * left. The PDFs are made anew when they are next opened.
  */
 export async function eraseSignatures(context: CallerContext): Promise<void> {
   const { db, caller } = context;
-  const { name } = await findUser(context, caller.id);
+  const { name, workshopIds } = only(
+    await query<{ name: string | null; workshopIds: string[] }>(
+      db,
+      sql`select name, "formerWorkshopIds" as "workshopIds" from users where id = ${caller.id}`,
+    ),
+  );
   if (name === null) return;
 
-  const employers = await query<{ workshopId: string | null }>(
-    db,
-    sql`select o."workshopId" from status_events e join orders o on o.id = e."orderId"
-    where e."actorId" = ${caller.id} and o."customerId" <> ${caller.id}
-    union select ${caller.workshopId}`,
-  );
-  const workshopIds = employers.map(({ workshopId }) => workshopId);
   const ids = new Set<string>();
   for (const field of signatureFields) {
     const signed = `"${field}": ${JSON.stringify(name)}`;

@@ -7,6 +7,7 @@ import {
   type Stop,
 } from '@bike-repair/core/contract/run';
 import { workshopIdOf } from '#platform/auth/scope.ts';
+import { lookUp } from '#platform/database/look-up.ts';
 import { only, query, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import type { Services } from '#platform/services.ts';
@@ -20,7 +21,7 @@ export async function loadRun(
 ): Promise<Run> {
   const day = workshopDay(services, date);
   const { stops, phone, ...workshop } = only(
-    await query<Position & { phone: string; stops: Stop[] }>(
+    await lookUp<Position & { phone: string; stops: Stop[] }>(
       services.db,
       sql`select lat, lng, phone, ${stopsColumn(sql`${driverId}`, workshopId, day)}
         from workshops where id = ${workshopId}`,

@@ -22,9 +22,12 @@ export async function removeFromTeam(
     await handOverLegs(context, id, successorId);
   }
 
-  await db('users')
-    .where({ id })
-    .update({ role: 'customer', workshopId: null, isDriver: false, isManager: false });
+  await query(
+    db,
+    sql`update users set role = 'customer', "workshopId" = null, "isDriver" = false, "isManager" = false,
+        "formerWorkshopIds" = array_remove("formerWorkshopIds", "workshopId") || "workshopId"
+      where id = ${id}`,
+  );
   await requireManager(context, workshopId);
   // After the update, which waits for anyone who is giving them a leg right now.
   const stranded = (await ordersDrivenBy(context, id)).map(({ number }) => `#${number}`);

@@ -4,7 +4,8 @@ import {
   type Opening,
 } from '@bike-repair/core/contract/workshops';
 import { distancesTo, positionOf } from '#features/places/index.ts';
-import { empty, query, sql } from '#platform/database/query.ts';
+import { lookUp } from '#platform/database/look-up.ts';
+import { empty, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import { openingAt } from './schedule.ts';
 import { isBookable, picksUpAt, type WorkshopRow } from './workshop.ts';
@@ -36,7 +37,7 @@ export function listingOf(workshop: WorkshopRow, { openNow, opensAt, closesAt }:
 export const searchWorkshopsRoute = route(searchWorkshops, async (context) => {
   const { skill, cursor: skipped = 0, limit } = context.query;
   const origin = await positionOf(context, context.query);
-  const rows = await query<WorkshopRow>(
+  const rows = await lookUp<WorkshopRow>(
     context.db,
     sql`select id, name, phone, address, "postalCode", city, country, lat, lng,
         to_json(skills) as skills, "pickupRadiusKm", insurance, "pickupsPaused", "openingHours",

@@ -1,7 +1,8 @@
 import { workshopCard, type Skill, type WorkshopCard } from '@bike-repair/core/contract/workshops';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
-import { columnsOf, query, sql, type Sql } from '#platform/database/query.ts';
+import { lookUp } from '#platform/database/look-up.ts';
+import { columnsOf, sql, type Sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 
 export interface WorkshopRow extends WorkshopCard {
@@ -35,7 +36,7 @@ export const picksUpAt = (workshop: PickupTerms, distanceKm: number): boolean =>
 const cardColumns = columnsOf(workshopCard);
 
 export async function findWorkshop(services: Services, id: string, field?: string) {
-  const [workshop] = await query<WorkshopRow & { bookable: boolean }>(
+  const [workshop] = await lookUp<WorkshopRow & { bookable: boolean }>(
     services.db,
     sql`select ${cardColumns}, skills, "returnFeeOre", "openingHours", "closedDates", "pickupsPerWindow",
         "pickupsPaused", "searchPaused", "vatNumber", "vatPercent", "paymentAccountId",
