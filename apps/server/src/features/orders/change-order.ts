@@ -1,9 +1,16 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { Endpoint } from '@bike-repair/core/contract/endpoint';
+import type { accept } from '@bike-repair/core/contract/order-actions';
 import type { Action } from '@bike-repair/core/rules/order';
 import { decide, type Command } from '@bike-repair/core/rules/order-flow';
 import { attachPhotos } from '#features/photos/index.ts';
-import { route, type CallerContext, type Context, type Route } from '#platform/http/route.ts';
+import {
+  route,
+  type CallerContext,
+  type Context,
+  type RequestContext,
+  type Route,
+} from '#platform/http/route.ts';
 import { loadOrder, lockOrder, type StoredOrder } from './load-order.ts';
 import { recordStep, type StepEffects } from './record-step.ts';
 import { viewOrder } from './view-order.ts';
@@ -35,16 +42,15 @@ export async function changeOrder(
   return viewOrder(changed, context.caller);
 }
 
-/** Serves one of the contract's order actions. */
-export function actionRoute<E extends Endpoint & { action: Action }>(
+/** What the contract's order actions have in common. */
+type OrderAction = Omit<typeof accept, 'path' | 'action' | 'body'> & Endpoint & { action: Action };
+
+export const actionRoute = <E extends OrderAction>(
   endpoint: E,
   plan: (context: Context<E>, order: StoredOrder) => ReturnType<Plan> = () => ({}),
-): Route {
-  return route(endpoint, (context) => {
-    const signedIn = context as unknown as CallerContext & { params: { id: string } };
-    const command = { action: endpoint.action };
-    return changeOrder(signedIn, signedIn.params.id, command, (order) =>
-      plan(context, order),
-    ) as never;
-  });
-}
+): Route =>
+  route<OrderAction>(endpoint, (context) =>
+    changeOrder(context, context.params.id, { action: endpoint.action }, (order) =>
+      plan(context as RequestContext as Context<E>, order),
+    ),
+  );

@@ -4,9 +4,10 @@ import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import type { FastifyRequest } from 'fastify';
 import { query, sql, write } from '../database/query.ts';
-import type { CallerContext } from './route.ts';
+import type { Services } from '../services.ts';
 
 export interface Attempt {
+  userId: string;
   key: string;
   fingerprint: Buffer;
 }
@@ -27,6 +28,7 @@ export class Replay extends Error {
 }
 
 export function attemptOf(request: FastifyRequest, endpoint: Endpoint, body: unknown) {
+  if (!request.caller || endpoint.method === 'GET') return undefined;
   const key = request.headers['idempotency-key'];
   if (key === undefined && !endpoint.requiresIdempotencyKey) return undefined;
   if (typeof key !== 'string' || key === '' || key.length > 200) refuse(problems.keyRequired);
@@ -37,38 +39,34 @@ export function attemptOf(request: FastifyRequest, endpoint: Endpoint, body: unk
   const fingerprint = createHash('sha256')
     .update(request.method + request.url)
     .update(content);
-  return { key, fingerprint: fingerprint.digest() } satisfies Attempt;
+  return { userId: request.caller.id, key, fingerprint: fingerprint.digest() } satisfies Attempt;
 }
 
-const insertion = ({ clock, caller }: CallerContext, attempt: Attempt, answer: StoredAnswer) =>
+const insertion = ({ clock }: Services, attempt: Attempt, answer: StoredAnswer) =>
   sql`insert into idempotency_keys ("userId", key, fingerprint, status, body, "createdAt")
-    values (${caller.id}, ${attempt.key}, ${attempt.fingerprint}, ${answer.status}, ${answer.body},
+    values (${attempt.userId}, ${attempt.key}, ${attempt.fingerprint}, ${answer.status}, ${answer.body},
       ${clock.now()})`;
 
 /** A transaction's last statement. If the key has an answer already, it undoes all before it. */
-export const keepAnswer = (context: CallerContext, attempt: Attempt, answer: StoredAnswer) =>
-  write(context.db, insertion(context, attempt, answer));
+export const keepAnswer = (services: Services, attempt: Attempt, answer: StoredAnswer) =>
+  write(services.db, insertion(services, attempt, answer));
 
 /** Keeps nothing if the key has an answer already. */
-export const keepRefusal = (context: CallerContext, attempt: Attempt, answer: StoredAnswer) =>
-  write(context.db, sql`${insertion(context, attempt, answer)} on conflict do nothing`);
+export const keepRefusal = (services: Services, attempt: Attempt, answer: StoredAnswer) =>
+  write(services.db, sql`${insertion(services, attempt, answer)} on conflict do nothing`);
 
-export const replaceAnswer = (
-  { db, caller }: CallerContext,
-  { key }: Attempt,
-  answer: StoredAnswer,
-) =>
+export const replaceAnswer = ({ db }: Services, attempt: Attempt, answer: StoredAnswer) =>
   write(
     db,
     sql`update idempotency_keys set status = ${answer.status}, body = ${answer.body}
-      where "userId" = ${caller.id} and key = ${key}`,
+      where "userId" = ${attempt.userId} and key = ${attempt.key}`,
   );
 
-export async function replayIfAnswered({ db, caller }: CallerContext, attempt: Attempt) {
+export async function replayIfAnswered({ db }: Services, attempt: Attempt) {
   const [earlier] = await query<StoredAnswer & { fingerprint: Buffer }>(
     db,
     sql`select fingerprint, status, body from idempotency_keys
-      where "userId" = ${caller.id} and key = ${attempt.key}`,
+      where "userId" = ${attempt.userId} and key = ${attempt.key}`,
   );
   if (!earlier) return;
   if (!earlier.fingerprint.equals(attempt.fingerprint)) refuse(problems.keyReused);

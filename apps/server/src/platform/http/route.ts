@@ -13,11 +13,15 @@ export interface Download {
   fileName: string;
 }
 
-export type Context<E extends Endpoint> = Parsed<E> &
-  (E['access'] extends 'public' ? Services : CallerContext) & {
-    language: Language;
-    request: FastifyRequest;
-  };
+/** What the handler of any endpoint gets. */
+export interface RequestContext extends Services {
+  language: Language;
+  request: FastifyRequest;
+}
+
+export type Context<E extends Endpoint> = RequestContext &
+  Parsed<E> &
+  (E['access'] extends 'public' ? unknown : CallerContext);
 
 type Result<E extends Endpoint> = E extends { download: string }
   ? Download
@@ -27,9 +31,12 @@ type Result<E extends Endpoint> = E extends { download: string }
 type Handler<E extends Endpoint> = (context: Context<E>) => Promise<Result<E>> | Result<E>;
 type Commit<E extends Endpoint> = (work: Handler<E>) => Promise<Result<E>>;
 
+export type Work = (context: RequestContext) => unknown;
+
+/** `serveRoute` gives `handle` the caller and the input that `endpoint` promises. */
 export interface Route {
   endpoint: Endpoint;
-  handle: (context: never, commit: never) => unknown;
+  handle: (context: RequestContext, commit: (work: Work) => unknown) => unknown;
 }
 
 /**
@@ -39,7 +46,7 @@ export interface Route {
 export const stagedRoute = <E extends Endpoint>(
   endpoint: E,
   handle: (context: Context<E>, commit: Commit<E>) => Promise<Result<E>> | Result<E>,
-): Route => ({ endpoint, handle });
+): Route => ({ endpoint, handle: handle as Route['handle'] });
 
 /** A signed-in change is one transaction, which commits once per idempotency key. */
 export const route = <E extends Endpoint>(endpoint: E, handle: Handler<E>): Route =>

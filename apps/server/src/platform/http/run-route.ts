@@ -1,5 +1,4 @@
 import type { Endpoint } from '@bike-repair/core/contract/endpoint';
-import type { Language } from '@bike-repair/core/language';
 import { Refusal } from '@bike-repair/core/problem';
 import { isOutage } from '../database/outage.ts';
 import { inTransaction } from '../services.ts';
@@ -13,10 +12,7 @@ import {
   type StoredAnswer,
 } from './idempotency.ts';
 import { refusalBody } from './problems.ts';
-import type { CallerContext, Route } from './route.ts';
-
-type RequestContext = CallerContext & { language: Language };
-type Work = (context: RequestContext) => unknown;
+import type { RequestContext, Route, Work } from './route.ts';
 
 export function successStatusOf({ response, download, creates }: Endpoint): number {
   if (!response && !download) return 204;
@@ -59,7 +55,7 @@ export async function runRoute(
   }
 
   try {
-    const result = await handle(context as never, commit as never);
+    const result = await handle(context, commit);
     if (committed && committed.result === result) return committed.answer;
     const answer = answerWith(result);
     if (committed && attempt) await replaceAnswer(context, attempt, answer);

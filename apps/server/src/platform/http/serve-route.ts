@@ -9,7 +9,7 @@ import type { Authenticate, Caller } from '../auth/sessions.ts';
 import type { Services } from '../services.ts';
 import { attemptOf, type StoredAnswer } from './idempotency.ts';
 import { InvalidInput } from './problems.ts';
-import type { CallerContext, Download, Route } from './route.ts';
+import type { Download, Route } from './route.ts';
 import { runRoute } from './run-route.ts';
 
 declare module 'fastify' {
@@ -92,15 +92,11 @@ export function serveRoute(
       const input = parseInput(endpoint, request, language);
       const context = { ...services, ...input, caller, language, request };
       if (download) {
-        const file = (await route.handle(context as never, undefined as never)) as Download;
+        const file = (await route.handle(context, (work) => work(context))) as Download;
         return sendDownload(reply, download, file);
       }
-      const attempt =
-        caller && method !== 'GET' ? attemptOf(request, endpoint, input.body) : undefined;
-      return sendAnswer(
-        reply,
-        await runRoute(route, context as typeof context & CallerContext, attempt),
-      );
+      const attempt = attemptOf(request, endpoint, input.body);
+      return sendAnswer(reply, await runRoute(route, context, attempt));
     },
   });
 }
