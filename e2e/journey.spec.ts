@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { S3 } from '@aws-sdk/client-s3';
 import { freePort } from '../apps/server/src/platform/database/private-postgres.ts';
@@ -14,6 +13,7 @@ import { canStartS3, startS3 } from '../apps/server/test/s3-server.js';
 import { startSmtpServer } from '../apps/server/test/smtp.js';
 import { startStripe } from '../apps/server/test/stripe/stand-in.js';
 import { routeStripeJs } from '../apps/server/test/stripe/stripe-js.js';
+import { temporaryFolder } from '../apps/server/test/temporary-folder.js';
 import { expect, shown, tap, test } from './support/fixtures.js';
 import { playJourney } from './support/journey.js';
 import { payByCard } from './support/money.js';
@@ -24,9 +24,7 @@ test.slow();
 let parts, folder;
 test.beforeEach(async () => {
   parts = new AsyncDisposableStack();
-  folder = parts.adopt(await mkdtemp(join(tmpdir(), 'bike-repair-')), (path) =>
-    rm(path, { recursive: true }),
-  );
+  folder = parts.adopt(await temporaryFolder('journey'), ({ remove }) => remove()).path;
 });
 test.afterEach(() => parts.disposeAsync());
 const untilTheEnd = (part) => parts.adopt(part, () => part.stop());

@@ -23,4 +23,6 @@ export async function useNode() {
   putFirstOnPath(
     isNewEnough ? dirname(process.execPath) : await fetchTool(node, join(toolchain, 'node')),
   );
+  // Spares each later start from stripping types and compiling again.
+  process.env.NODE_COMPILE_CACHE ??= join(toolchain, 'compiled');
 }

@@ -1,15 +1,7 @@
 import { features, jobs } from '#features/index.ts';
-import { loadBundledPostcodes } from '#features/places/index.ts';
-import { migrate, oneCopyAtATime } from '#platform/database/migrate.ts';
 import { createApp, type Answered } from '#platform/http/create-app.ts';
 import { startWorker } from '#platform/jobs.ts';
-import type { OwnedServices, Services } from '#platform/services.ts';
-
-export const prepareDatabase = (services: OwnedServices): Promise<void> =>
-  oneCopyAtATime(services, async () => {
-    await migrate(services);
-    await loadBundledPostcodes(services);
-  });
+import type { Services } from '#platform/services.ts';
 
 export async function serveHttp(
   services: Services,

@@ -1,10 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { temporaryFolder } from './temporary-folder.js';
 
 const main = fileURLToPath(new URL('../src/cli/main.ts', import.meta.url));
 
@@ -19,8 +18,10 @@ export async function eventually(ask, seconds = 45) {
 
 /** Runs `bike-repair` in a process of its own, with none of our environment but what it is given. */
 export function bikeRepair(args, env) {
-  const { PATH, POSTGRES_BIN } = process.env;
-  const child = spawn(process.execPath, [main, ...args], { env: { PATH, POSTGRES_BIN, ...env } });
+  const { PATH, POSTGRES_BIN, NODE_COMPILE_CACHE } = process.env;
+  const child = spawn(process.execPath, [main, ...args], {
+    env: { PATH, POSTGRES_BIN, NODE_COMPILE_CACHE, ...env },
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
@@ -69,7 +70,7 @@ export async function startServe(env, args = []) {
 /** A folder for a Jest file that only its owner can enter, as a home folder often is. */
 export function useFolder() {
   let folder;
-  beforeAll(async () => (folder = await mkdtemp(join(tmpdir(), 'bike-repair-'))));
-  afterAll(() => rm(folder, { recursive: true, force: true, maxRetries: 5 }));
-  return (name) => join(folder, name);
+  beforeAll(async () => (folder = await temporaryFolder('files')));
+  afterAll(() => folder.remove());
+  return (name) => join(folder.path, name);
 }

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { chmod, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
 import { localServices } from '#cli/local-services.ts';
 import { systemClock } from '#platform/clock.ts';
 import { startPrivatePostgres } from '#platform/database/private-postgres.ts';
-import { prepareDatabase } from '#server.ts';
+import { prepareDatabase } from '#prepare-database.ts';
+import { temporaryFolder } from './temporary-folder.js';
 
 export const servicesFor = (databaseUrl, { clock = systemClock, config } = {}) => ({
   ...localServices(databaseUrl, { mapTiles: null, ...config }),
@@ -28,13 +26,13 @@ export async function createDatabase({ name = randomUUID(), template = 'migrated
 
 /** Starts one PostgreSQL for a whole test run. Returns the function that removes it. */
 export async function startTestPostgres() {
-  const folder = await mkdtemp(join(tmpdir(), 'bike-repair-test-'));
-  await chmod(folder, 0o755);
-  const postgres = await startPrivatePostgres(folder, { fsync: 'off', max_connections: '200' });
+  const folder = await temporaryFolder('test');
+  const settings = { fsync: 'off', max_connections: '200' };
+  const postgres = await startPrivatePostgres(folder.path, settings);
   process.env.TEST_POSTGRES_URL = postgres.url;
   const stop = async () => {
     await postgres.stop();
-    await rm(folder, { recursive: true });
+    await folder.remove();
   };
 
   const services = servicesFor(await createDatabase({ name: 'migrated', template: 'template0' }));

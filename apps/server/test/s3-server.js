@@ -1,13 +1,13 @@
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { S3 } from '@aws-sdk/client-s3';
 import { freePort } from '#platform/database/private-postgres.ts';
+import { temporaryFolder } from './temporary-folder.js';
 
 const prefix = fileURLToPath(new URL('../../../.toolchain/seaweedfs', import.meta.url));
 const ownWeed = join(prefix, 'bin', 'weed');
@@ -54,7 +54,7 @@ async function createBucket({ bucket, endpoint, region, ...credentials }, weed) 
 /** A real S3 server (SeaweedFS) on loopback, with one empty bucket. `settings` fit `s3Files`. */
 export async function startS3() {
   const program = installedWeed() ?? installWeed();
-  const folder = await mkdtemp(join(tmpdir(), 'bike-repair-s3-'));
+  const { path: folder, remove } = await temporaryFolder('s3');
   const keys = { accessKey: randomUUID(), secretKey: randomUUID() };
   const identity = { name: 'test', credentials: [keys], actions: ['Admin', 'Read', 'Write'] };
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
@@ -84,7 +84,7 @@ export async function startS3() {
   async function stop() {
     weed.kill('SIGKILL');
     await exited;
-    await rm(folder, { recursive: true });
+    await remove();
     // SeaweedFS puts these there, whatever it is told.
     for (const part of parts) {
       await rm(`/tmp/seaweedfs-${part}-grpc-${options[`${part}.port.grpc`]}.sock`, { force: true });

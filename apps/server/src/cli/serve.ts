@@ -1,7 +1,7 @@
 import { Command, Option } from 'commander';
 import { countConcerns } from '#features/maintenance/index.ts';
 import { claimDatabase } from '#platform/database/installation.ts';
-import { prepareDatabase, serveHttp, workJobs } from '#server.ts';
+import { prepareDatabase } from '#prepare-database.ts';
 import { borrow, ownDatabaseIn } from './data-folder.ts';
 import { readEnvironment } from './environment.ts';
 import { assertFree, hostOption, portOption, type Address } from './listening.ts';
@@ -18,7 +18,8 @@ async function startServer(parts: AsyncDisposableStack, { data, only, ...address
     env.METRICS_PORT === undefined ? undefined : { host: env.METRICS_HOST, port: env.METRICS_PORT };
   if (only !== 'worker') await assertFree(address);
   if (metricsAt) await assertFree(metricsAt, 'METRICS_PORT');
-  // The providers' libraries take a while to load, and no other command needs them.
+  // These take a while to load, which the short commands should not wait for.
+  const { serveHttp, workJobs } = await import('#server.ts');
   const { productionServices } = await import('./production-services.ts');
   const { serveMetrics } = await import('#platform/metrics.ts');
 

@@ -1,7 +1,7 @@
 import { Option } from 'commander';
 import { OperatorError } from '#platform/operator-error.ts';
 import type { Services } from '#platform/services.ts';
-import { prepareDatabase } from '#server.ts';
+import { prepareDatabase } from '#prepare-database.ts';
 import { borrow, defaultDataFolder, hasDatabase, reachDatabaseIn } from './data-folder.ts';
 import { localServices } from './local-services.ts';
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { secretIn } from '#cli/data-folder.ts';
 import { localServices } from '#cli/local-services.ts';
 import { freePort, startPrivatePostgres } from '#platform/database/private-postgres.ts';
-import { prepareDatabase } from '#server.ts';
+import { prepareDatabase } from '#prepare-database.ts';
 
 const program = new URL('server-process.js', import.meta.url);
 

@@ -2,7 +2,8 @@
 import { secretIn } from '#cli/data-folder.ts';
 import { localServices } from '#cli/local-services.ts';
 import { runUntilStopped } from '#cli/run-until-stopped.ts';
-import { prepareDatabase, serveHttp, workJobs } from '#server.ts';
+import { prepareDatabase } from '#prepare-database.ts';
+import { serveHttp, workJobs } from '#server.ts';
 
 const { DATABASE_URL, DATA, PORT } = process.env;
 
