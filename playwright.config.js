@@ -15,7 +15,16 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH,
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+      args: [
+        // Nothing but our own servers can be reached.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        '--no-proxy-server',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        // A page lives for seconds here, too short to earn back optimising and frequent collecting.
+        '--js-flags=--max-opt=1 --min-semi-space-size=32',
+      ],
     },
   },
 });

@@ -6,11 +6,11 @@ test('an open order changes by itself, and the news waits under Updates', async 
   open,
 }) => {
   const { customer, staff, order } = await anOrder(server);
-  const page = await open(customer, '/orders');
+  const page = await open(customer, 'about:blank');
   const socket = page
     .waitForEvent('websocket')
     .then((opened) => opened.waitForEvent('framereceived'));
-  await page.reload();
+  await page.goto('/orders');
   await socket;
   await tap(page, /Blue city bike/, 'link');
   await expect(shown(page, 'The workshop has your booking')).toBeVisible();
@@ -26,7 +26,7 @@ test('an open order changes by itself, and the news waits under Updates', async 
 
 test('without a socket, an open order is kept current by polling', async ({ server, open }) => {
   const { customer, staff, order } = await anOrder(server);
-  const page = await open(customer, '/orders');
+  const page = await open(customer, 'about:blank');
   await page.routeWebSocket('**/api/live', (socket) => socket.close());
   await page.goto(`/orders/${order.id}`);
   await expect(shown(page, 'The workshop has your booking')).toBeVisible();

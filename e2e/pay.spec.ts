@@ -19,7 +19,8 @@ test('a declined card can be corrected, and a lost event is waited for', async (
   await expect(shown(page, 'The card was declined.')).toBeVisible();
   await expect(page.getByLabel('Expiry date')).toHaveValue('12/40');
 
-  await payByCard(page, '4000000000000077');
+  // The screen shows the payment as soon as it is pending, which is before the provider has it.
+  await Promise.all([page.waitForResponse(/\/payments$/), payByCard(page, '4000000000000077')]);
   await expect(page.getByRole('heading', { name: 'Confirming payment' })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toMatch(
     /4000 ?0000/,

@@ -1,5 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { desk, expect, phone } from './fixtures.js';
+
+const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 /** Text that sticks out of the screen or is clipped, unless it is in something that scrolls sideways. */
 function cutOffText() {
@@ -17,15 +19,15 @@ function cutOffText() {
     .map((element) => element.textContent);
 }
 
-async function violations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+async function violations() {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
   );
 }
+
+const colours = () =>
+  [...document.querySelectorAll('[dir="auto"]')].map((text) => getComputedStyle(text).color).join();
 
 async function openScreen(open, { person, path, prepare, device }, language, viewport) {
   const page = await open(person, path, { locale: language, viewport, ...device });
@@ -57,9 +59,12 @@ export function checkScreen(arrange) {
 
 async function check(page) {
   expect(await page.evaluate(cutOffText)).toEqual([]);
-  expect(await violations(page)).toEqual([]);
+  await page.evaluate(axeSource);
+  expect(await page.evaluate(violations)).toEqual([]);
+  const light = await page.evaluate(colours);
   await page.emulateMedia({ colorScheme: 'dark' });
-  expect(await violations(page)).toEqual([]);
+  await expect.poll(() => page.evaluate(colours)).not.toBe(light);
+  expect(await page.evaluate(violations)).toEqual([]);
 }
 
 const heightOutOfSight = () =>

@@ -52,23 +52,27 @@ export const test = base.extend({
         ...options,
       });
       devices.push(device);
-      await device.route(
-        ({ hostname, protocol }) => protocol.startsWith('http') && hostname !== '127.0.0.1',
-        (request) => request.abort(),
-      );
       const page = await device.newPage();
       page.on('pageerror', (error) => crashes.push(error.message));
       await page.goto(path);
       return page;
     });
-    await Promise.all(devices.map((device) => device.close()));
+    for (const device of devices) {
+      // A route that is still fetching would fail the test when its page goes.
+      for (const page of device.pages()) await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await device.close();
+    }
     server.clock.reset();
     expect(crashes).toEqual([]);
   },
 });
 
-export const keptForOffline = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+/** Also empties the browser's own cache, which could hide a file that the app did not keep. */
+export async function keptForOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Network.clearBrowserCache');
+}
 
 /** Text on the screen in front. Screens that were left stay in the page, hidden. */
 export const shown = (page, text, options) =>

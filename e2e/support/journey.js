@@ -48,9 +48,11 @@ async function sendQuoteOf550(page) {
 /** The driver may have other stops first. */
 async function driveTo(page, handover, confirmation) {
   const nextStop = page.getByRole('region', { name: 'Next stop' });
-  await expect(shown(page, 'Rådhuspladsen 2')).toBeVisible();
+  // The address alone would also match the pickup that is done.
+  const later = page.getByRole('button', { name: /Rådhuspladsen 2/ });
+  await expect(nextStop.filter({ hasText: bicycle }).or(later).first()).toBeVisible();
   if (!(await nextStop.innerText()).includes(bicycle)) {
-    await tap(page, /Rådhuspladsen 2/);
+    await later.click();
     await press(page, 'Make next');
   }
   await press(page, 'Set out');
