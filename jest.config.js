@@ -1,9 +1,10 @@
 export default {
   roots: ['packages/core/src', 'apps/server', 'scripts'],
   testMatch: ['**/*.test.ts'],
-  extensionsToTreatAsEsm: ['.ts'],
-  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'esnext' } }] },
+  // Node runs the files as it runs the server. Jest's sandbox would load the server anew for each.
+  runner: 'jest-light-runner/child-process',
+  transform: {},
   globalSetup: './apps/server/test/global-setup.cjs',
   globalTeardown: './apps/server/test/global-teardown.cjs',
-  testTimeout: 60_000,
+  setupFilesAfterEnv: ['./apps/server/test/time-limit.js'],
 };

@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { forExport } from './build/expo.js';
-import { buildWebApp } from './build/web-app.js';
 import { setUpCheckout } from './setup/checkout.js';
 import { announce, fail, run } from './setup/run.js';
 
@@ -9,22 +8,23 @@ const script = (name) => ['npm', 'run', '--silent', name];
 // The Hermes compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ' --no-bytecode' : '';
 
-// The longest come first, so that the cores run out of work together.
-const checks = [
-  ['Server tests', script('test:server')],
-  ['App tests', script('test:app')],
-  ['Lint', script('lint')],
+const exportPhones = words(`expo export -p ios -p android --output-dir dist/phones${bytecode}`);
+
+// A row is taken in order by one core. The longest come first, so that the cores finish together.
+const rows = [
   [
-    'Phone bundles',
-    words(`expo export -p ios -p android --output-dir dist/phones${bytecode}`),
-    forExport,
+    ['Web build', script('build:web')],
+    ['Package', script('test:package')],
+    ['Phone bundles', exportPhones, forExport],
   ],
-  ['Package', script('test:package')],
-  ['App types', words('tsc -p apps/mobile')],
-  ['Server types', words('tsc -p .')],
-  ['Format', words('prettier --check .')],
-  ['Import rules', words('depcruise packages/core/src apps/server/src apps/mobile/src')],
-  ['Unused code', words('knip --no-progress')],
+  [['Server tests', script('test:server')]],
+  [['App tests', script('test:app')]],
+  [['Lint', script('lint')]],
+  [['App types', words('tsc -p apps/mobile')]],
+  [['Server types', words('tsc -p .')]],
+  [['Format', words('prettier --check .')]],
+  [['Import rules', words('depcruise packages/core/src apps/server/src apps/mobile/src')]],
+  [['Unused code', words('knip --no-progress')]],
 ];
 
 const failed = [];
@@ -43,14 +43,13 @@ async function check(name, command, options) {
   console.log(`${code === 0 ? 'passed' : 'FAILED'}  ${name} (${details})`);
 }
 
-async function takeChecks() {
-  while (checks.length > 0) await check(...checks.shift());
+async function takeRows() {
+  while (rows.length > 0) for (const each of rows.shift()) await check(...each);
 }
 
 const start = Date.now();
 await setUpCheckout();
-await buildWebApp();
-await Promise.all(Array.from({ length: Math.min(availableParallelism(), 4) }, takeChecks));
+await Promise.all(Array.from({ length: Math.min(availableParallelism(), 4) }, takeRows));
 
 // These get the machine to themselves, since a starved browser misses its deadlines.
 await check('Browser tests', script('test:browser'), { stdio: 'inherit' });

@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { startSmtpServer } from '#test/smtp.js';
 import { localMailer } from './local-mailer.ts';
 import { smtpMailer } from './smtp-mailer.ts';

@@ -91,7 +91,7 @@ test('a network address gets 300 codes in fifteen minutes', async () => {
 
   expect([countOf(204, answers), countOf(429, answers)]).toEqual([300, 4]);
   expect(answers.find((each) => !each.ok).body.detail).toContain('300 codes');
-}, 30_000);
+});
 
 test('a mail that cannot be sent is reported, and the earlier code still works', async () => {
   const email = anEmail();

@@ -1,6 +1,5 @@
 import { getDocument } from '@bike-repair/core/contract/documents';
 import { getOrder } from '@bike-repair/core/contract/orders';
-import { jest } from '@jest/globals';
 import { enqueue, runDueJobs } from '#platform/jobs.ts';
 import { aCard, anOrder, payFor } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';

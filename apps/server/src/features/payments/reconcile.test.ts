@@ -1,6 +1,5 @@
 import * as action from '@bike-repair/core/contract/order-actions';
 import { giveUpPayment } from '@bike-repair/core/contract/payments';
-import { jest } from '@jest/globals';
 import pg from 'pg';
 import { orderChannel } from '#features/orders/index.ts';
 import {

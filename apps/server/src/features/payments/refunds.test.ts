@@ -1,6 +1,5 @@
 import * as action from '@bike-repair/core/contract/order-actions';
 import { refundPayment } from '@bike-repair/core/contract/payments';
-import { jest } from '@jest/globals';
 import { anOrder, payFor } from '#test/orders.js';
 import {
   aQuotedOrder,

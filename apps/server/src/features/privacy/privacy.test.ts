@@ -31,7 +31,7 @@ test('the test customer has rows in every table that refers to a user or an orde
   const empty = [];
   for (const { name } of rows) if (!(await server.db(name).first())) empty.push(name);
   expect(empty).toEqual([]);
-}, 30_000);
+});
 
 test('deletion leaves nothing personal outside receipts and credit notes', async () => {
   const { customer, traces, photoIds, documents } = await aLongTimeCustomer(server);
@@ -51,7 +51,7 @@ test('deletion leaves nothing personal outside receipts and credit notes', async
   expect(await tablesHolding([customer.id])).toEqual(
     expect.not.arrayContaining(['sessions', 'known_devices', 'devices', 'photos']),
   );
-}, 30_000);
+});
 
 test('the workshop keeps its books, and a repeated refund is not paid again', async () => {
   const { customer, workshop, order, mark, refund } = await aLongTimeCustomer(server);
@@ -65,7 +65,7 @@ test('the workshop keeps its books, and a repeated refund is not paid again', as
   expect(kept.documents.map(({ kind }) => kind)).toEqual(['receipt', 'credit_note']);
   expect(await textOf(await workshop.manager.on(kept.documents[0], getDocument))).toContain(mark);
   expect(await neighbour.read()).toEqual(neighbour.order);
-}, 30_000);
+});
 
 test('an active order blocks deletion, and afterwards the address starts afresh', async () => {
   const { customer, order } = await anOrder(server);
@@ -135,7 +135,7 @@ test('the names of deleted staff leave the documents, which stay', async () => {
   const text = await textOf(await customer.on(report, getDocument));
   expect(text).toContain('The frame is sound.');
   expect(text).not.toContain('Leaving Mechanic');
-}, 30_000);
+});
 
 test('the export holds the customer’s own data, and no note among staff', async () => {
   const { customer, workshop, mark } = await aLongTimeCustomer(server);
@@ -151,4 +151,4 @@ test('the export holds the customer’s own data, and no note among staff', asyn
   });
   expect(file).not.toContain('Among us');
   expect(JSON.parse(await workshop.manager.call(exportMyData)).orders).toEqual([]);
-}, 30_000);
+});
