@@ -3,8 +3,8 @@ const tests = '**/*.test.{ts,tsx}';
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   ignoreBinaries: ['bike-repair', 'micromamba'],
-  // The workspace itself, and Jest's own.
-  ignoreDependencies: ['@bike-repair/core', '@jest/globals'],
+  // The workspace itself.
+  ignoreDependencies: ['@bike-repair/core'],
   workspaces: {
     '.': {
       entry: [

@@ -1,4 +1,4 @@
-// Redraws the diagram in docs/order-flow.md: node scripts/order-diagram.ts
+// Redraws the diagram in docs/order-flow.md: npm run tool -- node scripts/order-diagram.ts
 import { readFileSync, writeFileSync } from 'node:fs';
 import { finalStatuses } from '@bike-repair/core/rules/order';
 import { automaticTransitions, transitions } from '@bike-repair/core/rules/transitions';
