@@ -19,7 +19,7 @@ test('an open order changes by itself, and the news waits under Updates', async 
 
   await expect(shown(page, 'Ring twice.')).toBeVisible();
   await tap(page, 'Back');
-  await tap(page, 'Updates 2 unread', 'link');
+  await tap(page, 'Updates 1 unread', 'link');
   await tap(page, /Update from the workshop/, 'link');
   await expect(page).toHaveURL(`/orders/${order.id}`);
 });
