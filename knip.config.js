@@ -17,7 +17,7 @@ export default {
         `scripts/${tests}`,
       ],
       // The scripts start the tools by name, and Fastify's sockets take their types from `ws`.
-      ignoreDependencies: ['@types/ws', 'dependency-cruiser', 'jest', 'prettier'],
+      ignoreDependencies: ['@types/ws', 'dependency-cruiser', 'prettier'],
     },
     'packages/core': { entry: [tests], includeEntryExports: true },
     'apps/server': {

@@ -1,4 +1,3 @@
-import { receive, startRepair } from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -15,6 +14,7 @@ import { ErrorNotice, OfflineNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { messages } from './messages';
 import { taskIcons } from './task-icons';
+import { isIn, needingNothing } from './task-needs';
 import { TaskSheet } from './task-sheet';
 import { endsTheJob, labelOf, planFor, type Task } from './tasks';
 
@@ -35,9 +35,8 @@ export function JobActions({ order }: { order: Order }) {
     if (task.action === 'send-quote') router.push(`/jobs/${id}/quote`);
     else if (task.action === 'replace-quote')
       router.push(`/jobs/${id}/quote?replaces=${task.quote.id}`);
-    else if (task.action === 'receive') await sendCommand(receive, { params: { id }, body: {} });
-    else if (task.action === 'start-repair')
-      await sendCommand(startRepair, { params: { id }, body: {} });
+    else if (isIn(needingNothing, task.action))
+      await sendCommand(needingNothing[task.action], { params: { id }, body: {} });
     else setOpen(task);
   });
 

@@ -10,38 +10,16 @@ import { messages } from './messages';
 import { ReasonSheet } from './reason-sheet';
 import { ScheduleSheet } from './schedule-sheet';
 import { consequences } from './task-messages';
+import {
+  isIn,
+  needingNothing,
+  needingReason,
+  needingYes,
+  scheduling,
+  takingPhoto,
+} from './task-needs';
 import { endsTheJob, labelOf, type Task } from './tasks';
 import { useStepPhoto } from './use-step-photo';
-
-const needingReason = {
-  reject: steps.reject,
-  cancel: steps.cancel,
-  close: steps.close,
-  'no-repair': steps.noRepair,
-  'fail-attempt': steps.failAttempt,
-};
-const needingYes = {
-  'switch-to-dropoff': steps.switchToDropoff,
-  'mark-ready': steps.markReady,
-  'pick-up': steps.pickUp,
-  dispatch: steps.dispatch,
-  deliver: steps.deliver,
-  'receive-with-photo': steps.receive,
-};
-const takingPhoto: Task['action'][] = [
-  'pick-up',
-  'deliver',
-  'receive-with-photo',
-  'fail-attempt',
-  'note',
-];
-const scheduling = {
-  'schedule-pickup': steps.schedulePickup,
-  'schedule-return': steps.scheduleReturn,
-};
-
-const isIn = <Table extends object>(table: Table, key: PropertyKey): key is keyof Table =>
-  key in table;
 
 /** Asks for what a task needs, then carries it out. */
 export function TaskSheet({
@@ -117,7 +95,7 @@ export function TaskSheet({
       </ReasonSheet>
     );
   }
-  // These need no sheet. A new step fails to compile here until it has one.
-  action satisfies 'send-quote' | 'replace-quote' | 'receive' | 'start-repair';
+  // These need no sheet. A new step fails to compile here until `task-needs.ts` lists it.
+  action satisfies 'send-quote' | 'replace-quote' | keyof typeof needingNothing;
   return null;
 }

@@ -1,3 +1,4 @@
+import { escapeHtml } from '@bike-repair/core/html';
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -16,10 +17,6 @@ interface Props extends CanvasProps {
 
 const markerMargin = size.target / 2;
 const zoomButtonsWidth = size.target + 12;
-
-/** Leaflet takes its attribution as HTML. */
-const asHtml = (text: string) =>
-  Object.assign(document.createElement('span'), { textContent: text }).innerHTML;
 
 export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailable }: Props) {
   const { t } = useLanguage();
@@ -43,7 +40,7 @@ export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailab
     L.control.zoom({ position: 'topright', zoomInTitle, zoomOutTitle }).addTo(created);
 
     let drawn = false;
-    L.tileLayer(tiles.url, { attribution: asHtml(tiles.attribution), maxZoom: 19 })
+    L.tileLayer(tiles.url, { attribution: escapeHtml(tiles.attribution), maxZoom: 19 })
       .on('tileload', () => (drawn = true))
       .on('load', () => drawn || giveUp())
       .addTo(created);

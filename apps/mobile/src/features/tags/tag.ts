@@ -1,3 +1,4 @@
+import { escapeHtml } from '@bike-repair/core/html';
 import type { Order } from '@bike-repair/core/contract/orders';
 import { formatsFor } from '@bike-repair/core/format';
 import type { Language } from '@bike-repair/core/language';
@@ -20,8 +21,6 @@ export const tagOf = (order: Order, language: Language) => ({
 });
 export type Tag = ReturnType<typeof tagOf>;
 
-const asText = (text: string) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
 /** 56 mm wide, to fit a label printer's 62 mm roll as well as a sheet of paper. */
 export function tagPage({ number, link, lines }: Tag): string {
   const qrCode = qrShapeOf(link);
@@ -38,5 +37,5 @@ export function tagPage({ number, link, lines }: Tag): string {
 </style>
 <h1>${number}</h1>
 <svg viewBox="${qrCode.viewBox}"><path d="${qrCode.path}"/></svg>
-${lines.map((line) => `<p>${asText(line)}</p>`).join('')}`;
+${lines.map((line) => `<p>${escapeHtml(line)}</p>`).join('')}`;
 }

@@ -1,8 +1,7 @@
+import { escapeHtml } from '@bike-repair/core/html';
 import { appName } from '@bike-repair/core/messages/vocabulary';
 import type { Mail } from './mailer.ts';
 import { mailMessages } from './messages.ts';
-
-const escaped = (text: string) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 const [ground, ink, muted, plum] = ['#F7F2EA', '#2A1F24', '#66585D', '#6B2150'];
 const serif = 'Georgia,serif';
@@ -26,16 +25,16 @@ export function asHtml({ language, subject, paragraphs, code, link }: Mail): str
   const content = [
     `<p style="${styles.product}">${appName[language]}</p>`,
     code
-      ? `<p style="${styles.code}">${escaped(code)}</p>`
-      : `<h1 style="${styles.heading}">${escaped(subject)}</h1>`,
-    ...paragraphs.map((text) => `<p>${escaped(text).replace(/\r?\n/g, '<br>')}</p>`),
+      ? `<p style="${styles.code}">${escapeHtml(code)}</p>`
+      : `<h1 style="${styles.heading}">${escapeHtml(subject)}</h1>`,
+    ...paragraphs.map((text) => `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`),
     link &&
-      `<p><a href="${escaped(link.url)}" style="${styles.button}">${escaped(link.label)}</a></p>`,
+      `<p><a href="${escapeHtml(link.url)}" style="${styles.button}">${escapeHtml(link.label)}</a></p>`,
     `<p style="${styles.footer}">${mailMessages.footer[language]}</p>`,
   ];
   return `<!doctype html>
 <html lang="${language}">
-<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escaped(subject)}</title></head>
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(subject)}</title></head>
 <body style="margin:0;background:${ground}"><div style="${styles.page}">${content.join('\n')}</div></body>
 </html>`;
 }

@@ -11,7 +11,10 @@ type Acting = Services & { caller?: { id: string } };
 
 async function namesOf({ db }: Services, userIds: (string | null | undefined)[]) {
   const users = await db('users')
-    .whereIn('id', userIds.filter(Boolean) as string[])
+    .whereIn(
+      'id',
+      userIds.filter((id) => typeof id === 'string'),
+    )
     .select<{ id: string; name: string | null }[]>('id', 'name');
   return (userId?: string | null) => users.find(({ id }) => id === userId)?.name ?? null;
 }
