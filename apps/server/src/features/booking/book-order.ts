@@ -5,7 +5,13 @@ import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { findOwnBike } from '#features/bikes/index.ts';
-import { fieldRequired, insertOrder, recordStep, viewOrder } from '#features/orders/index.ts';
+import {
+  fieldRequired,
+  newOrder,
+  newOrderKeys,
+  recordStep,
+  viewOrder,
+} from '#features/orders/index.ts';
 import { attachPhotos } from '#features/photos/index.ts';
 import { findSavedAddress, withDistance } from '#features/places/index.ts';
 import {
@@ -16,7 +22,7 @@ import {
   type WorkshopRow,
 } from '#features/workshops/index.ts';
 import { inOrder } from '#platform/in-order.ts';
-import { query, sql } from '#platform/database/query.ts';
+import { only, query, sql } from '#platform/database/query.ts';
 import { route, type CallerContext, type Context } from '#platform/http/route.ts';
 import { bookingProblems, bookingWarnings } from './messages.ts';
 import { claimWindow } from './pickup-windows.ts';
@@ -25,21 +31,23 @@ type Booking = Context<typeof bookOrder>;
 type SavedAddress = Awaited<ReturnType<typeof savedAddress>>;
 
 /** Locks the customer, so that bookings made at once cannot pass the limit together. */
-async function contactWithinLimit({ db, caller }: CallerContext) {
-  const [[contact], active] = await Promise.all([
+async function startOrder({ db, caller }: CallerContext) {
+  const [[contact], counted] = await Promise.all([
     query<Order['contact']>(
       db,
       sql`select name, phone, email from users where id = ${caller.id} and role = 'customer' for no key update`,
     ),
-    query(
+    query<{ id: string; number: number; active: number }>(
       db,
-      sql`select from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing'`,
+      sql`select ${newOrderKeys}, count(*) as active
+        from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing'`,
     ),
   ]);
   // They joined a workshop while this request waited.
   if (!contact) refuse(problems.forbidden);
-  if (active.length >= limits.activeOrdersPerCustomer) refuse(bookingProblems.tooManyOrders);
-  return contact;
+  const { active, ...keys } = only(counted);
+  if (active >= limits.activeOrdersPerCustomer) refuse(bookingProblems.tooManyOrders);
+  return { ...keys, customerId: caller.id, contact };
 }
 
 async function bookableWorkshop(context: Booking) {
@@ -94,19 +102,16 @@ function closedWarning(workshop: WorkshopRow, now: Date) {
 
 export const bookOrderRoute = route(bookOrder, async (context) => {
   const { clock, caller, body } = context;
-  const [contact, workshop, { label, type, brand, photoUrl, photoId }, from, to] = await inOrder([
-    contactWithinLimit(context),
+  const [start, workshop, { label, type, brand, photoUrl, photoId }, from, to] = await inOrder([
+    startOrder(context),
     bookableWorkshop(context),
     findOwnBike(context, body.bikeId, 'bikeId'),
     ...addressesOf(context),
   ]);
   const pickup = await pickupOf(context, workshop, from);
   const { window, warning } = await claimWindow(context, workshop);
-  const inserted = await insertOrder(context, {
-    customerId: caller.id,
-    contact,
-    workshopId: workshop.id,
-    returnFeeOre: workshop.returnFeeOre,
+  const booked = {
+    ...start,
     bikeId: body.bikeId,
     bike: { label, type, brand, photoUrl },
     fault: body.fault,
@@ -116,17 +121,20 @@ export const bookOrderRoute = route(bookOrder, async (context) => {
     pickupWindowEnd: window?.end ?? null,
     returnMethod: body.returnMethod,
     ...(await returnOf(context, workshop, to)),
+  };
+  const now = clock.now();
+  const order = await recordStep(context, newOrder(booked, workshop, now.toISOString()), {
+    step: 'book',
   });
   const photoIds = photoId ? [photoId] : [];
   await attachPhotos(context, {
-    orderId: inserted.id,
+    orderId: order.id,
     photoIds,
     audience: 'everyone',
     field: 'bikeId',
   });
 
-  const order = await recordStep(context, inserted, { step: 'book' });
-  const warnings = [warning, closedWarning(workshop, clock.now())].flatMap((each) =>
+  const warnings = [warning, closedWarning(workshop, now)].flatMap((each) =>
     each ? { code: each.code, message: each.text[context.language] } : [],
   );
   return { ...viewOrder(order, caller), warnings };

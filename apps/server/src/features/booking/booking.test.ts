@@ -1,5 +1,6 @@
 import { bookOrder } from '@bike-repair/core/contract/booking';
 import { cancel } from '@bike-repair/core/contract/order-actions';
+import { getOrder } from '@bike-repair/core/contract/orders';
 import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import { aBooking, anAddress } from '#test/orders.js';
 import { aCustomer, aWorkshop } from '#test/people.js';
@@ -25,6 +26,14 @@ describe('on Wednesday 24 March 2027 at 10:00', () => {
   beforeEach(() => server.clock.set('2027-03-24T08:59:00Z'));
   const nineToFive = (details) =>
     aWorkshop(server, { openingHours: 'Mo-Fr 09:00-17:00', ...details });
+
+  test('a booking is answered with the order exactly as it is read afterwards', async () => {
+    const window = { start: '2027-03-30T09:00+02:00', end: '2027-03-30T11:00+02:00' };
+    const { customer, warnings, ...order } = await book(await nineToFive(), during(window));
+
+    expect(warnings).toEqual([]);
+    expect(order).toStrictEqual(await customer.on(order, getOrder));
+  });
 
   test('windows follow the workshop’s clock across the change to summer time', async () => {
     const workshop = await nineToFive();

@@ -3,9 +3,9 @@ import { readRoutes } from './read-orders.ts';
 import { workshopActionRoutes } from './workshop-actions.ts';
 
 export { actionRoute, changeOrder, type Effects } from './change-order.ts';
-export { insertOrder } from './insert-order.ts';
 export { loadOrder, lockOrder, type StoredOrder } from './load-order.ts';
 export { fieldRequired } from './messages.ts';
+export { newOrder, newOrderKeys } from './new-order.ts';
 export { orderChannel, refreshScreens, type OrderChange } from './order-changed.ts';
 export { recordStep } from './record-step.ts';
 export { viewOrder } from './view-order.ts';

@@ -19,15 +19,12 @@ export interface StoredOrder extends Omit<Order, 'actions' | 'returnChoices'> {
 /** Without a caller it is the system that acts, and every order is in scope. */
 export type Acting = Services & { caller?: Caller };
 
-/** All of `orders o` but its lists. */
-export const orderColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId", o.bike,
+const wholeOrder = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId", o.bike,
   o.contact, o.fault, o.handover, o."pickupAddressId", o."pickupAddress", o."pickupWindowStart",
   o."pickupWindowEnd", o."returnMethod", o."returnAddressId", o."returnAddress", o."agreedReturnKm",
   o."returnFeeOre", o."returnFee", o.status, o."waitingFor", o."waitingSince", o."driverId",
   o."repairStartedAt", o."cancelReason", o."closeReason", o."collectionCode", o."createdAt", o."updatedAt",
-  ${jsonRow(sql`select ${columnsOf(workshopCard)} from workshops where id = o."workshopId"`)} as workshop`;
-
-const wholeOrder = sql`${orderColumns},
+  ${jsonRow(sql`select ${columnsOf(workshopCard)} from workshops where id = o."workshopId"`)} as workshop,
   ${jsonList(sql`select id, "orderId", sequence, step, status, note, "actorId", details,
       ${photoUrlOf('')} || "photoId" as "photoUrl", iso("occurredAt") as "occurredAt", iso(at) as at
     from status_events where "orderId" = o.id order by sequence`)} as events,

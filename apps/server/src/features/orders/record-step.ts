@@ -4,10 +4,9 @@ import { photoUrlOf } from '@bike-repair/core/contract/photos';
 import type { Status, Step } from '@bike-repair/core/rules/order';
 import { automaticTransitionOf } from '@bike-repair/core/rules/order-flow';
 import { waitingFor } from '@bike-repair/core/rules/waiting-for';
-import { sql, write } from '#platform/database/query.ts';
 import { announceStep } from './announce-step.ts';
 import type { Acting, StoredOrder } from './load-order.ts';
-import { orderChanged } from './order-changed.ts';
+import { saveStep } from './save-step.ts';
 
 /** What a step does besides moving the status. */
 export interface StepEffects {
@@ -75,7 +74,7 @@ export async function recordStep(
 
   const next = automaticTransitionOf(order);
   await Promise.all([
-    save(acting, order, event, photoId),
+    saveStep(acting, order, event, photoId),
     announceStep(acting, {
       order,
       event,
@@ -91,31 +90,4 @@ export async function recordStep(
     // The return fee is payable only after a fresh choice of delivery.
     changes: next.to === 'awaiting_return_choice' ? { returnFee: null } : {},
   });
-}
-
-async function save(
-  { db }: Acting,
-  order: StoredOrder,
-  event: StatusEvent,
-  photoId: string | null,
-) {
-  await write(
-    db,
-    sql`with changed as (
-        update orders set status = ${order.status}, "waitingFor" = ${order.waitingFor},
-          "waitingSince" = ${order.waitingSince}, handover = ${order.handover},
-          "returnMethod" = ${order.returnMethod}, "returnAddressId" = ${order.returnAddressId},
-          "returnAddress" = ${order.returnAddress}, "agreedReturnKm" = ${order.agreedReturnKm},
-          "returnFee" = ${order.returnFee}, "driverId" = ${order.driverId},
-          "repairStartedAt" = ${order.repairStartedAt}, "cancelReason" = ${order.cancelReason},
-          "closeReason" = ${order.closeReason}, "updatedAt" = ${order.updatedAt}
-        where id = ${order.id}
-      ), recorded as (
-        insert into status_events
-          (id, "orderId", sequence, step, status, note, "photoId", "actorId", details, "occurredAt", at)
-        values (${event.id}, ${order.id}, ${event.sequence}, ${event.step}, ${event.status}, ${event.note},
-          ${photoId}, ${event.actorId}, ${event.details}, ${event.occurredAt}, ${event.at})
-      )
-      select ${orderChanged(order)}`,
-  );
 }
