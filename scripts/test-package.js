@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 const folder = mkdtempSync(join(tmpdir(), 'bike-repair-package-'));
+const program = join(folder, 'node_modules/.bin/bike-repair');
 const npm = (...args) => execFileSync('npm', [...args, '--loglevel=error'], { stdio: 'inherit' });
 
 function install() {
@@ -61,7 +62,8 @@ async function useDemo(output) {
 
 try {
   install();
-  const demo = spawn('node_modules/.bin/bike-repair', ['demo', '--port', '0'], {
+  assert.match(String(execFileSync(program, ['--version'])), /^\d+\.\d+\.\d+\n$/);
+  const demo = spawn(program, ['demo', '--port', '0'], {
     cwd: folder,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

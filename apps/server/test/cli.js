@@ -17,9 +17,10 @@ export async function eventually(ask, seconds = 45) {
 }
 
 /** Runs `bike-repair` in a process of its own, with none of our environment but what it is given. */
-export function bikeRepair(args, env) {
+export function bikeRepair(args, env, cwd) {
   const { PATH, POSTGRES_BIN, NODE_COMPILE_CACHE } = process.env;
   const child = spawn(process.execPath, [main, ...args], {
+    cwd,
     env: { PATH, POSTGRES_BIN, NODE_COMPILE_CACHE, ...env },
   });
   let output = '';

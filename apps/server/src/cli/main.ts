@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { OperatorError } from '#platform/operator-error.ts';
+import { paths } from '#platform/paths.ts';
 import { backup, restore } from './backup.ts';
 import { demo } from './demo.ts';
 import { serve } from './serve.ts';
@@ -7,8 +9,11 @@ import { status } from './status.ts';
 import { workshop } from './workshop.ts';
 import { postcodes } from './postcodes.ts';
 
+const { version } = JSON.parse(readFileSync(paths.manifest, 'utf8')) as { version: string };
+
 const program = new Command('bike-repair')
   .description('Runs and looks after Bicycle Repair Booking.')
+  .version(version)
   .addCommand(demo)
   .addCommand(serve)
   .addCommand(status)

@@ -19,7 +19,7 @@ export const postcodes = new Command('postcodes').description('import postal cod
 
 postcodes
   .command('import')
-  .description('Replaces a country’s postal codes from a GeoNames file.')
+  .description('replace a country’s postal codes from a GeoNames file')
   .argument('<file>', 'DK.txt or DE.txt from download.geonames.org/export/zip')
   .option('--force', 'also if that removes more than a tenth of them')
   .addOption(dataOption())

@@ -17,7 +17,7 @@ export const dataOption = () =>
 
 const urlFor = ({ data }: DataOption) => (data ? undefined : process.env.DATABASE_URL);
 
-/** For a command that only reads, where a mistyped folder must not pass for an empty one. */
+/** For a command that adds nothing, where a mistyped folder must not pass for an empty one. */
 export function requireData(options: DataOption): void {
   const { data = defaultDataFolder } = options;
   if (urlFor(options) || hasDatabase(data)) return;
@@ -28,6 +28,8 @@ export async function withDatabase<Result>(
   options: DataOption,
   work: (databaseUrl: string) => Promise<Result>,
 ): Promise<Result> {
+  // With DATABASE_URL forgotten, an import would otherwise succeed in a database that nobody serves.
+  if (!options.data) requireData(options);
   const url = urlFor(options);
   const database = await (url ? borrow(url) : reachDatabaseIn(options.data ?? defaultDataFolder));
   return work(database.url).finally(() => database.stop());

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { searchWorkshops } from '@bike-repair/core/contract/workshops';
 import { bikeRepair, useFolder } from '#test/cli.js';
@@ -38,4 +39,19 @@ test('an import with a fault names it and fails', async () => {
   const { code, output } = await workshop('import', file);
   expect(code).toBe(1);
   expect(output).toBe('Row 2, column postal_code: Postal code not found\nNothing was changed.\n');
+});
+
+test('a forgotten DATABASE_URL or a mistyped folder makes no new database', async () => {
+  const ended = await Promise.all(
+    [
+      ['add', '--name', 'Ny Cykler'],
+      ['list', '--data', '.data'],
+    ].map((args) => bikeRepair(['workshop', ...args], {}, inFolder('')).ended),
+  );
+  const output = 'There is no database in .data. Give --data, or set DATABASE_URL.\n';
+  expect(ended).toEqual([
+    { code: 1, output },
+    { code: 1, output },
+  ]);
+  expect(existsSync(inFolder('.data'))).toBe(false);
 });

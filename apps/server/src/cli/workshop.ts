@@ -3,13 +3,14 @@ import { Command } from 'commander';
 import * as v from 'valibot';
 import { query, sql } from '#platform/database/query.ts';
 import { OperatorError } from '#platform/operator-error.ts';
-import { dataOption, withServices, type DataOption } from './with-services.ts';
+import { dataOption, requireData, withServices, type DataOption } from './with-services.ts';
 import { add, importFile } from './workshop-import.ts';
 
 const list = new Command('list')
   .description('list the workshops, one a line, with tabs between the columns')
   .addOption(dataOption())
   .action(async (options: DataOption) => {
+    requireData(options);
     const workshops = await withServices(options, ({ db }) =>
       query<Record<string, string>>(
         db,
@@ -34,6 +35,7 @@ const list = new Command('list')
 
 function switchTo(active: boolean) {
   return async (typed: string, options: DataOption) => {
+    requireData(options);
     const named = v.is(uuid, typed) ? sql`id = ${typed}` : sql`lower(name) = lower(${typed})`;
     await withServices(options, async ({ db }) => {
       const [found, other] = await query<{ id: string; name: string; open: number }>(

@@ -6,5 +6,6 @@ const inServer = (path: string) => fileURLToPath(new URL(`../../${path}`, import
 export const paths = {
   migrations: inServer('migrations'),
   assets: inServer('assets'),
+  manifest: inServer('../../package.json'),
   webApp: inServer('../mobile/dist/web'),
 };
