@@ -24,6 +24,14 @@
       #root {
         display: flex;
       }
+      /* A screen that is out of sight keeps its layout, so that going back to it is quick. */
+      @supports (content-visibility: hidden) {
+        #root [inert] {
+          display: flex !important;
+          content-visibility: hidden;
+          opacity: 0;
+        }
+      }
       h1,
       h2 {
         hyphens: auto;

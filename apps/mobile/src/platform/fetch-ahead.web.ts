@@ -5,6 +5,7 @@ import { useSession } from './session';
 
 const afterMs = 1000;
 const onlyForTheTeam = /\/(inbox|run|jobs|tag|workshop)[./]/;
+const fetchedFor = new Set<unknown>();
 const isTab = (file: string) => Number(file.includes('(tabs)'));
 
 /**
@@ -20,8 +21,9 @@ async function loadScreensFor(role: Role) {
 export function useFetchAhead(): void {
   const role = useSession(({ user }) => user && roleOf(user));
   useEffect(() => {
-    if (__DEV__) return;
+    if (__DEV__ || fetchedFor.has(role)) return;
     const timer = setTimeout(() => {
+      fetchedFor.add(role);
       // What fails here is fetched again when it is needed.
       void Promise.allSettled([
         role && loadScreensFor(role),

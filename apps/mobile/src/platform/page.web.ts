@@ -10,8 +10,11 @@ export function usePage(title: string | undefined): void {
   const { language } = useLanguage();
   const focused = useIsFocused();
   useEffect(() => {
-    document.documentElement.lang = language;
+    // Even setting it to what it is restyles the whole page.
+    if (document.documentElement.lang !== language) document.documentElement.lang = language;
+  }, [language]);
+  useEffect(() => {
     if (focused && title) document.title = title;
-  }, [focused, language, title]);
+  }, [focused, title]);
   useFetchAhead();
 }

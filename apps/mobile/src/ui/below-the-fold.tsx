@@ -1,11 +1,16 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** Draws what lies further down a long screen just after its top, so that a tap is answered sooner. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
+/** False at first, and true from the next frame on. */
+export function useTopIsDrawn(): boolean {
   const [topIsDrawn, setTopIsDrawn] = useState(false);
   useEffect(() => {
     const frame = requestAnimationFrame(() => startTransition(() => setTopIsDrawn(true)));
     return () => cancelAnimationFrame(frame);
   }, []);
-  return topIsDrawn ? children : null;
+  return topIsDrawn;
+}
+
+/** Draws what lies further down a long screen just after its top, so that a tap is answered sooner. */
+export function BelowTheFold({ children }: { children: ReactNode }) {
+  return useTopIsDrawn() ? children : null;
 }

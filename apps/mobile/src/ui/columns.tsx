@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Column } from './layout';
+import { PlainView } from './plain';
 import { useIsDesk } from './theme';
 import type { Space } from './tokens';
 
@@ -12,7 +12,7 @@ export function Columns({ gap = 'xl', children }: { gap?: Space; children: React
   return (
     <Column gap={gap} style={desk && sideBySide}>
       {Children.map(children, (child) => (
-        <View style={desk && { flex: 1, minWidth: 0 }}>{child}</View>
+        <PlainView style={desk && { flex: 1, minWidth: 0 }}>{child}</PlainView>
       ))}
     </Column>
   );

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { View } from 'react-native';
+import { PlainView } from './plain';
 import { useColors } from './theme';
 import type { Color } from './tokens';
 
@@ -25,8 +25,8 @@ const strokeFor = (size: number) => (size > 32 ? 1.25 : 1.75);
 export function Icon({ glyph: Shape, color = 'ink', size = 20 }: Props) {
   const colors = useColors();
   return (
-    <View aria-hidden>
+    <PlainView aria-hidden>
       <Shape color={colors[color]} size={size} strokeWidth={strokeFor(size)} />
-    </View>
+    </PlainView>
   );
 }

@@ -1,8 +1,9 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainView, type PlainViewProps } from './plain';
 import { styleForEach, themed } from './theme';
 import { radius, space, type Space } from './tokens';
 
-interface Props extends ViewProps {
+interface Props extends PlainViewProps {
   gap?: Space;
   /** Takes the room that is left in its parent. */
   grow?: boolean;
@@ -18,7 +19,7 @@ const flow = StyleSheet.create({
 });
 
 export function Column({ gap = 'm', grow, style, ...props }: Props) {
-  return <View {...props} style={[gaps[gap], grow && flow.grow, style]} />;
+  return <PlainView {...props} style={[gaps[gap], grow && flow.grow, style]} />;
 }
 
 interface InlineProps extends Props {
@@ -27,9 +28,9 @@ interface InlineProps extends Props {
   top?: boolean;
 }
 
-export function Inline({ gap = 's', wrap, spread, top, style, ...props }: InlineProps) {
+export function Inline({ gap = 's', grow, wrap, spread, top, style, ...props }: InlineProps) {
   const flows = [flow.inline, top && flow.top, wrap && flow.wrap, spread && flow.spread];
-  return <Column {...props} gap={gap} style={[flows, style]} />;
+  return <PlainView {...props} style={[gaps[gap], grow && flow.grow, flows, style]} />;
 }
 
 /** For the one thing on a screen that stands out from the paper. */
@@ -38,7 +39,7 @@ export function Panel({ style, ...props }: Props) {
 }
 
 export function Rule() {
-  return <View style={useStyles().rule} />;
+  return <PlainView style={useStyles().rule} />;
 }
 
 const useStyles = themed((colors) => ({

@@ -1,11 +1,12 @@
 import type { Answer, Endpoint, Input } from '@bike-repair/core/contract/endpoint';
 import { Fragment, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
+import { useTopIsDrawn } from './below-the-fold';
 import { Button } from './button';
 import { Rule } from './layout';
 import { common } from './messages';
+import { PlainView } from './plain';
 import { Pending } from './states';
 
 type ItemOf<E extends Endpoint> = Answer<E> extends { items: (infer Item)[] } ? Item : never;
@@ -19,6 +20,8 @@ interface Props<E extends Endpoint> {
   transient?: boolean;
 }
 
+const screenful = 9;
+
 /** A list that the server gives a page at a time. Each page renders the next, when asked. */
 export function PagedList<E extends Endpoint>({
   endpoint,
@@ -29,6 +32,7 @@ export function PagedList<E extends Endpoint>({
 }: Props<E>) {
   const { t } = useLanguage();
   const [more, setMore] = useState(false);
+  const drawn = useTopIsDrawn() ? undefined : screenful;
   const query = useApi(endpoint, input, { transient });
   const page = query.data as
     { items: (ItemOf<E> & { id: string })[]; next: string | null } | undefined;
@@ -40,8 +44,8 @@ export function PagedList<E extends Endpoint>({
     query: { ...(input as { query?: object }).query, cursor: page.next },
   };
   return (
-    <View>
-      {page.items.map((item) => (
+    <PlainView>
+      {page.items.slice(0, drawn).map((item) => (
         <Fragment key={item.id}>
           <Rule />
           {row(item)}
@@ -58,9 +62,9 @@ export function PagedList<E extends Endpoint>({
       ) : (
         <Rule />
       )}
-      {page.next && !more ? (
+      {page.next && !more && !drawn ? (
         <Button kind="quiet" label={t(common.showMore)} onPress={() => setMore(true)} />
       ) : null}
-    </View>
+    </PlainView>
   );
 }

@@ -9,13 +9,14 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
 import { usePage } from '@/platform/page';
 import { IconButton } from './button';
 import { Column, Inline } from './layout';
 import { common } from './messages';
+import { PlainView } from './plain';
 import { Text } from './text';
 import { themed, useColors } from './theme';
 import { size, space } from './tokens';
@@ -71,16 +72,16 @@ export function Screen(props: Props) {
   usePage(beside ? undefined : title);
 
   return (
-    <View
+    <PlainView
       role={beside ? 'region' : 'main'}
       aria-label={beside ? title : undefined}
       style={styles.screen}
     >
       <Inline gap="xs" style={[column, styles.header]}>
         {backTo && (
-          <View style={styles.back}>
+          <PlainView style={styles.back}>
             <IconButton icon={ArrowLeft} label={t(common.back)} onPress={() => goBack(backTo)} />
-          </View>
+          </PlainView>
         )}
         <Column grow gap="none">
           <Text
@@ -110,13 +111,13 @@ export function Screen(props: Props) {
         </Column>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.m) }]}>
+        <PlainView style={[styles.footer, { paddingBottom: Math.max(bottom, space.m) }]}>
           <Column gap="s" style={column}>
             {footer}
           </Column>
-        </View>
+        </PlainView>
       ) : null}
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,8 +1,9 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { PlainText, type PlainTextProps } from './plain';
 import { styleForEach, themed } from './theme';
 import { typeScale, type Color } from './tokens';
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   variant?: keyof typeof typeScale;
   color?: Color;
   align?: 'center' | 'right';
@@ -21,7 +22,7 @@ const useInks = themed((colors) => styleForEach(colors, (color) => ({ color })))
 export function Text({ variant = 'body', color = 'ink', align, level, style, ...props }: Props) {
   const inks = useInks();
   return (
-    <NativeText
+    <PlainText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
       style={[shared.text, shared[variant], inks[color], align && shared[align], style]}

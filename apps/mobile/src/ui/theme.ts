@@ -1,11 +1,20 @@
+import { createContext, createElement, use, type ReactNode } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import { palettes, size, type Colors } from './tokens';
 
 // One listener for the app. `useColorScheme` adds one for each component, and misses changes on the web.
 const currentScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
-const useScheme = create<keyof typeof palettes>(currentScheme);
-Appearance.addChangeListener(() => useScheme.setState(currentScheme(), true));
+const useDeviceScheme = create<keyof typeof palettes>(currentScheme);
+Appearance.addChangeListener(() => useDeviceScheme.setState(currentScheme(), true));
+
+// Every text reads it, and a context is cheaper to read than a store.
+const Scheme = createContext(useDeviceScheme.getState());
+const useScheme = () => use(Scheme);
+
+export function Theme({ children }: { children: ReactNode }) {
+  return createElement(Scheme, { value: useDeviceScheme() }, children);
+}
 
 export const useColors = (): Colors => palettes[useScheme()];
 

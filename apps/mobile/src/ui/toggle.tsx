@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Row } from './list';
+import { PlainView } from './plain';
 import { themed } from './theme';
 import { radius } from './tokens';
 import { Touchable } from './touchable';
@@ -16,9 +16,9 @@ interface Props {
 export function Toggle({ label, description, value, onChange, disabled }: Props) {
   const styles = useStyles();
   const track = (
-    <View style={[styles.track, value && styles.trackOn]}>
-      <View style={[styles.knob, value && styles.knobOn]} />
-    </View>
+    <PlainView style={[styles.track, value && styles.trackOn]}>
+      <PlainView style={[styles.knob, value && styles.knobOn]} />
+    </PlainView>
   );
   return (
     <Touchable

@@ -12,13 +12,14 @@ import { useLanguage } from '@/platform/language';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { Shelved } from '@/ui/shelved';
 import { Pending } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
 import { BoardColumns } from './board-columns';
 import { BoardList } from './board-list';
 import { BoardNotices } from './board-notices';
 import { FinishedJobs } from './finished-jobs';
-import { RowHandlers } from './job-row';
+import { RowHandlers, SelectedJob } from './job-row';
 import { lanesOf } from './lanes';
 import { messages } from './messages';
 import { SearchResults } from './search-results';
@@ -85,17 +86,18 @@ export function Board({ wide, selectedId, onOpen }: Props) {
         onChangeText={setTyped}
         onSubmitEditing={openTypedNumber}
       />
-      <RowHandlers value={{ selectedId, onOpen, onDecide: setSheet }}>
-        {/* Hidden, not removed: drawing the lanes again after each search would take long. */}
-        <Column grow style={searching && { display: 'none' }}>
-          {jobs ? <Lanes jobs={jobs} wide={wide} /> : <Pending query={board} />}
-        </Column>
-        {searching && (
-          <ScrollView keyboardShouldPersistTaps="handled">
-            {!showsFinished && jobs && <SearchResults search={search} jobs={jobs} />}
-            <FinishedJobs search={search} />
-          </ScrollView>
-        )}
+      <RowHandlers value={{ onOpen, onDecide: setSheet }}>
+        <SelectedJob value={selectedId}>
+          <Shelved away={searching}>
+            {jobs ? <Lanes jobs={jobs} wide={wide} /> : <Pending query={board} />}
+          </Shelved>
+          {searching && (
+            <ScrollView keyboardShouldPersistTaps="handled">
+              {!showsFinished && jobs && <SearchResults search={search} jobs={jobs} />}
+              <FinishedJobs search={search} />
+            </ScrollView>
+          )}
+        </SelectedJob>
       </RowHandlers>
       {sheet === 'scan' && <ScanSheet onFound={onOpen} onClose={closeSheet} />}
       {sheet && sheet !== 'scan' && <NewOrderSheet {...sheet} onClose={closeSheet} />}
@@ -105,11 +107,21 @@ export function Board({ wide, selectedId, onOpen }: Props) {
 
 function Lanes({ jobs, wide }: { jobs: JobCard[]; wide: boolean }) {
   const lanes = lanesOf(jobs);
-  if (!wide || jobs.length === 0) return <BoardList lanes={lanes} />;
+  const inColumns = wide && jobs.length > 0;
   return (
     <>
-      <BoardNotices />
-      <BoardColumns lanes={lanes} />
+      <Shelved away={inColumns}>
+        <BoardList lanes={lanes} />
+      </Shelved>
+      <Shelved away={!inColumns}>
+        {/* They are away while a job is open, so its opening need not draw their rows again. */}
+        <SelectedJob value={undefined}>
+          <Column grow>
+            <BoardNotices />
+            <BoardColumns lanes={lanes} />
+          </Column>
+        </SelectedJob>
+      </Shelved>
     </>
   );
 }

@@ -4,28 +4,35 @@ import { JobDetail } from '@/features/job';
 import { themed, useIsDesk } from '@/ui/theme';
 import { Board } from './board';
 
+const openBeside = (id: string) => router.setParams({ id });
+const openAlone = (id: string) => router.push(`/jobs/${id}`);
+
 export function InboxScreen() {
-  const desk = useIsDesk();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  if (desk) return <Desk id={id} onClose={() => router.setParams({ id: undefined })} />;
-  return <Board wide={false} onOpen={(job) => router.push(`/jobs/${job}`)} />;
+  return <BoardAndJob id={id} onClose={() => router.setParams({ id: undefined })} />;
 }
 
 export function JobScreen() {
   const desk = useIsDesk();
   const { id } = useLocalSearchParams<{ id: string }>();
-  return desk ? <Desk id={id} onClose={() => router.dismissTo('/inbox')} /> : <JobDetail id={id} />;
+  return <BoardAndJob id={id} onClose={desk ? () => router.dismissTo('/inbox') : undefined} />;
 }
 
-/** The whole board, which narrows to a list while a job stands beside it. */
-function Desk({ id, onClose }: { id: string | undefined; onClose: () => void }) {
+/**
+ * At a desk the board narrows to a list while a job stands beside it. On a narrow screen the job
+ * stands alone, but in the same place, so that turning a tablet keeps an open sheet and its text.
+ */
+function BoardAndJob({ id, onClose }: { id: string | undefined; onClose?: () => void }) {
   const styles = useStyles();
+  const desk = useIsDesk();
   return (
     <View style={styles.desk}>
-      <View style={id ? styles.list : styles.whole}>
-        <Board wide={!id} selectedId={id} onOpen={(job) => router.setParams({ id: job })} />
-      </View>
-      {id && <JobDetail key={id} id={id} onClose={onClose} />}
+      {(desk || !id) && (
+        <View style={id ? styles.list : styles.whole}>
+          <Board wide={desk && !id} selectedId={id} onOpen={desk ? openBeside : openAlone} />
+        </View>
+      )}
+      {id && <JobDetail key={id} id={id} beside={desk} onClose={onClose} />}
     </View>
   );
 }

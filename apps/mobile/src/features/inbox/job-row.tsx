@@ -1,6 +1,5 @@
 import type { JobCard } from '@bike-repair/core/contract/board';
 import { createContext, use } from 'react';
-import { View } from 'react-native';
 import { taskLabels, type Decision } from '@/features/job';
 import { StatusBadge } from '@/features/orders';
 import { useOnline } from '@/platform/connection';
@@ -8,6 +7,7 @@ import { useLanguage } from '@/platform/language';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
+import { PlainView } from '@/ui/plain';
 import { Text } from '@/ui/text';
 import { themed } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -17,21 +17,21 @@ import { needsDecision } from './lanes';
 import { messages, waitLabels } from './messages';
 
 interface Handlers {
-  selectedId?: string | undefined;
   onOpen?: (id: string) => void;
   onDecide?: (decision: Decision) => void;
 }
 
 export const RowHandlers = createContext<Handlers>({});
+export const SelectedJob = createContext<string | undefined>(undefined);
 
 export function JobRow({ job }: { job: JobCard }) {
   const { t, formats } = useLanguage();
-  const { selectedId, onOpen } = use(RowHandlers);
+  const { onOpen } = use(RowHandlers);
   const styles = useStyles();
   const { id, nextLeg } = job;
-  const selected = id === selectedId;
+  const selected = id === use(SelectedJob);
   return (
-    <View style={selected && styles.selected}>
+    <PlainView style={selected && styles.selected}>
       <Touchable
         role="link"
         aria-current={selected}
@@ -54,7 +54,7 @@ export function JobRow({ job }: { job: JobCard }) {
         </Inline>
       </Touchable>
       {job.status === 'requested' && <Decide job={job} />}
-    </View>
+    </PlainView>
   );
 }
 

@@ -33,11 +33,13 @@ import { Trips } from './trips';
 
 interface Props {
   id: string;
-  /** Given where the job stands beside the list. */
+  /** Whether the job stands beside the list. */
+  beside: boolean;
+  /** Gives it a close button in place of the back button. */
   onClose?: () => void;
 }
 
-export function JobDetail({ id, onClose }: Props) {
+export function JobDetail({ id, beside, onClose }: Props) {
   const { t } = useLanguage();
   const query = useOrder(id);
   const order = query.data;
@@ -61,7 +63,7 @@ export function JobDetail({ id, onClose }: Props) {
       subtitle={
         order && [t(bikeTypeNames[order.bike.type]), order.bike.brand].filter(Boolean).join(' · ')
       }
-      beside={Boolean(onClose)}
+      beside={beside}
       backTo={onClose ? undefined : '/inbox'}
       actions={actions}
       onRefresh={query.refresh}

@@ -23,7 +23,7 @@ export function MapMark({ symbol, tone = 'accent' }: Mark) {
       style={[disc, { backgroundColor: colors[tone], borderColor: colors.surface }]}
     >
       {typeof symbol === 'string' ? (
-        <Text variant="label" color="onAccent" allowFontScaling={false}>
+        <Text variant="label" color="onAccent" maxFontSizeMultiplier={1}>
           {symbol}
         </Text>
       ) : (

@@ -9,14 +9,20 @@ import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { common } from '@/ui/messages';
 import { Text } from '@/ui/text';
-import { themed } from '@/ui/theme';
+import { Theme, themed } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { messages } from './messages';
 import { crashReport, send } from './reports';
 import { restartApp } from './runtime';
 
 /** Stands in for the whole app, so it leans on no navigator. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+export const CrashScreen = (props: ErrorBoundaryProps) => (
+  <Theme>
+    <Crash {...props} />
+  </Theme>
+);
+
+function Crash({ error, retry }: ErrorBoundaryProps) {
   const { t } = useLanguage();
   const styles = useStyles();
   const url = useService()?.monitoringUrl;

@@ -35,8 +35,6 @@ export function NotificationsScreen() {
     <Screen title={t(messages.updates)} onRefresh={() => refreshOpenScreens()}>
       <PushOffer />
       <PagedList
-        // What was new stays marked until the tab is left.
-        key={String(focused)}
         endpoint={listNotifications}
         input={{}}
         row={(notification) => <NotificationRow notification={notification} />}
@@ -53,14 +51,13 @@ export function NotificationsScreen() {
 }
 
 function NotificationRow({ notification }: { notification: Notification }) {
-  const { t, formats } = useLanguage();
+  const { formats } = useLanguage();
   const today = useToday();
   const role = useRole();
-  const [isNew] = useState(!notification.read);
   return (
     <Row
       title={notification.title}
-      trailing={isNew && <Badge tone="attention" label={t(messages.unread)} />}
+      trailing={<NewMark unread={!notification.read} />}
       onPress={() => router.navigate(orderPathFor(role, notification.orderId))}
     >
       <Text variant="small">{notification.body}</Text>
@@ -69,4 +66,13 @@ function NotificationRow({ notification }: { notification: Notification }) {
       </Text>
     </Row>
   );
+}
+
+/** What was new stays marked until the tab is left. */
+function NewMark({ unread }: { unread: boolean }) {
+  const { t } = useLanguage();
+  const focused = useIsFocused();
+  const [marked, setMarked] = useState(unread);
+  if (!focused && marked !== unread) setMarked(unread);
+  return marked && <Badge tone="attention" label={t(messages.unread)} />;
 }

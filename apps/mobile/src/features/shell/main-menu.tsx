@@ -1,4 +1,5 @@
 import { router, usePathname } from 'expo-router';
+import type { ComponentType } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '@/features/notifications';
@@ -16,22 +17,30 @@ import { Touchable } from '@/ui/touchable';
 import { messages } from './messages';
 import { tabIcons, tabsOf, type Tab } from './tabs';
 
-function useTabs() {
-  const { t } = useLanguage();
+interface EntryProps {
+  tab: Tab;
+  current: boolean;
+}
+
+/** Each entry is a component, so that a change of tab draws only two of them again. */
+function Entries({ as: Entry }: { as: ComponentType<EntryProps> }) {
   const [, first] = usePathname().split('/');
   const section = first === 'jobs' ? 'inbox' : first;
-  return tabsOf[useRole()].map((tab: Tab) => ({
-    tab,
+  return tabsOf[useRole()].map((tab) => <Entry key={tab} tab={tab} current={tab === section} />);
+}
+
+function useEntry({ tab, current }: EntryProps) {
+  const { t } = useLanguage();
+  return {
     label: t(messages[tab]),
-    current: tab === section,
-    color: tab === section ? ('accent' as const) : ('muted' as const),
+    color: current ? ('accent' as const) : ('muted' as const),
     link: {
       role: 'link' as const,
-      'aria-current': tab === section ? 'page' : undefined,
+      'aria-current': current ? 'page' : undefined,
       onPress: () =>
         router.canDismiss() ? router.dismissTo(`/${tab}`) : router.navigate(`/${tab}`),
     },
-  }));
+  };
 }
 
 function Unread({ tab, style }: { tab: Tab; style?: ViewProps['style'] }) {
@@ -48,6 +57,22 @@ function Unread({ tab, style }: { tab: Tab; style?: ViewProps['style'] }) {
   );
 }
 
+function BarEntry({ tab, current }: EntryProps) {
+  const styles = useStyles();
+  const { label, color, link } = useEntry({ tab, current });
+  return (
+    <Touchable {...link} style={styles.tab}>
+      <View style={[styles.oval, current && styles.current]}>
+        <Icon glyph={tabIcons[tab]} color={color} size={22} />
+      </View>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      <Unread tab={tab} style={styles.corner} />
+    </Touchable>
+  );
+}
+
 export function TabBar() {
   const { t } = useLanguage();
   const styles = useStyles();
@@ -58,18 +83,24 @@ export function TabBar() {
       aria-label={t(messages.menu)}
       style={[styles.bar, { paddingBottom: bottom }]}
     >
-      {useTabs().map(({ tab, label, current, color, link }) => (
-        <Touchable key={tab} {...link} style={styles.tab}>
-          <View style={[styles.oval, current && styles.current]}>
-            <Icon glyph={tabIcons[tab]} color={color} size={22} />
-          </View>
-          <Text variant="caption" color={color} maxFontSizeMultiplier={1.2}>
-            {label}
-          </Text>
-          <Unread tab={tab} style={styles.corner} />
-        </Touchable>
-      ))}
+      <Entries as={BarEntry} />
     </View>
+  );
+}
+
+function SideEntry({ tab, current }: EntryProps) {
+  const styles = useStyles();
+  const { label, color, link } = useEntry({ tab, current });
+  return (
+    <Touchable {...link} style={[styles.entry, current && styles.current]}>
+      <Inline gap="m">
+        <Icon glyph={tabIcons[tab]} color={color} size={22} />
+        <Text variant="strong" color={color}>
+          {label}
+        </Text>
+        <Unread tab={tab} />
+      </Inline>
+    </Touchable>
   );
 }
 
@@ -84,17 +115,7 @@ export function SideBar() {
           {t(common.appName)}
         </Text>
       </Inline>
-      {useTabs().map(({ tab, label, current, color, link }) => (
-        <Touchable key={tab} {...link} style={[styles.entry, current && styles.current]}>
-          <Inline gap="m">
-            <Icon glyph={tabIcons[tab]} color={color} size={22} />
-            <Text variant="strong" color={color}>
-              {label}
-            </Text>
-            <Unread tab={tab} />
-          </Inline>
-        </Touchable>
-      ))}
+      <Entries as={SideEntry} />
     </View>
   );
 }

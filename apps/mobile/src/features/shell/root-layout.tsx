@@ -7,7 +7,7 @@ import { useMonitoring } from '@/features/monitoring';
 import { preparePage } from '@/platform/page';
 import { restoreSession } from '@/platform/session';
 import { loadStorage } from '@/platform/storage';
-import { useColors } from '@/ui/theme';
+import { Theme, useColors } from '@/ui/theme';
 import { Banners } from './banners';
 import { useUpkeep } from './use-upkeep';
 
@@ -22,7 +22,7 @@ export function RootLayout() {
       void SplashScreen.hideAsync();
     });
   }, []);
-  return ready ? <App /> : null;
+  return <Theme>{ready && <App />}</Theme>;
 }
 
 function App() {
