@@ -9,6 +9,7 @@ import {
   confirm,
   desk,
   expect,
+  phone,
   sheetOf,
   shown,
   tap,
@@ -88,6 +89,28 @@ test('at a desk the list stays beside the job, and follows what others do', asyn
   await driver.on(order, action.pickUp);
   await expect(rowOf(page, order)).toContainText('On its way in');
   await expect(page.getByRole('button', { name: 'Received at workshop' })).toBeVisible();
+});
+
+test('a job’s sheet keeps its text while the window narrows and widens', async ({
+  server,
+  open,
+}) => {
+  const { order, staff } = await anOrder(server, 'in_repair');
+  const page = await open(staff, '/inbox', { viewport: desk });
+  await rowOf(page, order).click();
+  await tap(page, 'More actions');
+  await tap(page, 'Post an update');
+  const note = sheetOf(page).getByRole('textbox');
+  await note.fill('The parts come on Friday.');
+
+  for (const [viewport, boards] of [
+    [phone, 0],
+    [desk, 1],
+  ]) {
+    await page.setViewportSize(viewport);
+    await expect(page.getByLabel('Search jobs')).toHaveCount(boards);
+    await expect(note).toHaveValue('The parts come on Friday.');
+  }
 });
 
 test('a printed tag opens its job, scanned or typed', async ({ server, open }) => {

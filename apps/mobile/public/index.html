@@ -37,6 +37,9 @@
         hyphens: auto;
         hyphenate-limit-chars: 14 4 4;
       }
+      .touchable:active {
+        opacity: 0.6;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid light-dark(#6b2150, #eba9cd);
         outline-offset: 2px;

@@ -3,7 +3,20 @@ import { useEffect } from 'react';
 import { useFetchAhead } from './fetch-ahead.web';
 import { useLanguage } from './language';
 
-export const preparePage = (): Promise<void> => Promise.resolve();
+/**
+ * A click leaves an unseen caret where it fell. Once that is out of sight, the browser searches
+ * the page for another place for it, at every frame.
+ */
+function dropCaret({ target }: MouseEvent) {
+  const typing = document.activeElement?.matches('input, textarea');
+  if (!typing && target instanceof Element && target.closest('.touchable'))
+    getSelection()?.removeAllRanges();
+}
+
+export function preparePage(): Promise<void> {
+  addEventListener('click', dropCaret, { capture: true });
+  return Promise.resolve();
+}
 
 /** Every screen calls this, with its title if it has the page to itself. */
 export function usePage(title: string | undefined): void {

@@ -1,14 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTopIsDrawn } from './below-the-fold';
 
-/**
- * Fills its parent, or is `away`: out of sight and reach, but quick to bring back as it was.
- * It is not drawn before it is first shown.
- */
-export function Shelved({ away, children }: { away: boolean; children: ReactNode }) {
+interface Props {
+  away: boolean;
+  /** Draws it when there is time, and not only once it is shown. */
+  ahead?: boolean;
+  children: ReactNode;
+}
+
+/** Fills its parent, or is `away`: out of sight and reach, but quick to bring back as it was. */
+export function Shelved({ away, ahead, children }: Props) {
   const [wasShown, setWasShown] = useState(!away);
   if (!away && !wasShown) setWasShown(true);
-  if (!wasShown) return null;
+  const thereIsTime = useTopIsDrawn();
+  if (!wasShown && !(ahead && thereIsTime)) return null;
   // `index.html` lets a browser keep the layout of what is inert.
   const forTheWeb: object = { inert: away };
   return (

@@ -1,6 +1,6 @@
 import type { JobCard } from '@bike-repair/core/contract/board';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList } from 'react-native';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
@@ -14,6 +14,8 @@ import { LaneHeading } from './lane-heading';
 import type { Lane, LaneName } from './lanes';
 import { messages } from './messages';
 
+const screenful = 8;
+
 const keyOf = (item: Lane | JobCard) => ('jobs' in item ? item.name : item.id);
 const renderItem = ({ item }: { item: Lane | JobCard }) =>
   'jobs' in item ? <LaneHeading lane={item} /> : <JobRow job={item} />;
@@ -23,6 +25,8 @@ export function BoardList({ lanes }: { lanes: Lane[] }) {
   const { t } = useLanguage();
   const refresh = useTask(() => refreshOpenScreens());
   const [shown, setShown] = useState<LaneName>();
+  // A lane that was just chosen gets its first rows before the others.
+  const justChosen = useDeferredValue(shown) !== shown;
   const items = lanes
     .filter(({ name, jobs }) => jobs.length > 0 && (!shown || name === shown))
     .flatMap((lane) => [lane, ...lane.jobs]);
@@ -40,7 +44,7 @@ export function BoardList({ lanes }: { lanes: Lane[] }) {
   );
   return (
     <FlatList
-      data={items}
+      data={justChosen ? items.slice(0, screenful) : items}
       keyExtractor={keyOf}
       renderItem={renderItem}
       ItemSeparatorComponent={Rule}
@@ -49,7 +53,7 @@ export function BoardList({ lanes }: { lanes: Lane[] }) {
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
+      initialNumToRender={screenful}
       maxToRenderPerBatch={4}
       windowSize={5}
     />

@@ -110,7 +110,7 @@ function Lanes({ jobs, wide }: { jobs: JobCard[]; wide: boolean }) {
   const inColumns = wide && jobs.length > 0;
   return (
     <>
-      <Shelved away={inColumns}>
+      <Shelved ahead away={inColumns}>
         <BoardList lanes={lanes} />
       </Shelved>
       <Shelved away={!inColumns}>
