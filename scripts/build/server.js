@@ -12,8 +12,9 @@ export async function bundleServer() {
     absWorkingDir: root,
     entryPoints: {
       main: 'apps/server/src/cli/main.ts',
-      // A thread loads this one by name, from beside the bundle.
+      // A thread and a process load these by name, from beside the bundle.
       'pdf-worker': 'apps/server/src/features/documents/pdf/pdf-worker.ts',
+      'photo-worker': 'apps/server/src/features/photos/photo-worker.ts',
     },
     outdir,
     external: Object.keys(dependencies),

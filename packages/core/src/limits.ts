@@ -2,8 +2,6 @@ export const limits = {
   jsonBodyBytes: 100 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
-  /** For the formats that must be in memory whole before they can be shrunk. */
-  wholePhotoPixels: 16_000_000,
   importFileBytes: 10 * 1024 * 1024,
   photosPerQuote: 10,
   photosPerReport: 10,

@@ -2,7 +2,6 @@ import { limits } from '@bike-repair/core/limits';
 import { problem } from '@bike-repair/core/problem';
 
 const megapixels = limits.photoPixels / 1_000_000;
-const wholeMegapixels = limits.wholePhotoPixels / 1_000_000;
 
 export const photoProblems = {
   heic: problem(422, 'photo_is_heic', {
@@ -19,11 +18,6 @@ export const photoProblems = {
     en: 'This photo is damaged or incomplete. Take or choose it again.',
     da: 'Billedet er beskadiget eller ufuldstændigt. Tag eller vælg det igen.',
     de: 'Dieses Foto ist beschädigt oder unvollständig. Nimm es neu auf oder wähle es noch einmal.',
-  }),
-  tooManyPixelsForFormat: problem(413, 'photo_too_large', {
-    en: `The limit for progressive JPEG, interlaced PNG and WebP is ${wholeMegapixels} megapixels. Make it smaller, or save it as an ordinary JPEG.`,
-    da: `Grænsen for progressiv JPEG, interlaced PNG og WebP er ${wholeMegapixels} megapixel. Gør billedet mindre, eller gem det som almindelig JPEG.`,
-    de: `Die Grenze für progressives JPEG, Interlaced-PNG und WebP liegt bei ${wholeMegapixels} Megapixeln. Verkleinere das Foto oder speichere es als normales JPEG.`,
   }),
   tooManyPixels: problem(413, 'photo_too_large', {
     en: `This photo is too large. The limit is ${megapixels} megapixels.`,

@@ -41,6 +41,23 @@ test.each(['png', 'webp'])('a %s becomes a JPEG, and is not enlarged', async (fo
   expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 64 });
 });
 
+const fiveMegapixels = { width: 2500, height: 2000 };
+
+test.each([
+  ['jpeg', { width: 10_000, height: 5000 }, 800],
+  ['png', fiveMegapixels, 1280],
+  ['webp', fiveMegapixels, 1280],
+])(
+  'a %s of %j that must be decoded whole is taken',
+  async (format, size, height) => {
+    const customer = await aCustomer(server);
+    const body = await aPicture(size).toFormat(format, { progressive: true }).toBuffer();
+    const photo = await customer.on(await customer.call(uploadPhoto, { body }), getPhoto);
+    expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 1600, height });
+  },
+  30_000,
+);
+
 const halfOf = (bytes) => bytes.subarray(0, bytes.length / 2);
 const noise = { type: 'gaussian', mean: 128, sigma: 30 };
 
@@ -68,9 +85,14 @@ test.each([
     () => aPicture({ width: 10_000, height: 5001 }).jpeg({ optimiseCoding: false }).toBuffer(),
   ],
   [
-    'a progressive JPEG over 16 megapixels',
-    /16 megapixels/,
-    () => aPicture({ width: 4000, height: 4001 }).jpeg({ progressive: true }).toBuffer(),
+    'half a large progressive JPEG',
+    /damaged/,
+    () => aPicture(fiveMegapixels).jpeg({ progressive: true }).toBuffer().then(halfOf),
+  ],
+  [
+    'half a large interlaced PNG',
+    /damaged/,
+    () => aPicture(fiveMegapixels).png({ progressive: true }).toBuffer().then(halfOf),
   ],
 ])('%s is refused with the cause, and nothing is kept', async (_, cause, makeBody) => {
   const customer = await aCustomer(server);
