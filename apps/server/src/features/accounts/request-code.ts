@@ -9,10 +9,11 @@ import { route, type Context } from '#platform/http/route.ts';
 import { inTransaction } from '#platform/services.ts';
 import { keyedHash, lockAllowance, takeTurn } from './allowance.ts';
 import { codeMail, signInProblems } from './messages.ts';
+import { networkOf } from './network.ts';
 
 async function storeWithinLimits(context: Context<typeof requestCode>, code: string) {
   const { db, clock, body, request } = context;
-  const network = keyedHash(context, 'network', request.ip);
+  const network = keyedHash(context, 'network', networkOf(request.ip));
   await takeTurn(context, network);
   const allowance = await lockAllowance(context, body);
 

@@ -5,6 +5,7 @@ import { aCode, anEmail, signInByCode } from '#test/sign-in.js';
 import { startTestServer } from '#test/test-server.js';
 import { useServer } from '#test/use-server.js';
 import { forgetOldCodes } from './forget-old-codes.ts';
+import { networkOf } from './network.ts';
 
 const server = useServer();
 const atOnce = (count, act) => Promise.all(Array.from({ length: count }, (_, n) => act(n)));
@@ -82,15 +83,32 @@ test('an address gets ten codes in fifteen minutes', async () => {
   await server.stranger.call(requestCode, { body });
 });
 
-test('a network address gets 300 codes in fifteen minutes', async () => {
-  const alone = await startTestServer();
-  const ask = () => alone.stranger.send(requestCode, { body: { email: anEmail() } });
+test('a network gets 300 codes in fifteen minutes, whichever of its addresses asks', async () => {
+  const alone = await startTestServer({ config: { trustedProxies: ['127.0.0.1'] } });
+  const askFrom = (address) =>
+    alone.stranger.send(requestCode, {
+      body: { email: anEmail() },
+      headers: { 'x-forwarded-for': address },
+    });
+  const ask = (n) => askFrom(`2001:db8:0:1:${n}::${answers.length}`);
   const answers = [];
   for (let round = 0; round < 38; round++) answers.push(...(await atOnce(8, ask)));
+  const neighbour = await askFrom('2001:db8:0:2::1');
   await alone.stop();
 
   expect([countOf(204, answers), countOf(429, answers)]).toEqual([300, 4]);
   expect(answers.find((each) => !each.ok).body.detail).toContain('300 codes');
+  expect(neighbour.status).toBe(204);
+});
+
+test.each([
+  ['192.0.2.1', '192.0.2.1'],
+  ['::ffff:192.0.2.1', '192.0.2.1'],
+  ['2001:0DB8:0:1:aaaa:bbbb:cccc:dddd', '2001:db8:0:1::'],
+  ['fe80::1%eth0', 'fe80::'],
+  ['unknown', 'unknown'],
+])('%s counts as the network %s', (address, network) => {
+  expect(networkOf(address)).toBe(network);
 });
 
 test('a mail that cannot be sent is reported, and the earlier code still works', async () => {
