@@ -3,6 +3,7 @@ create table quotes (
   "orderId" uuid not null references orders on delete cascade,
   number integer not null,
   "groupId" uuid not null,
+  "alternativeTo" uuid,
   replaces uuid,
   items jsonb not null,
   "deliveryIncludedOre" integer not null check ("deliveryIncludedOre" >= 0),
@@ -35,6 +36,7 @@ create table payments (
   applied boolean not null default false,
   "failureCode" text,
   "refundedOre" integer not null default 0 check ("refundedOre" between 0 and "amountOre"),
+  "disputeRef" text, -- the last dispute that the managers were told of
   "owedBack" boolean not null default false, -- all that is left of it must be refunded
   "recheckAt" timestamptz, -- when to ask whether a failed payment went through after all
   "createdAt" timestamptz not null,

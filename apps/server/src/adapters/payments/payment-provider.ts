@@ -44,6 +44,8 @@ export type ProviderEvent =
   | { type: 'refund'; account: Account; refundId: string; result: RefundResult }
   /** The workshop has refunded a charge in the provider's own dashboard. */
   | { type: 'outside-refund'; account: Account; id: string; chargeId: string; amountOre: number }
+  /** The customer has asked their bank to take a charge back. */
+  | { type: 'dispute'; account: Account; id: string; chargeId: string }
   | { type: 'account-changed' | 'account-removed'; account: string };
 
 export type EventListener = (event: ProviderEvent) => Promise<void>;

@@ -76,6 +76,10 @@ export function eventFrom(event: Stripe.Event): ProviderEvent | undefined {
     case 'refund.updated':
     case 'refund.failed':
       return refundEventFrom(event.data.object, account);
+    case 'charge.dispute.created': {
+      const { id, payment_intent: chargeId } = event.data.object;
+      return typeof chargeId === 'string' ? { type: 'dispute', account, id, chargeId } : undefined;
+    }
     case 'account.updated':
       return { type: 'account-changed', account };
     case 'account.application.deauthorized':

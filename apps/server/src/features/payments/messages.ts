@@ -48,3 +48,16 @@ export const refundFailed = {
     de: 'Das Geld ist nicht angekommen. Versuche es erneut oder zahle es auf anderem Weg zurück.',
   },
 } satisfies Messages;
+
+export const disputed = {
+  title: {
+    en: 'A payment is disputed',
+    da: 'Indsigelse mod en betaling',
+    de: 'Eine Zahlung wurde angefochten',
+  },
+  advice: {
+    en: 'The customer has contacted their bank. Answer in Stripe’s dashboard before the deadline shown there.',
+    da: 'Kunden har henvendt sig til sin bank. Svar i Stripes dashboard inden den frist, der står dér.',
+    de: 'Der Kunde hat sich an seine Bank gewandt. Antworte im Stripe-Dashboard vor der dort genannten Frist.',
+  },
+} satisfies Messages;

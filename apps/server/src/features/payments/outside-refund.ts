@@ -1,7 +1,7 @@
 import type { ProviderEvent } from '#adapters/payments/payment-provider.ts';
 import type { Services } from '#platform/services.ts';
 import { changeAsSystem } from './as-system.ts';
-import { paymentIn, type PaymentRow } from './payment-row.ts';
+import { findByCharge, paymentIn } from './payment-row.ts';
 import { completeRefund, openRefund } from './refunds.ts';
 import { settlePayment } from './settle-payment.ts';
 
@@ -9,11 +9,8 @@ type OutsideRefund = Extract<ProviderEvent, { type: 'outside-refund' }>;
 
 /** Keeps our books right when a workshop refunds in the provider's dashboard. */
 export async function recordOutsideRefund(services: Services, event: OutsideRefund): Promise<void> {
-  const { id: providerRef, chargeId, account, amountOre } = event;
-  const payment = await services
-    .db('payments')
-    .where({ providerRef: chargeId, account })
-    .first<PaymentRow | undefined>();
+  const { id: providerRef, chargeId, amountOre } = event;
+  const payment = await findByCharge(services, event);
   if (!payment) return;
   // Only money that came in can go back, though that event may still be on its way.
   await settlePayment(services, payment, { id: chargeId, status: 'succeeded', failureCode: null });

@@ -42,3 +42,9 @@ export const paymentIn = (order: StoredOrder, id: string): Payment =>
 /** The payment as the API shows it. */
 export const showPayment = async (services: Services, { id, orderId }: PaymentRow) =>
   paymentIn(await loadOrder(services, orderId), id);
+
+/** Finds none for a charge that the workshop made outside the app. */
+export const findByCharge = (
+  { db }: Services,
+  { chargeId, account }: { chargeId: string; account: Account },
+) => db('payments').where({ providerRef: chargeId, account }).first<PaymentRow | undefined>();

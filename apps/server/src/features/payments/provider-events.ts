@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { Account, Charge, ProviderEvent } from '#adapters/payments/payment-provider.ts';
 import type { Services } from '#platform/services.ts';
 import { forgetAccount, syncAccount } from './accounts.ts';
+import { tellOfDispute } from './disputes.ts';
 import { recordOutsideRefund } from './outside-refund.ts';
 import { findPayment, type PaymentRow } from './payment-row.ts';
 import { findRefund, settleRefund } from './refunds.ts';
@@ -34,6 +35,8 @@ export async function handleProviderEvent(services: Services, event: ProviderEve
     }
     case 'outside-refund':
       return recordOutsideRefund(services, event);
+    case 'dispute':
+      return tellOfDispute(services, event);
     case 'account-changed':
       return syncAccount(services, event.account);
     case 'account-removed':

@@ -163,6 +163,24 @@ test('refunds get one credit note each, also those made in Stripe’s dashboard'
   ]);
 });
 
+test('a disputed payment reaches the manager once, and nobody else', async () => {
+  const { order, manager, account, payAs, read } = await aStripeOrder();
+  const payment = await payAs('approved');
+  await read();
+  const data = { object: { id: 'du_1', payment_intent: payment.providerRef } };
+  const event = { ...stripe.events.at(-1), type: 'charge.dispute.created', data };
+  const told = () =>
+    server.db('notifications').where({ orderId: order.id, title: 'A payment is disputed' });
+
+  await stripe.deliver({ ...event, account: 'acct_other' });
+  expect(await told()).toEqual([]);
+  await Promise.all([1, 2].map(() => stripe.deliver({ ...event, account })));
+  await server.runJobs();
+
+  expect(await told()).toMatchObject([{ userId: manager.id, body: expect.stringMatching(/550/) }]);
+  expect(server.mails.filter(({ to }) => to === manager.email)).toHaveLength(1);
+});
+
 test('a workshop that Stripe stops, or that disconnects, is not paid', async () => {
   const { order, quote, customer, manager, account } = await aStripeOrder();
   const body = { kind: 'quote', quoteId: quote.id, method: aStripeMethod() };
