@@ -114,6 +114,7 @@ export const aQuote = (details) => ({
   orderId: 'order',
   number: 1,
   groupId: 'quote',
+  alternativeTo: null,
   replaces: null,
   items: [{ text: 'Brake pads', amountOre: 45_000 }],
   deliveryIncludedOre: 10_000,

@@ -27,7 +27,7 @@ const pushToken = v.nullable(v.pipe(v.string(), v.regex(/^[!-~]{1,300}$/)));
 /** A push token is kept for each device: this is the calling one's. */
 const me = v.object({ ...user.entries, pushToken });
 
-export const signedIn = v.object({ token: v.string(), user });
+export const signedIn = v.object({ token: v.string(), user: me });
 export type SignedIn = v.InferOutput<typeof signedIn>;
 
 export const contactDetails = v.object({ name: text(1, 100), phone });

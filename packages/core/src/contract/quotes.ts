@@ -20,6 +20,7 @@ export const quote = v.object({
   /** Counts from 1 within the order. */
   number: v.number(),
   groupId: v.string(),
+  alternativeTo: v.nullable(v.string()),
   replaces: v.nullable(v.string()),
   items: v.array(quoteItem),
   deliveryIncludedOre: v.number(),

@@ -4,7 +4,7 @@ import { meRoutes } from './me.ts';
 import { redeemCodeRoute } from './redeem-code.ts';
 import { requestCodeRoute } from './request-code.ts';
 
-export { findOrCreateUser, findUser } from './users.ts';
+export { signInAs, findOrCreateUser, findUser } from './users.ts';
 
 export const accounts: Feature = {
   routes: [requestCodeRoute, redeemCodeRoute, ...meRoutes],

@@ -3,13 +3,12 @@ import { redeemCode, type SignedIn } from '@bike-repair/core/contract/accounts';
 import { limits } from '@bike-repair/core/limits';
 import { refuse, type Problem } from '@bike-repair/core/problem';
 import dayjs from 'dayjs';
-import { startSession } from '#platform/auth/sessions.ts';
 import { query, sql } from '#platform/database/query.ts';
 import { route, type Context } from '#platform/http/route.ts';
 import { inTransaction } from '#platform/services.ts';
 import { keyedHash, lockAllowance, rememberDevice } from './allowance.ts';
 import { signInProblems } from './messages.ts';
-import { findOrCreateUser } from './users.ts';
+import { findOrCreateUser, signInAs } from './users.ts';
 
 type Redeeming = Context<typeof redeemCode>;
 
@@ -67,7 +66,7 @@ async function signIn(context: Redeeming): Promise<SignedIn> {
   const details = { email: body.email, language, country: countryOf(context) };
   const user = await findOrCreateUser(context, details);
   await rememberDevice(context, user.id, body);
-  return { token: await startSession(context, user.id), user };
+  return signInAs(context, user);
 }
 
 export const redeemCodeRoute = route(redeemCode, async (context) => {

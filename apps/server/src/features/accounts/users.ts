@@ -1,4 +1,5 @@
-import { user, type User } from '@bike-repair/core/contract/accounts';
+import { user, type SignedIn, type User } from '@bike-repair/core/contract/accounts';
+import { startSession } from '#platform/auth/sessions.ts';
 import { only } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 
@@ -20,3 +21,9 @@ export async function findOrCreateUser({ db, clock }: Services, details: NewUser
       .returning<User[]>(userColumns),
   );
 }
+
+/** A new session has no push token until its device registers one. */
+export const signInAs = async (services: Services, account: User): Promise<SignedIn> => ({
+  token: await startSession(services, account.id),
+  user: { ...account, pushToken: null },
+});

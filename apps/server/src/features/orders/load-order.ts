@@ -31,7 +31,7 @@ const wholeOrder = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId
   ${jsonList(sql`select id, kind, state, "driverId", iso(start) as start, iso("end") as "end",
       (select name from users where id = legs."driverId") as "driverName"
     from legs where "orderId" = o.id order by sequence`)} as legs,
-  ${jsonList(sql`select id, "orderId", number, "groupId", replaces, items, "deliveryIncludedOre",
+  ${jsonList(sql`select id, "orderId", number, "groupId", "alternativeTo", replaces, items, "deliveryIncludedOre",
       "totalOre", state, photos, iso("sentAt") as "sentAt", iso("answeredAt") as "answeredAt"
     from quotes where "orderId" = o.id order by number`)} as quotes,
   ${jsonList(sql`select id, "orderId", "quoteId", kind, "amountOre", currency, "providerRef", state,

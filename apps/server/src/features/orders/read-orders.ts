@@ -9,7 +9,10 @@ import { viewOrder } from './view-order.ts';
 
 /** An `OrderSummary`'s columns, from `orders o`. */
 const summaryColumns = sql`o.id, o.number, o."customerId", o."workshopId", o."bikeId",
-  o.handover, o."returnMethod", o.status, o."waitingFor", o."closeReason",
+  o.fault, o.handover, o."pickupAddressId", iso(o."pickupWindowStart") as "pickupWindowStart",
+  iso(o."pickupWindowEnd") as "pickupWindowEnd", o."returnMethod",
+  case when o."returnMethod" = 'delivery' then o."returnAddressId" end as "returnAddressId",
+  o.status, o."waitingFor", o."driverId", o."cancelReason", o."closeReason",
   iso(o."createdAt") as "createdAt", iso(o."updatedAt") as "updatedAt",
   o.bike ->> 'label' as "bikeLabel", o.bike ->> 'type' as "bikeType",
   (select name from workshops where id = o."workshopId") as "workshopName"`;

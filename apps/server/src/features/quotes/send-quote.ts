@@ -38,6 +38,7 @@ function draftQuote({ body, clock, paymentProvider }: Sending, order: StoredOrde
     orderId: order.id,
     number: order.quotes.length + 1,
     groupId: groupIdOf(draft) ?? id,
+    alternativeTo: draft.alternativeTo?.id ?? null,
     replaces: draft.replaces?.id ?? null,
     items,
     deliveryIncludedOre,
@@ -59,7 +60,8 @@ async function saveQuote(context: Sending, order: StoredOrder, quote: Quote): Pr
     audience: 'customer_and_staff',
     field: 'photos',
   });
-  const withdrawn = withdrawnBy(order, { ...quote, replaces }).map(({ id }) => id);
+  const { deliveryIncludedOre } = quote;
+  const withdrawn = withdrawnBy(order, { deliveryIncludedOre, replaces }).map(({ id }) => id);
   if (replaces) await db('quotes').whereIn('id', withdrawn).update({ state: 'withdrawn' });
   await db('quotes').insert({ ...quote, items: JSON.stringify(quote.items) });
   await issueQuoteDocument(context, replaces ? await loadOrder(context, order.id) : order, quote);
