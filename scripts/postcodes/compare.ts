@@ -28,4 +28,8 @@ for (const [country, codes] of Map.groupBy(reference, (each) => each.country)) {
   console.log(`  extra codes      ${share(ours.length - errors.length, ours.length)}`);
   console.log(`  median error     ${percentile(errors, 0.5).toFixed(2)} km`);
   console.log(`  95th percentile  ${percentile(errors, 0.95).toFixed(2)} km`);
+  console.log(`  over 25 km off   ${errors.filter((km) => km > 25).length}`);
+  console.log(`  worst            ${Math.max(...errors).toFixed(0)} km`);
+  const misplaced = ours.filter(({ code, state }) => (theirs.get(code)?.state ?? state) !== state);
+  console.log(`  in another state ${share(misplaced.length, errors.length)}`);
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { loadGazetteer } from './gazetteer.ts';
+import { gazetteerOf, readTowns } from './gazetteer.ts';
 import type { Point } from './geometry.ts';
 import { createLocator, type NamedCode } from './locate.ts';
 import type { Postcode } from './table.ts';
@@ -39,11 +39,11 @@ export function danishPostcodes(): Postcode[] {
     .split(/\r?\n/)
     .filter((line) => line !== '' && !line.startsWith('#'))
     .flatMap(parseLine);
-  const locator = createLocator(districts, loadGazetteer('DK'));
+  const locate = createLocator(districts, gazetteerOf(readTowns('DK')));
 
   return districts.map(({ code, place, names, estimate }) => {
     if (estimate) return { country: 'dk', code, place, ...estimate, source: 'model-estimated' };
-    const point = SPECIFIED[code] ?? locator.byName({ code, names });
+    const point = SPECIFIED[code] ?? locate({ code, names });
     if (!point) throw new Error(`${code} ${place} is not in the gazetteer: give it a position`);
     return { country: 'dk', code, place, lat: point.lat, lng: point.lng };
   });

@@ -7,8 +7,9 @@ export interface NamedCode {
 }
 
 export interface Location extends Point {
-  /** The most populous of the code's places. */
+  /** Both are of the most populous of the code's places. */
   name: string;
+  district: string;
 }
 
 interface Anchor extends Point {
@@ -48,23 +49,16 @@ function findAnchors(codes: readonly NamedCode[], gazetteer: Gazetteer): Anchor[
   });
 }
 
-export interface Locator {
-  /** The middle of the code's places, or nothing when the gazetteer knows none of them. */
-  byName: (code: NamedCode) => Location | undefined;
-  byNeighbours: (code: string) => Point;
-}
-
-export function createLocator(codes: readonly NamedCode[], gazetteer: Gazetteer): Locator {
+/** Finds the middle of a code's places, or nothing when the gazetteer knows none of them. */
+export function createLocator(codes: readonly NamedCode[], gazetteer: Gazetteer) {
   const anchors = findAnchors(codes, gazetteer);
-  const byNeighbours = (code: string): Point => neighbourhood(code, anchors);
-  const byName = ({ code, names }: NamedCode): Location | undefined => {
-    const centre = byNeighbours(code);
+  return ({ code, names }: NamedCode): Location | undefined => {
+    const centre = neighbourhood(code, anchors);
     const towns = names.flatMap((name) => {
       const town = townNear(centre, gazetteer(name));
       return town ? [{ ...town, name }] : [];
     });
     const [largest] = towns.toSorted((a, b) => b.population - a.population);
-    return largest && { name: largest.name, ...meanPoint(towns) };
+    return largest && { name: largest.name, district: largest.district, ...meanPoint(towns) };
   };
-  return { byName, byNeighbours };
 }

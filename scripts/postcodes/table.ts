@@ -1,10 +1,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
+import type { GermanState } from '@bike-repair/core/countries';
 import type { Point } from './geometry.ts';
 
 export interface Postcode extends Point {
   country: 'dk' | 'de';
   code: string;
   place: string;
+  state?: GermanState;
   source?: 'model-estimated';
 }
 
@@ -18,8 +20,8 @@ export function readTable(): Postcode[] {
 
 /** Writes one row a line, so that a diff shows which codes changed. */
 export function writeTable(postcodes: readonly Postcode[]): void {
-  const lines = postcodes.map(({ country, code, place, lat, lng, source }) =>
-    JSON.stringify({ country, code, place, lat: round(lat), lng: round(lng), source }),
+  const lines = postcodes.map(({ country, code, place, state, lat, lng, source }) =>
+    JSON.stringify({ country, code, place, state, lat: round(lat), lng: round(lng), source }),
   );
   writeFileSync(TABLE_FILE, `[\n${lines.join(',\n')}\n]\n`);
 }

@@ -16,6 +16,7 @@ create table postcodes (
   country text not null,
   code text not null,
   place text not null,
+  state text,
   lat float8 not null,
   lng float8 not null,
   primary key (country, code)

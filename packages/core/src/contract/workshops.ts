@@ -19,6 +19,14 @@ export const skills = [
 ] as const;
 export type Skill = (typeof skills)[number];
 
+/** Also as people write one: `Gears`, `e-bike`, `cargo bike`. */
+const typedSkill = v.pipe(
+  v.string(),
+  v.transform((typed) => typed.trim().toLowerCase().replace(/[ -]/g, '_')),
+  v.transform((name) => skills.find((skill) => name === `${skill}_bike`) ?? name),
+  v.picklist(skills),
+);
+
 const insurance = v.object({
   insurer: v.string(),
   policyNumber: v.string(),
@@ -66,6 +74,9 @@ const reach = v.object({ distanceKm: v.number(), offersPickup: v.boolean() });
 const listing = {
   ...v.omit(workshopCard, ['insurance']).entries,
   skills: v.array(v.picklist(skills)),
+  returnFeeOre: v.number(),
+  openingHours: v.string(),
+  active: v.boolean(),
   ...opening.entries,
 };
 
@@ -75,12 +86,9 @@ export type FoundWorkshop = v.InferOutput<typeof foundWorkshop>;
 const workshopDetail = v.object({
   ...listing,
   insurance: v.nullable(insurance),
-  returnFeeOre: v.number(),
-  openingHours: v.string(),
   /** Today and the next six days, with holidays and closed dates applied. */
   week: v.array(openingDay),
   offersPickup: v.boolean(),
-  active: v.boolean(),
   bookable: v.boolean(),
 });
 export type WorkshopDetail = v.InferOutput<typeof workshopDetail>;
@@ -90,7 +98,7 @@ export const searchWorkshops = endpoint({
   path: '/api/workshops',
   summary: 'The listed workshops that have every skill asked for, nearest first',
   access: 'public',
-  query: v.object({ ...placeQuery.entries, skill: repeatable(v.picklist(skills)), ...paging }),
+  query: v.object({ ...placeQuery.entries, skill: repeatable(typedSkill), ...paging }),
   response: pageOf(foundWorkshop),
 });
 

@@ -61,6 +61,15 @@ test('a pin places the address, unless it is over 30 km from the postal code', a
   expect(await anAddress(customer)).toMatchObject({ lat: 56.15, placedBy: 'postal_code' });
 });
 
+test.each([
+  ['27498', { lat: 54.18, lng: 7.88 }],
+  ['22869', { lat: 53.6, lng: 9.82 }],
+])('a pin in %s, an island or a town with a namesake, is taken', async (postalCode, pin) => {
+  const customer = await aCustomer(server);
+  const body = { line: 'Testweg 1', country: 'de', postalCode, ...pin };
+  expect(await customer.call(addAddress, { body })).toMatchObject({ placedBy: 'pin' });
+});
+
 test('editing or deleting an address changes no order', async () => {
   const customer = await aCustomer(server);
   const body = await aBooking(customer, await aWorkshop(server));

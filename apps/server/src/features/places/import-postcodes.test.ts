@@ -48,6 +48,19 @@ test('an import replaces its country’s codes, each at the middle of its places
   expect(await lookUp('dk', '8000')).toMatchObject({ place: 'Aarhus C' });
 });
 
+test('a code takes the state of its places, and keeps its own if they lie in two', async () => {
+  const importing = (...states) => {
+    const rows = states.map((state) => row('DE', '01067', 'Dresden', 51, 13.7, state));
+    return importPostcodes(server.services, readGeoNames(file(rows)).codes, { force: true });
+  };
+  const stateNow = () => server.db('postcodes').where({ code: '01067' }).pluck('state');
+
+  await importing('BB', 'BB');
+  expect(await stateNow()).toEqual(['BB']);
+  await importing('TH', 'SN');
+  expect(await stateNow()).toEqual(['BB']);
+});
+
 test('a file that was cut off is refused, and one that lacks a single code removes it', async () => {
   const before = await codesOf('dk');
   const importing = (codes) => {

@@ -25,14 +25,15 @@ async function removeOthers({ db }: Services, country: string, kept: string[]) {
 const saveCodes = ({ db }: Services, codes: readonly GeoNamesCode[]) =>
   query(
     db,
-    sql`insert into postcodes (country, code, place, lat, lng)
+    sql`insert into postcodes (country, code, place, state, lat, lng)
       select country, code, case when place = any(places) then place else places[1] end,
-        given.lat, given.lng
+        coalesce(given.state, postcodes.state), given.lat, given.lng
       from json_to_recordset(${JSON.stringify(codes)})
-        as given (country text, code text, places text[], lat float8, lng float8)
+        as given (country text, code text, places text[], state text, lat float8, lng float8)
       left join postcodes using (country, code)
       on conflict (country, code)
-        do update set place = excluded.place, lat = excluded.lat, lng = excluded.lng`,
+        do update set place = excluded.place, state = excluded.state,
+          lat = excluded.lat, lng = excluded.lng`,
   );
 
 /** Replaces the rows of each country in the file, all at once. Gives how many codes went. */

@@ -1,5 +1,11 @@
 import { isUtf8 } from 'node:buffer';
-import { countries, postalCodeDigits, type Country } from '@bike-repair/core/countries';
+import {
+  countries,
+  germanStateCodes,
+  postalCodeDigits,
+  type Country,
+  type GermanState,
+} from '@bike-repair/core/countries';
 import Papa from 'papaparse';
 import { OperatorError } from '#platform/operator-error.ts';
 
@@ -8,6 +14,8 @@ export interface GeoNamesCode {
   code: string;
   /** GeoNames has a row for each village of a code. The position is their middle. */
   places: string[];
+  /** Left out where the code's places lie in several states. */
+  state: GermanState | undefined;
   lat: number;
   lng: number;
 }
@@ -40,7 +48,8 @@ function readRow(country: Country, cells: string[]) {
       return `column ${columns[axis] + 1}: "${cell}" is not a number from ${least} to ${most}`;
     }
   }
-  return { country, code: code.padStart(digits, '0'), place, ...position };
+  const state = germanStateCodes.find((each) => each === cells[columns.state]);
+  return { country, code: code.padStart(digits, '0'), place, state, ...position };
 }
 
 function cellsOf(bytes: Uint8Array): string[][] {
@@ -99,10 +108,11 @@ export function readGeoNames(bytes: Uint8Array) {
 
   const byCode = Map.groupBy(rows, ({ country, code }) => country + code);
   const codes = [...byCode.values()].flatMap((same): GeoNamesCode[] =>
-    same.slice(0, 1).map(({ country, code }) => ({
+    same.slice(0, 1).map(({ country, code, state }) => ({
       country,
       code,
       places: same.map(({ place }) => place),
+      state: same.every((row) => row.state === state) ? state : undefined,
       lat: mean(same.map(({ lat }) => lat)),
       lng: mean(same.map(({ lng }) => lng)),
     })),

@@ -1,5 +1,5 @@
 import type { OpeningDay } from '@bike-repair/core/contract/workshops';
-import type { Country } from '@bike-repair/core/countries';
+import { germanStates, type Country, type GermanState } from '@bike-repair/core/countries';
 import type { Localized } from '@bike-repair/core/language';
 import { addDays, fromWorkshopTime } from '@bike-repair/core/rules/calendar';
 import dayjs from 'dayjs';
@@ -10,8 +10,12 @@ import { hoursFaults } from './messages.ts';
 // and what it answers is read as the workshop's wall clock.
 const startOf = (date: string) => dayjs(date).toDate();
 
-const parse = (text: string, country: Country) =>
-  new OpeningHours(text, { lat: 0, lon: 0, address: { country_code: country, state: '' } });
+const parse = (text: string, country: Country, state: string) =>
+  new OpeningHours(text, { lat: 0, lon: 0, address: { country_code: country, state } });
+
+/** The library gives all of Bavaria these, but the first is Augsburg's and the second goes by town. */
+const isLocalHoliday = (date: string, state: GermanState) =>
+  state === 'BY' && /-08-(08|15)$/.test(date);
 
 const anyMonday = '2027-02-01';
 // Some faults show only in a year with a very early or a very late Easter.
@@ -29,14 +33,19 @@ function worksOnHolidays(hours: OpeningHours): boolean {
   );
 }
 
-/** Reads hours in OpenStreetMap's notation. Gives the function that says what they mean on a date. */
-export function readHours(text: string, country: Country): (date: string) => OpeningDay {
-  const written = parse(text, country);
-  const hours = worksOnHolidays(written)
+function withHolidays(text: string, country: Country, state = ''): OpeningHours {
+  const written = parse(text, country, state);
+  return worksOnHolidays(written)
     ? written
-    : parse(`${written.prettifyValue()}; PH off`, country);
+    : parse(`${written.prettifyValue()}; PH off`, country, state);
+}
 
-  return (date) => {
+/** Reads hours in OpenStreetMap's notation. Gives the function that says what they mean on a date. */
+export function readHours(text: string, country: Country, state: GermanState | null = null) {
+  const usual = withHolidays(text, country, state ? germanStates[state] : '');
+
+  return (date: string): OpeningDay => {
+    const hours = state && isLocalHoliday(date, state) ? withHolidays(text, country) : usual;
     const tomorrow = addDays(date, 1);
     const [from, to] = [startOf(date), startOf(tomorrow)];
     const instantOf = (shown: Date) =>

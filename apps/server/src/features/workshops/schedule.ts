@@ -6,7 +6,7 @@ import { LruMap } from 'toad-cache';
 import { readHours } from './opening-hours.ts';
 import type { WorkshopRow } from './workshop.ts';
 
-export type HoursTerms = Pick<WorkshopRow, 'openingHours' | 'country' | 'closedDates'>;
+export type HoursTerms = Pick<WorkshopRow, 'openingHours' | 'country' | 'state' | 'closedDates'>;
 
 export interface Schedule {
   /** The first date and the 14 after it. */
@@ -29,8 +29,11 @@ function joined(spans: readonly TimeSpan[]): TimeSpan[] {
   return stretches;
 }
 
-function workOut({ openingHours, country, closedDates }: HoursTerms, first: string): Schedule {
-  const hoursOn = readHours(openingHours, country);
+function workOut(
+  { openingHours, country, state, closedDates }: HoursTerms,
+  first: string,
+): Schedule {
+  const hoursOn = readHours(openingHours, country, state);
   const days: OpeningDay[] = [];
   let opensAgain = false;
   while (days.length <= (opensAgain ? limits.pickupDaysAhead : longestClosureDays)) {
@@ -50,7 +53,7 @@ function workOut({ openingHours, country, closedDates }: HoursTerms, first: stri
 const schedules = new LruMap<Schedule>(5000);
 
 export function scheduleFrom(first: string, terms: HoursTerms): Schedule {
-  const key = `${first} ${terms.country} ${terms.closedDates.join()} ${terms.openingHours}`;
+  const key = `${first} ${terms.state ?? terms.country} ${terms.closedDates.join()} ${terms.openingHours}`;
   let schedule = schedules.get(key);
   if (!schedule) schedules.set(key, (schedule = workOut(terms, first)));
   return schedule;

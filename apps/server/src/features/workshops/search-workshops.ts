@@ -8,7 +8,7 @@ import { lookUp } from '#platform/database/look-up.ts';
 import { empty, sql } from '#platform/database/query.ts';
 import { route } from '#platform/http/route.ts';
 import { openingAt } from './schedule.ts';
-import { isBookable, picksUpAt, type WorkshopRow } from './workshop.ts';
+import { isBookable, picksUpAt, stateColumn, type WorkshopRow } from './workshop.ts';
 
 type Listing = Omit<FoundWorkshop, 'distanceKm' | 'offersPickup'>;
 
@@ -16,6 +16,7 @@ type Listing = Omit<FoundWorkshop, 'distanceKm' | 'offersPickup'>;
 export function listingOf(workshop: WorkshopRow, { openNow, opensAt, closesAt }: Opening): Listing {
   const { id, name, phone, address, postalCode, city, country, lat, lng, skills, pickupRadiusKm } =
     workshop;
+  const { returnFeeOre, openingHours, active } = workshop;
   return {
     id,
     name,
@@ -28,6 +29,9 @@ export function listingOf(workshop: WorkshopRow, { openNow, opensAt, closesAt }:
     lng,
     skills,
     pickupRadiusKm,
+    returnFeeOre,
+    openingHours,
+    active,
     openNow,
     opensAt,
     closesAt,
@@ -41,7 +45,7 @@ export const searchWorkshopsRoute = route(searchWorkshops, async (context) => {
     context.db,
     sql`select id, name, phone, address, "postalCode", city, country, lat, lng,
         to_json(skills) as skills, "pickupRadiusKm", insurance, "pickupsPaused", "openingHours",
-        to_json("closedDates") as "closedDates"
+        to_json("closedDates") as "closedDates", "returnFeeOre", active, ${stateColumn}
       from workshops w
       where ${isBookable(context)} and not "searchPaused"
         ${skill.length > 0 ? sql`and skills @> ${skill}` : empty}

@@ -8,16 +8,13 @@ import { findWorkshop, offersPickup, picksUpAt } from './workshop.ts';
 
 export const getWorkshopRoute = route(getWorkshop, async (context) => {
   const workshop = await findWorkshop(context, context.params.id);
-  const { insurance, returnFeeOre, openingHours, active, bookable } = workshop;
+  const { insurance, bookable } = workshop;
   const now = context.clock.now();
   return {
     ...listingOf(workshop, openingAt(now)(workshop)),
     insurance,
-    returnFeeOre,
-    openingHours,
     week: scheduleFrom(toWorkshopTime(now).date, workshop).days.slice(0, 7),
     offersPickup: offersPickup(workshop),
-    active,
     bookable,
   };
 });

@@ -1,4 +1,5 @@
 import { workshopCard, type Skill, type WorkshopCard } from '@bike-repair/core/contract/workshops';
+import type { GermanState } from '@bike-repair/core/countries';
 import { problems } from '@bike-repair/core/messages/problems';
 import { refuse } from '@bike-repair/core/problem';
 import { lookUp } from '#platform/database/look-up.ts';
@@ -6,6 +7,7 @@ import { columnsOf, sql, type Sql } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 
 export interface WorkshopRow extends WorkshopCard {
+  state: GermanState | null;
   skills: Skill[];
   returnFeeOre: number;
   openingHours: string;
@@ -25,6 +27,10 @@ export const isBookable = ({ paymentProvider }: Services): Sql =>
   sql`w.active and w."vatNumber" is not null
     and ${paymentProvider.connect ? sql`w."paymentAccountReady"` : sql`true`}`;
 
+/** The state of `workshops w`, which decides some of its holidays. */
+export const stateColumn = sql`case when w.country = 'de' then
+  (select state from postcodes where country = 'de' and code = w."postalCode") end as state`;
+
 export type PickupTerms = Pick<WorkshopRow, 'insurance' | 'pickupRadiusKm' | 'pickupsPaused'>;
 
 export const offersPickup = (workshop: PickupTerms): boolean =>
@@ -40,7 +46,7 @@ export async function findWorkshop(services: Services, id: string, field?: strin
     services.db,
     sql`select ${cardColumns}, skills, "returnFeeOre", "openingHours", "closedDates", "pickupsPerWindow",
         "pickupsPaused", "searchPaused", "vatNumber", "vatPercent", "paymentAccountId",
-        "paymentAccountReady", active, ${isBookable(services)} as bookable
+        "paymentAccountReady", active, ${stateColumn}, ${isBookable(services)} as bookable
       from workshops w where id = ${id}`,
   );
   return workshop ?? refuse(problems.notFound, field);

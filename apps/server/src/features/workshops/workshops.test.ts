@@ -30,6 +30,9 @@ describe('search', () => {
     });
     expect(names(found)).toEqual(['Both']);
     expect(found.next).toBeNull();
+
+    const typed = await search({ lat: 56.15, lng: 10.21, skill: ['Cargo bike', 'e-bike'] });
+    expect(names(typed)).toEqual(['Both']);
   });
 
   test('leaves out the paused, the disabled and those without a VAT number', async () => {
@@ -85,6 +88,22 @@ describe('opening hours', () => {
     ['2027-03-26T23:30Z', { openingHours: '24/7' }, { openNow: true, closesAt: null }],
   ])('at %s, %j gives %j', async (time, details, expected) => {
     expect(await shownAt(time, details)).toMatchObject(expected);
+  });
+
+  test.each([
+    ['Epiphany', '2027-01-06', '80331', false],
+    ['Epiphany', '2027-01-06', '20095', true],
+    ['Women’s Day', '2027-03-08', '10115', false],
+    ['Augsburg’s own holiday', '2028-08-08', '80331', true],
+    ['Assumption Day', '2028-08-15', '66111', false],
+  ])('on %s, %s, a workshop in DE-%s is open: %s', async (_, date, postalCode, openNow) => {
+    const details = { ...splitDay, country: 'de', postalCode, skills: ['mtb'] };
+    const shown = await shownAt(`${date}T09:00Z`, details);
+    const { items } = await search({ lat: shown.lat, lng: shown.lng, skill: 'mtb' });
+    expect([shown, items.find(({ id }) => id === shown.id)]).toMatchObject([
+      { openNow },
+      { openNow },
+    ]);
   });
 
   test('the week shows holidays and closed dates as closed', async () => {

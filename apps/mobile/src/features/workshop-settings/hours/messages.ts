@@ -25,9 +25,9 @@ export const messages = {
     de: 'Jede Uhrzeit muss nach der vorherigen liegen.',
   },
   holidays: {
-    en: 'You are closed on national holidays, unless you are open around the clock all week.',
+    en: 'You are closed on public holidays, unless you are open around the clock all week.',
     da: 'I har lukket på helligdage, medmindre I har døgnåbent hele ugen.',
-    de: 'An bundesweiten Feiertagen habt ihr geschlossen, außer ihr öffnet die ganze Woche rund um die Uhr.',
+    de: 'An gesetzlichen Feiertagen habt ihr geschlossen, außer ihr öffnet die ganze Woche rund um die Uhr.',
   },
   asText: { en: 'Edit as text', da: 'Rediger som tekst', de: 'Als Text bearbeiten' },
   beyondWeek: {
