@@ -2,6 +2,8 @@ export const limits = {
   jsonBodyBytes: 100 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
+  /** JPEG's own limit. Shrinking a far longer strip takes gigabytes, however few its pixels. */
+  photoSidePixels: 65_535,
   importFileBytes: 10 * 1024 * 1024,
   photosPerQuote: 10,
   photosPerReport: 10,

@@ -22,12 +22,14 @@ async function readHeader(path: string) {
     .catch(() => refuse(photoProblems.damaged, 'body'));
   if (header.width * header.height > limits.photoPixels)
     refuse(photoProblems.tooManyPixels, 'body');
+  if (Math.max(header.width, header.height) > limits.photoSidePixels)
+    refuse(photoProblems.sideTooLong, 'body');
   return header;
 }
 
-/** Only an ordinary JPEG can be shrunk as it is read. Others take up to 8 bytes a pixel. */
+/** Only an ordinary JPEG can be shrunk as it is read. Others can take many bytes a pixel. */
 const needsMuchMemory = ({ isProgressive, format, width, height }: Metadata) =>
-  (isProgressive || format !== 'jpeg') && width * height > 4_000_000;
+  (isProgressive || format !== 'jpeg') && width * height > 1_000_000;
 
 const undamaged = (jpeg: Uint8Array | undefined) => jpeg ?? refuse(photoProblems.damaged, 'body');
 

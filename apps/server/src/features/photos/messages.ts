@@ -19,6 +19,11 @@ export const photoProblems = {
     da: 'Billedet er beskadiget eller ufuldstændigt. Tag eller vælg det igen.',
     de: 'Dieses Foto ist beschädigt oder unvollständig. Nimm es neu auf oder wähle es noch einmal.',
   }),
+  sideTooLong: problem(413, 'photo_too_large', {
+    en: `This photo is too long. The limit is ${limits.photoSidePixels} pixels a side.`,
+    da: `Billedet er for langt. Grænsen er ${limits.photoSidePixels} pixel pr. side.`,
+    de: `Dieses Foto ist zu lang. Die Grenze liegt bei ${limits.photoSidePixels} Pixeln pro Seite.`,
+  }),
   tooManyPixels: problem(413, 'photo_too_large', {
     en: `This photo is too large. The limit is ${megapixels} megapixels.`,
     da: `Billedet er for stort. Grænsen er ${megapixels} megapixel.`,

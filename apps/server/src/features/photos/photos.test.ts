@@ -47,16 +47,12 @@ test.each([
   ['jpeg', { width: 10_000, height: 5000 }, 800],
   ['png', fiveMegapixels, 1280],
   ['webp', fiveMegapixels, 1280],
-])(
-  'a %s of %j that must be decoded whole is taken',
-  async (format, size, height) => {
-    const customer = await aCustomer(server);
-    const body = await aPicture(size).toFormat(format, { progressive: true }).toBuffer();
-    const photo = await customer.on(await customer.call(uploadPhoto, { body }), getPhoto);
-    expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 1600, height });
-  },
-  30_000,
-);
+])('a %s of %j that must be decoded whole is taken', async (format, size, height) => {
+  const customer = await aCustomer(server);
+  const body = await aPicture(size).toFormat(format, { progressive: true }).toBuffer();
+  const photo = await customer.on(await customer.call(uploadPhoto, { body }), getPhoto);
+  expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 1600, height });
+});
 
 const halfOf = (bytes) => bytes.subarray(0, bytes.length / 2);
 const noise = { type: 'gaussian', mean: 128, sigma: 30 };
@@ -83,6 +79,11 @@ test.each([
     'over 50 megapixels',
     /50 megapixels/,
     () => aPicture({ width: 10_000, height: 5001 }).jpeg({ optimiseCoding: false }).toBuffer(),
+  ],
+  [
+    'a very long strip',
+    /65535 pixels/,
+    () => aPicture({ width: 65_536, height: 1 }).png().toBuffer(),
   ],
   [
     'half a large progressive JPEG',

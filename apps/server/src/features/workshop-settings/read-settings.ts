@@ -10,7 +10,7 @@ import type { CallerContext } from '#platform/http/route.ts';
 export async function readSettings(context: CallerContext): Promise<WorkshopSettings> {
   const { db, config, paymentProvider } = context;
   const workshopId = workshopIdOf(context.caller);
-  const { bookable, returnFeeOre, paymentAccountId, paymentAccountReady, ...settings } =
+  const { bookable, state, returnFeeOre, paymentAccountId, paymentAccountReady, ...settings } =
     await findWorkshop(context, workshopId);
   const lacks: Record<Gap, boolean> = {
     vatNumber: settings.vatNumber === null,
