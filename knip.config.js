@@ -2,7 +2,7 @@ const tests = '**/*.test.{ts,tsx}';
 
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
-  ignoreBinaries: ['bike-repair', 'micromamba'],
+  ignoreBinaries: ['micromamba'],
   // The workspace itself.
   ignoreDependencies: ['@bike-repair/core'],
   workspaces: {
