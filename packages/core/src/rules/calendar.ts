@@ -17,8 +17,8 @@ function hoursAheadOfUtc(instant: Date): number {
 
 /** What the workshop's wall clock shows at an instant: `2027-03-30` and `09:00`. */
 export function toWorkshopTime(instant: Date): { date: string; time: string } {
-  const shown = dayjs.utc(instant).add(hoursAheadOfUtc(instant), 'hour');
-  return { date: shown.format('YYYY-MM-DD'), time: shown.format('HH:mm') };
+  const shown = new Date(+instant + hoursAheadOfUtc(instant) * 3_600_000).toISOString();
+  return { date: shown.slice(0, 10), time: shown.slice(11, 16) };
 }
 
 export const workshopDate = (time: string | Date): string => toWorkshopTime(new Date(time)).date;

@@ -16,12 +16,14 @@ import { route, type CallerContext } from '#platform/http/route.ts';
 
 const columns = sql`id, "ownerId", label, type, brand, ${photoUrlOf('')} || "photoId" as "photoUrl"`;
 
-export async function findOwnBike({ db, caller }: CallerContext, id: string, field?: string) {
-  const [bike] = await query<Bike & { photoId: string | null }>(
-    db,
-    sql`select ${columns}, "photoId" from bikes where id = ${id} and "ownerId" = ${caller.id}`,
-  );
-  return bike ?? refuse(problems.notFound, field);
+export type SavedBike = Bike & { photoId: string | null };
+
+export const ownBike = (ownerId: string, id: string) =>
+  sql`select ${columns}, "photoId" from bikes where id = ${id} and "ownerId" = ${ownerId}`;
+
+export async function findOwnBike({ db, caller }: CallerContext, id: string) {
+  const [bike] = await query<SavedBike>(db, ownBike(caller.id, id));
+  return bike ?? refuse(problems.notFound);
 }
 
 async function viewBike(context: CallerContext, id: string): Promise<Bike> {

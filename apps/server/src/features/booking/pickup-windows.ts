@@ -1,8 +1,9 @@
 import type { bookOrder } from '@bike-repair/core/contract/booking';
+import type { Parsed } from '@bike-repair/core/contract/endpoint';
 import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import type { TimeSpan } from '@bike-repair/core/format';
 import { limits } from '@bike-repair/core/limits';
-import { toWorkshopTime } from '@bike-repair/core/rules/calendar';
+import { workshopDate } from '@bike-repair/core/rules/calendar';
 import {
   earliestPickup,
   hasRoom,
@@ -16,9 +17,9 @@ import {
   type Schedule,
   type WorkshopRow,
 } from '#features/workshops/index.ts';
-import { query, sql } from '#platform/database/query.ts';
-import { route, type Context } from '#platform/http/route.ts';
-import type { Services } from '#platform/services.ts';
+import { lookUp } from '#platform/database/look-up.ts';
+import { sql } from '#platform/database/query.ts';
+import { route } from '#platform/http/route.ts';
 import { bookingWarnings, type Warning } from './messages.ts';
 
 const offered = new WeakMap<Schedule, TimeSpan[]>();
@@ -30,14 +31,17 @@ function windowsOf(schedule: Schedule): TimeSpan[] {
   return windows;
 }
 
-/** The windows of the orders that still wait to be picked up. */
-const takenWindows = ({ db }: Services, workshop: WorkshopRow, after: string) =>
-  query<TimeSpan>(
-    db,
-    sql`select "pickupWindowStart" as start, "pickupWindowEnd" as end from orders
-      where "workshopId" = ${workshop.id} and "pickupWindowEnd" > ${after} and handover = 'pickup'
-        and status in ('requested', 'accepted', 'pickup_scheduled')`,
-  );
+const ifCapped = (workshopId: string) =>
+  sql`select from workshops where id = ${workshopId} and "pickupsPerWindow" is not null`;
+
+/** Held until the order is written, so that two customers cannot both take the last place. */
+export const lockWindows = (workshopId: string) => sql`${ifCapped(workshopId)} for no key update`;
+
+/** The windows of the orders that still wait to be picked up, where they count against a cap. */
+export const takenWindows = (workshopId: string, after: string) =>
+  sql`select iso("pickupWindowStart") as start, iso("pickupWindowEnd") as end from orders
+    where "workshopId" = ${workshopId} and "pickupWindowEnd" > ${after} and handover = 'pickup'
+      and status in ('requested', 'accepted', 'pickup_scheduled') and exists (${ifCapped(workshopId)})`;
 
 export const pickupWindowsRoute = route(listPickupWindows, async (context) => {
   const workshop = await findWorkshop(context, context.params.id);
@@ -47,34 +51,28 @@ export const pickupWindowsRoute = route(listPickupWindows, async (context) => {
   const earliest = earliestPickup(now);
   const latest = new Date(+now + limits.pickupDaysAhead * 86_400_000).toISOString();
   const cap = workshop.pickupsPerWindow;
-  const taken = cap === null ? [] : await takenWindows(context, workshop, earliest);
+  const taken =
+    cap === null ? [] : await lookUp<TimeSpan>(context.db, takenWindows(workshop.id, earliest));
   return {
-    items: windowsOf(scheduleFrom(toWorkshopTime(now).date, workshop)).filter(
+    items: windowsOf(scheduleFrom(workshopDate(now), workshop)).filter(
       (window) => window.start >= earliest && window.end <= latest && hasRoom(window, taken, cap),
     ),
   };
 });
 
 /** The window that the order gets. One that cannot be had costs the customer only the window. */
-export async function claimWindow(
-  context: Context<typeof bookOrder>,
+export function grantWindow(
+  { handover, pickupWindowStart: start, pickupWindowEnd: end }: Parsed<typeof bookOrder>['body'],
   workshop: WorkshopRow,
-): Promise<{ window?: TimeSpan; warning?: Warning }> {
-  const { handover, pickupWindowStart: start, pickupWindowEnd: end } = context.body;
+  taken: readonly TimeSpan[],
+  now: Date,
+): { window?: TimeSpan; warning?: Warning } {
   if (handover !== 'pickup' || !(start ?? end)) return {};
   if (!start || !end) return { warning: bookingWarnings.windowInvalid };
 
   const window = { start, end };
-  const { open } = scheduleFrom(toWorkshopTime(new Date(start)).date, workshop);
-  if (!isValidWindow(window, open, context.clock.now()))
-    return { warning: bookingWarnings.windowInvalid };
-  if (workshop.pickupsPerWindow === null) return { window };
-
-  // Held until the order is written, so that two customers cannot both take the last place.
-  const [, taken] = await Promise.all([
-    query(context.db, sql`select from workshops where id = ${workshop.id} for no key update`),
-    takenWindows(context, workshop, start),
-  ]);
+  const { open } = scheduleFrom(workshopDate(start), workshop);
+  if (!isValidWindow(window, open, now)) return { warning: bookingWarnings.windowInvalid };
   return hasRoom(window, taken, workshop.pickupsPerWindow)
     ? { window }
     : { warning: bookingWarnings.windowFull };

@@ -1,7 +1,7 @@
 import type { Localized } from '@bike-repair/core/language';
 import type { Status } from '@bike-repair/core/rules/order';
 import type { Caller } from '#platform/auth/sessions.ts';
-import { empty, sql, write } from '#platform/database/query.ts';
+import { empty, join, sql, write } from '#platform/database/query.ts';
 import type { Services } from '#platform/services.ts';
 import { mailNotification } from './mail-notification.ts';
 
@@ -16,29 +16,37 @@ export interface Notice {
   alsoByEmail?: boolean;
 }
 
+function readersOf(notice: Notice) {
+  const { orderId, status, title, body, userIds = [], staffOf, alsoByEmail = false } = notice;
+  const staff = sql`or ("workshopId" = ${staffOf} and ("isManager" or not "isDriver"))`;
+  return sql`select time_ordered_uuid() as id, id as "userId", ${orderId}::uuid as "orderId",
+      ${status} as status, ${title}::json ->> language as title, ${body}::json ->> language as body,
+      ${alsoByEmail}::boolean as "alsoByEmail"
+    from users where id = any(${userIds}) ${staffOf ? staff : empty}`;
+}
+
 /**
  * Tells each person in their own language. Commits with the change that it is about.
  * What the caller is told of their own doing is no news to them, and starts as read.
  */
 export async function notify(
   { db, clock, caller }: Services & { caller?: Caller },
-  { orderId, status, title, body, userIds = [], staffOf, alsoByEmail }: Notice,
+  ...notices: Notice[]
 ): Promise<void> {
-  const staff = sql`or ("workshopId" = ${staffOf} and ("isManager" or not "isDriver"))`;
+  if (notices.length === 0) return;
   const mails = sql`graphile_worker.add_job(${mailNotification.name}, json_build_object('id', id))
-    from told`;
+    from told where "alsoByEmail"`;
   await write(
     db,
-    sql`with told as (
-        insert into notifications ("userId", "orderId", status, title, body, read, "createdAt")
-        select id, ${orderId}, ${status}, ${title}::json ->> language, ${body}::json ->> language,
-          id is not distinct from ${caller?.id ?? null}, ${clock.now()}
-        from users where id = any(${userIds}) ${staffOf ? staff : empty}
-        returning id, "userId"
+    sql`with told as (${join(notices.map(readersOf), ' union all ')}),
+      listed as (
+        insert into notifications (id, "userId", "orderId", status, title, body, read, "createdAt")
+        select id, "userId", "orderId", status, title, body,
+          "userId" is not distinct from ${caller?.id ?? null}, ${clock.now()} from told
       ), queued as (
         insert into push_outbox ("notificationId", "deviceId")
         select told.id, devices.id from told join devices using ("userId")
       )
-      select ${alsoByEmail ? mails : empty}`,
+      select ${notices.some(({ alsoByEmail }) => alsoByEmail) ? mails : empty}`,
   );
 }

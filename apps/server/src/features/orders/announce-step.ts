@@ -77,5 +77,5 @@ export async function announceStep(acting: Acting, announcement: Announcement): 
   for (const [driverId, title] of newsForDrivers(announcement)) {
     notices.push({ ...about, userIds: [driverId], title, body: bodyOf() });
   }
-  await Promise.all(notices.map((notice) => notify(acting, notice)));
+  await notify(acting, ...notices);
 }

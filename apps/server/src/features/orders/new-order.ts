@@ -4,8 +4,8 @@ import * as v from 'valibot';
 import { sql } from '#platform/database/query.ts';
 import type { StoredOrder } from './load-order.ts';
 
-/** Selects what only the database can give a new order. */
-export const newOrderKeys = sql`time_ordered_uuid() as id, nextval('orders_number_seq') as number`;
+/** What only the database can give a new order. */
+export const newOrderKeys = sql`select time_ordered_uuid() as id, nextval('orders_number_seq') as number`;
 
 type Booked = Pick<
   StoredOrder,

@@ -9,7 +9,7 @@ export { importPostcodes } from './import-postcodes.ts';
 export { placeAddress, positionOf } from './place-address.ts';
 export { findPostcode, loadBundledPostcodes, readAllPostcodes } from './postcodes.ts';
 export { readGeoNames } from './read-geonames.ts';
-export { findSavedAddress } from './saved-addresses.ts';
+export { findSavedAddress, savedAddress } from './saved-addresses.ts';
 
 export const places: Feature = {
   routes: [...postcodeRoutes, ...lookUpRoutes, ...savedAddressRoutes],

@@ -16,16 +16,16 @@ import { route, stagedRoute } from '#platform/http/route.ts';
 import type { Services } from '#platform/services.ts';
 import { placeAddress } from './place-address.ts';
 
+export const savedAddress = (ownerId: string, id: string) =>
+  sql`select ${columnsOf(addressDetails)} from addresses where id = ${id} and "ownerId" = ${ownerId}`;
+
 export async function findSavedAddress(
   { db }: Services,
   ownerId: string,
   id: string,
   field?: string,
 ) {
-  const [found] = await query<AddressDetails>(
-    db,
-    sql`select ${columnsOf(addressDetails)} from addresses where id = ${id} and "ownerId" = ${ownerId}`,
-  );
+  const [found] = await query<AddressDetails>(db, savedAddress(ownerId, id));
   return found ?? refuse(problems.notFound, field);
 }
 

@@ -4,7 +4,14 @@ import { getWorkshopRoute, pickupReachRoute } from './show-workshop.ts';
 
 export { openingHoursFault } from './opening-hours.ts';
 export { openingAt, scheduleFrom, type Schedule } from './schedule.ts';
-export { findWorkshop, offersPickup, picksUpAt, type WorkshopRow } from './workshop.ts';
+export {
+  findWorkshop,
+  offersPickup,
+  picksUpAt,
+  workshopById,
+  type StoredWorkshop,
+  type WorkshopRow,
+} from './workshop.ts';
 
 export const workshops: Feature = {
   routes: [searchWorkshopsRoute, getWorkshopRoute, pickupReachRoute],

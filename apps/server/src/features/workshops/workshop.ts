@@ -41,13 +41,15 @@ export const picksUpAt = (workshop: PickupTerms, distanceKm: number): boolean =>
 
 const cardColumns = columnsOf(workshopCard);
 
-export async function findWorkshop(services: Services, id: string, field?: string) {
-  const [workshop] = await lookUp<WorkshopRow & { bookable: boolean }>(
-    services.db,
-    sql`select ${cardColumns}, skills, "returnFeeOre", "openingHours", "closedDates", "pickupsPerWindow",
-        "pickupsPaused", "searchPaused", "vatNumber", "vatPercent", "paymentAccountId",
-        "paymentAccountReady", active, ${stateColumn}, ${isBookable(services)} as bookable
-      from workshops w where id = ${id}`,
-  );
-  return workshop ?? refuse(problems.notFound, field);
+export type StoredWorkshop = WorkshopRow & { bookable: boolean };
+
+export const workshopById = (services: Services, id: string): Sql =>
+  sql`select ${cardColumns}, skills, "returnFeeOre", "openingHours", "closedDates", "pickupsPerWindow",
+      "pickupsPaused", "searchPaused", "vatNumber", "vatPercent", "paymentAccountId",
+      "paymentAccountReady", active, ${stateColumn}, ${isBookable(services)} as bookable
+    from workshops w where id = ${id}`;
+
+export async function findWorkshop(services: Services, id: string) {
+  const [workshop] = await lookUp<StoredWorkshop>(services.db, workshopById(services, id));
+  return workshop ?? refuse(problems.notFound);
 }

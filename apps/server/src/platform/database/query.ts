@@ -3,7 +3,7 @@ import type { Client, QueryResultRow } from 'pg';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { execute } from './execute.ts';
 
-export { empty, type Sql } from 'sql-template-tag';
+export { empty, join, type Sql } from 'sql-template-tag';
 export { sql };
 
 /** The pool, which is knex, or one transaction on it. Call it for knex's query builder. */

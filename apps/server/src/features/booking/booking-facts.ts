@@ -1,0 +1,54 @@
+import type { bookOrder } from '@bike-repair/core/contract/booking';
+import type { Order } from '@bike-repair/core/contract/orders';
+import type { AddressDetails } from '@bike-repair/core/contract/places';
+import type { TimeSpan } from '@bike-repair/core/format';
+import { ownBike, type SavedBike } from '#features/bikes/index.ts';
+import { newOrderKeys } from '#features/orders/index.ts';
+import { savedAddress } from '#features/places/index.ts';
+import { workshopById, type StoredWorkshop } from '#features/workshops/index.ts';
+import { jsonList, jsonRow, only, query, sql, write } from '#platform/database/query.ts';
+import type { Context } from '#platform/http/route.ts';
+import { lockWindows, takenWindows } from './pickup-windows.ts';
+
+export type Booking = Context<typeof bookOrder>;
+
+/** What a booking is judged by. Null is what was not found, or not named. */
+export interface BookingFacts {
+  keys: Pick<Order, 'id' | 'number'>;
+  activeOrders: number;
+  workshop: StoredWorkshop | null;
+  takenWindows: TimeSpan[];
+  bike: SavedBike | null;
+  pickupAddress: AddressDetails | null;
+  returnAddress: AddressDetails | null;
+}
+
+/** Locks the customer and the windows, so that bookings made at once cannot pass a limit together. */
+export async function lockBookingFacts(context: Booking) {
+  const { db, caller, body } = context;
+  const { workshopId, pickupWindowStart } = body;
+  const address = (id?: string | null) => (id ? jsonRow(savedAddress(caller.id, id)) : sql`null`);
+  const taken = pickupWindowStart
+    ? jsonList(takenWindows(workshopId, pickupWindowStart))
+    : sql`'[]'::json`;
+
+  const [[contact], , facts] = await Promise.all([
+    query<Order['contact']>(
+      db,
+      sql`select name, phone, email from users where id = ${caller.id} and role = 'customer' for no key update`,
+    ),
+    pickupWindowStart && write(db, lockWindows(workshopId)),
+    query<BookingFacts>(
+      db,
+      sql`select ${jsonRow(newOrderKeys)} as keys,
+        (select count(*) from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing')
+          as "activeOrders",
+        ${jsonRow(workshopById(context, workshopId))} as workshop,
+        ${taken} as "takenWindows",
+        ${jsonRow(ownBike(caller.id, body.bikeId))} as bike,
+        ${address(body.pickupAddressId)} as "pickupAddress",
+        ${address(body.returnAddressId)} as "returnAddress"`,
+    ),
+  ]);
+  return { contact, ...only(facts) };
+}
