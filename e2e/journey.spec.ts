@@ -107,5 +107,7 @@ Test Cykler,Testvej 1,8000,dk,00000000,gears,24/7,10,manager@example.com,1234567
   const store = new S3({ endpoint, region, credentials, forcePathStyle: true });
   const { Contents } = await store.listObjectsV2({ Bucket: bucket });
   expect(Contents.map(({ Key }) => Key)).toContainEqual(expect.stringContaining('photo'));
-  await eventually(() => smtp.mails.some(({ subject }) => subject === 'Bicycle delivered'));
+  await eventually(() =>
+    smtp.mails.some(({ subject }) => subject.startsWith('Bicycle delivered: Journey racer')),
+  );
 });

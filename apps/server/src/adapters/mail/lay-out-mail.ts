@@ -21,12 +21,19 @@ export const asText = ({ language, paragraphs, code, link }: Mail): string =>
     .filter(Boolean)
     .join('\n\n');
 
-export function asHtml({ language, subject, paragraphs, code, link }: Mail): string {
+export function asHtml({
+  language,
+  subject,
+  heading = subject,
+  paragraphs,
+  code,
+  link,
+}: Mail): string {
   const content = [
     `<p style="${styles.product}">${appName[language]}</p>`,
     code
       ? `<p style="${styles.code}">${escapeHtml(code)}</p>`
-      : `<h1 style="${styles.heading}">${escapeHtml(subject)}</h1>`,
+      : `<h1 style="${styles.heading}">${escapeHtml(heading)}</h1>`,
     ...paragraphs.map((text) => `<p>${escapeHtml(text).replace(/\r?\n/g, '<br>')}</p>`),
     link &&
       `<p><a href="${escapeHtml(link.url)}" style="${styles.button}">${escapeHtml(link.label)}</a></p>`,

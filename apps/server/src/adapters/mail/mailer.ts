@@ -5,6 +5,8 @@ export interface Mail {
   to: string;
   language: Language;
   subject: string;
+  /** Where the subject says more than a heading should. */
+  heading?: string;
   paragraphs: string[];
   code?: string;
   link?: { label: string; url: string };

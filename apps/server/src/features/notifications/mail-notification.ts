@@ -14,11 +14,14 @@ export const mailNotification: Job<{ id: string }> = {
     );
     if (!notice) return;
     const { email, language, title, body, orderId } = notice;
+    const paragraphs = body.split('\n');
     await mailer.send({
       to: email,
       language,
-      subject: title,
-      paragraphs: body.split('\n'),
+      // The first line names the bicycle. In an inbox, "Reminder" alone could be about anything.
+      subject: `${title}: ${paragraphs[0]}`,
+      heading: title,
+      paragraphs,
       link: { label: openOrder[language], url: `${config.publicUrl}/orders/${orderId}` },
     });
   },

@@ -117,7 +117,10 @@ test('a new quote and a delivery are e-mailed as well, and nothing else is', asy
   await server.runJobs();
 
   const mails = server.mails.filter(({ to }) => to === customer.email);
-  expect(mails.map(({ subject }) => subject).sort()).toEqual(['Bicycle delivered', 'New quote']);
+  expect(mails.map(({ subject }) => subject).sort()).toEqual([
+    'Bicycle delivered: Blue city bike · Test Cykler',
+    'New quote: Blue city bike · Test Cykler · 550\u00a0kr',
+  ]);
   expect(mails[0].link.url).toBe(`${server.url}/orders/${order.id}`);
 });
 

@@ -33,7 +33,10 @@ test.each([
   expect(await remindedAt(`${day}T13:00:00Z`, order)).toEqual([customer.id]);
   await server.runJobs();
   expect(server.mails).toContainEqual(
-    expect.objectContaining({ to: customer.email, subject: 'Reminder' }),
+    expect.objectContaining({
+      to: customer.email,
+      subject: 'Reminder: Blue city bike · Test Cykler',
+    }),
   );
 });
 
