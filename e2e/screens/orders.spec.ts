@@ -48,10 +48,11 @@ test(
 
 test(
   'Updates',
-  checkScreen(async (server) => ({
-    person: (await anOrder(server, 'quote_sent')).customer,
-    path: '/notifications',
-  })),
+  checkScreen(async (server, language) => {
+    const customer = await aCustomer(server, { language });
+    await anOrder(server, 'quote_sent', { customer });
+    return { person: customer, path: '/notifications' };
+  }),
 );
 
 test(

@@ -38,19 +38,19 @@ async function openScreen(open, { person, path, prepare, device }, language, vie
 }
 
 /**
- * A test's body: checks a screen in German at 320 px, light and dark. `arrange` gives
- * `{person, path}`, and may add `device` options and a `prepare(page, t)` that leads on to a state
+ * A test's body: checks a screen in German at 320 px, light and dark. `arrange(server, language)`
+ * gives `{person, path}`, and may add `device` options and a `prepare(page, t)` that leads on to a state
  * such as an open sheet. With SCREENSHOTS=en,da it saves pictures to .screenshots/ instead.
  */
 export function checkScreen(arrange) {
   return async ({ server, open }, { title }) => {
     if (!process.env.SCREENSHOTS) {
       return check(
-        await openScreen(open, await arrange(server), 'de', { width: 320, height: 640 }),
+        await openScreen(open, await arrange(server, 'de'), 'de', { width: 320, height: 640 }),
       );
     }
     for (const language of process.env.SCREENSHOTS.split(',')) {
-      const page = await openScreen(open, await arrange(server), language, phone);
+      const page = await openScreen(open, await arrange(server, language), language, phone);
       await picture(page, `${title.replace(/\W+/g, '-').toLowerCase()}.${language}`);
       await page.context().close();
     }
@@ -75,7 +75,14 @@ const heightOutOfSight = () =>
     0,
   );
 
+async function settle(page) {
+  await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(drawn)));
+  // Map tiles fade in.
+  await page.waitForTimeout(250);
+}
+
 async function picture(page, name) {
+  await settle(page);
   // `tall` shows what would take scrolling on a phone.
   const tall = { ...phone, height: phone.height + (await page.evaluate(heightOutOfSight)) };
   const sizes = { phone, tall, desk };
@@ -83,7 +90,7 @@ async function picture(page, name) {
     await page.setViewportSize(viewport);
     for (const colorScheme of size === 'tall' ? ['light'] : ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(150);
+      await settle(page);
       await page.screenshot({ path: `.screenshots/${name}.${size}.${colorScheme}.png` });
     }
   }

@@ -1,0 +1,47 @@
+import { startOnboarding } from '@bike-repair/core/contract/checkout';
+import { common } from '../../../apps/mobile/src/ui/messages.ts';
+import { stripePaymentProvider } from '../../../apps/server/src/adapters/payments/stripe-provider.ts';
+import { aQuotedOrder } from '../../../apps/server/test/payments.js';
+import { startStripe } from '../../../apps/server/test/stripe/stand-in.js';
+import { routeStripeJs } from '../../../apps/server/test/stripe/stripe-js.js';
+import { startTestServer } from '../../../apps/server/test/test-server.js';
+import { checkScreen } from '../../support/check-screen.js';
+import { aWorkshop, expect, shown, tap, test } from '../../support/fixtures.js';
+import { payPath } from '../../support/money.js';
+
+let stripe, server;
+test.beforeAll(async () => {
+  stripe = await startStripe();
+  const paymentProvider = stripePaymentProvider(stripe.settings);
+  server = await startTestServer({ adapters: { paymentProvider } });
+  stripe.serverUrl = server.url;
+});
+test.afterAll(async () => {
+  await stripe.stop();
+  await server.stop();
+});
+
+const payScreen = (prepare) => async () => {
+  const workshop = await aWorkshop(server);
+  await fetch((await workshop.manager.call(startOnboarding)).url, { redirect: 'manual' });
+  await stripe.delivered();
+  const { customer, quote } = await aQuotedOrder(server, { workshop });
+  return { person: customer, path: payPath(quote), device: { baseURL: server.url }, prepare };
+};
+
+test(
+  'Pay when Stripe does not load',
+  checkScreen(payScreen((page, t) => expect(shown(page, t(common.retry))).toBeVisible())),
+);
+
+test(
+  'Pay with Stripe',
+  checkScreen(
+    payScreen(async (page, t) => {
+      await expect(shown(page, t(common.retry))).toBeVisible();
+      await routeStripeJs(page, stripe);
+      await tap(page, t(common.retry));
+      await expect(page.getByLabel('Card number')).toBeVisible();
+    }),
+  ),
+);
