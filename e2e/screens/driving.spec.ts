@@ -55,7 +55,7 @@ test(
     const estimate = {
       en: 'Estimated arrival',
       da: 'Forventet ankomst',
-      de: 'Voraussichtliche Ankunft',
+      de: 'Ankunft gegen',
     };
     return {
       person: customer,

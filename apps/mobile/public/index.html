@@ -19,6 +19,7 @@
       }
       body {
         overflow: hidden;
+        text-wrap-style: pretty;
         background: light-dark(#f7f2ea, #1a1417);
       }
       #root {
@@ -34,6 +35,7 @@
       }
       h1,
       h2 {
+        text-wrap-style: balance;
         hyphens: auto;
         hyphenate-limit-chars: 14 4 4;
       }

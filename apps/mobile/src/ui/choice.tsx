@@ -62,7 +62,7 @@ interface ItemProps extends Omit<Option<unknown>, 'value'> {
 export function Chip({ label, icon, checked, disabled, onPress, role = 'checkbox' }: ItemProps) {
   const styles = useStyles();
   const glyph = checked && role === 'checkbox' ? Check : icon;
-  const color = checked ? 'onAccent' : 'ink';
+  const color = checked ? 'accent' : 'ink';
   return (
     <Touchable
       role={role}
@@ -119,7 +119,13 @@ const useStyles = themed((colors) => {
       borderRadius: radius.oval,
       maxWidth: '100%',
     },
-    chipChecked: { backgroundColor: colors.accent, borderColor: colors.accent },
+    // Not filled, which would pass for the screen's main action.
+    chipChecked: {
+      borderWidth: 2,
+      paddingHorizontal: space.l - 1,
+      borderColor: colors.accent,
+      backgroundColor: colors.accentWash,
+    },
     row: { ...outlined, gap: space.m, padding: space.m, borderRadius: radius.panel },
     rowChecked: { borderColor: colors.accent },
     dot: {

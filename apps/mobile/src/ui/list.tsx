@@ -110,16 +110,16 @@ export function AmountLine({
   total?: boolean;
 }) {
   const variant = total ? 'heading' : 'body';
-  // With large text the amount takes a line of its own, rather than breaking the label's words.
-  const { fontScale } = useWindowDimensions();
+  // The amount takes a line of its own, rather than breaking large text or a long compound word.
+  const crowded = useWindowDimensions().fontScale > 1.3 || /[^\s-]{20}/.test(label);
   return (
-    <Inline spread top wrap={fontScale > 1.3} gap="l" style={{ paddingVertical: space.m }}>
+    <Inline spread top wrap={crowded} gap="l" style={{ rowGap: 0, paddingVertical: space.m }}>
       <Text variant={variant} style={{ minWidth: 0 }}>
         {label}
       </Text>
       <Text
         variant={variant}
-        style={{ flexShrink: 0, fontVariant: ['lining-nums', 'tabular-nums'] }}
+        style={{ flexShrink: 0, marginLeft: 'auto', fontVariant: ['lining-nums', 'tabular-nums'] }}
       >
         {amount}
       </Text>

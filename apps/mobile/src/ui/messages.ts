@@ -15,6 +15,7 @@ export const common = {
   showMore: { en: 'Show more', da: 'Vis flere', de: 'Mehr anzeigen' },
   previousMonth: { en: 'Previous month', da: 'Forrige måned', de: 'Voriger Monat' },
   nextMonth: { en: 'Next month', da: 'Næste måned', de: 'Nächster Monat' },
+  directions: { en: 'Directions', da: 'Find vej', de: 'Route planen' },
   callWorkshop: { en: 'Call workshop', da: 'Ring til værkstedet', de: 'Werkstatt anrufen' },
   name: { en: 'Name', da: 'Navn', de: 'Name' },
   phone: { en: 'Phone', da: 'Telefon', de: 'Telefon' },
@@ -35,6 +36,11 @@ export const common = {
     da: `${label} (valgfrit)`,
     de: `${label} (optional)`,
   }),
+  oldLink: {
+    en: 'The link may be old, or meant for another account.',
+    da: 'Linket er måske forældet eller hører til en anden konto.',
+    de: 'Der Link ist vielleicht veraltet oder gehört zu einem anderen Konto.',
+  },
   needsConnection: {
     en: 'You are offline. This needs a connection.',
     da: 'Du er offline. Det her kræver forbindelse.',

@@ -9,16 +9,17 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
 import { usePage } from '@/platform/page';
 import { IconButton } from './button';
+import { useFooterRule } from './footer-rule';
 import { Column, Inline } from './layout';
 import { common } from './messages';
 import { PlainView } from './plain';
 import { Text } from './text';
-import { themed, useColors } from './theme';
+import { themed, useColors, useIsDesk } from './theme';
 import { size, space } from './tokens';
 
 /** True above a tab bar, which keeps clear of the home bar itself. */
@@ -69,6 +70,9 @@ export function Screen(props: Props) {
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const column = [styles.column, wide && styles.wideColumn, props.fullWidth && styles.fullWidth];
+  // A mouse needs the main action near what it acts on, and no wider than a phone has it.
+  const followsContent = useIsDesk() && scroll && !beside;
+  const rule = useFooterRule();
   usePage(beside ? undefined : title);
 
   return (
@@ -100,7 +104,12 @@ export function Screen(props: Props) {
         {actions}
       </Inline>
       {scroll ? (
-        <Scroller onRefresh={onRefresh} scrollKey={props.scrollKey}>
+        <Scroller
+          onRefresh={onRefresh}
+          scrollKey={props.scrollKey}
+          style={footer ? [rule.scroller, followsContent && styles.snug] : undefined}
+          contentContainerStyle={footer ? rule.content : undefined}
+        >
           <Column gap="xl" style={[column, styles.content, !footer && { marginBottom: bottom }]}>
             {props.children}
           </Column>
@@ -111,10 +120,12 @@ export function Screen(props: Props) {
         </Column>
       )}
       {footer ? (
-        <PlainView style={[styles.footer, { paddingBottom: Math.max(bottom, space.m) }]}>
-          <Column gap="s" style={column}>
-            {footer}
-          </Column>
+        <PlainView style={[rule.footer, { paddingBottom: Math.max(bottom, space.m) }]}>
+          <PlainView style={column}>
+            <Column gap="s" style={followsContent && [styles.deskFooter, wide && styles.atRight]}>
+              {footer}
+            </Column>
+          </PlainView>
         </PlainView>
       ) : null}
     </PlainView>
@@ -124,8 +135,8 @@ export function Screen(props: Props) {
 function Scroller({
   onRefresh,
   scrollKey,
-  children,
-}: Pick<Props, 'onRefresh' | 'scrollKey' | 'children'>) {
+  ...props
+}: Pick<Props, 'onRefresh' | 'scrollKey'> & ScrollViewProps) {
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     if (scrollKey) view.current?.scrollTo({ y: 0 });
@@ -146,13 +157,12 @@ function Scroller({
   );
   return (
     <ScrollView
+      {...props}
       ref={view}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && control}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 
@@ -164,5 +174,7 @@ const useStyles = themed((colors) => ({
   header: { paddingTop: space.l, paddingBottom: space.m },
   back: { marginLeft: -space.m },
   content: { paddingTop: space.xs, paddingBottom: space.xxl },
-  footer: { paddingTop: space.m, borderTopWidth: 1, borderColor: colors.hairline },
+  snug: { flexGrow: 0 },
+  deskFooter: { width: '100%', maxWidth: size.narrowColumn, alignSelf: 'center' },
+  atRight: { alignSelf: 'flex-end' },
 }));

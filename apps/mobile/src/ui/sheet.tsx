@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '@/platform/language';
 import { IconButton } from './button';
+import { useFooterRule } from './footer-rule';
 import { Column, Inline } from './layout';
 import { common } from './messages';
 import { Text } from './text';
@@ -21,6 +22,7 @@ export interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useLanguage();
   const styles = useStyles();
+  const rule = useFooterRule();
   const desk = useIsDesk();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -48,13 +50,18 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             </Text>
             <IconButton icon={X} color="muted" label={t(common.close)} onPress={onClose} />
           </Inline>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={rule.scroller}
+            contentContainerStyle={rule.content}
+          >
             <Column gap="l" style={styles.content}>
               {children}
             </Column>
           </ScrollView>
           {footer ? (
-            <Column gap="s" style={styles.footer}>
+            <Column gap="s" style={[rule.footer, styles.footer]}>
               {footer}
             </Column>
           ) : null}
@@ -78,10 +85,13 @@ const useStyles = themed((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark, the scrim alone does not set it off.
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.ground,
   },
-  dialog: { borderRadius: radius.sheet, marginBottom: space.xl },
+  dialog: { borderWidth: 1, borderRadius: radius.sheet, marginBottom: space.xl },
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingTop: space.m },
   content: { paddingHorizontal: space.l, paddingVertical: space.s },
-  footer: { paddingHorizontal: space.l, paddingTop: space.m },
+  footer: { paddingHorizontal: space.l },
 }));

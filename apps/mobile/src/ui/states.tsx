@@ -33,7 +33,7 @@ export function EmptyState({ icon, title, text, children }: EmptyProps) {
   return (
     <Column style={centred}>
       <Emblem icon={icon} size={96} />
-      <Text variant="title" level={2} align="center">
+      <Text variant="title" level={2} align="center" style={{ marginTop: space.s }}>
         {title}
       </Text>
       {text ? (
@@ -41,7 +41,7 @@ export function EmptyState({ icon, title, text, children }: EmptyProps) {
           {text}
         </Text>
       ) : null}
-      {children ? <Inline>{children}</Inline> : null}
+      {children ? <Inline style={{ marginTop: space.s }}>{children}</Inline> : null}
     </Column>
   );
 }
@@ -59,8 +59,11 @@ export function Pending({ query }: { query: Query<unknown> }) {
   const { t } = useLanguage();
   if (!query.error) return <Spinner />;
   const gone = isFinalAnswer(query.error);
+  // The first sentence says what is wrong, and the rest what to do.
+  const [title = '', ...advice] = errorText(query.error, t).split(/(?<=\.) /);
+  const text = advice.join(' ') || (gone ? t(common.oldLink) : '');
   return (
-    <EmptyState icon={gone ? SearchX : CloudOff} title={errorText(query.error, t)}>
+    <EmptyState icon={gone ? SearchX : CloudOff} title={title} text={text}>
       {!gone && <Button kind="secondary" label={t(common.retry)} onPress={query.refresh} />}
     </EmptyState>
   );

@@ -5,7 +5,7 @@ import type { ReturnMethod } from '../rules/order.ts';
 
 export const returnMethodNames: Record<ReturnMethod, Localized> = {
   delivery: { en: 'Delivery', da: 'Levering', de: 'Lieferung' },
-  self_collect: { en: 'Self collection', da: 'Egen afhentning', de: 'Selbstabholung' },
+  self_collect: { en: 'Self collection', da: 'Selvafhentning', de: 'Selbstabholung' },
 };
 
 /** The time, amount or choice that a step was about. */

@@ -26,7 +26,7 @@ export const orderProblems = {
   }),
   noDelivery: problem(422, 'delivery_not_offered', {
     en: 'This workshop does not deliver bicycles. Choose self collection.',
-    da: 'Værkstedet leverer ikke cykler. Vælg egen afhentning.',
+    da: 'Værkstedet leverer ikke cykler. Vælg selvafhentning.',
     de: 'Diese Werkstatt liefert keine Fahrräder. Wähle Selbstabholung.',
   }),
   deliveryNeedsWorkshop: problem(409, 'delivery_needs_workshop', {

@@ -6,7 +6,7 @@ import { activeLeg } from '../rules/order.ts';
 const outlooks = {
   acceptance: {
     en: 'The workshop has your booking. We will tell you as soon as it answers.',
-    da: 'Værkstedet har din bestilling. Du får besked, så snart det svarer.',
+    da: 'Værkstedet har din bestilling. Du får besked, så snart der er svar.',
     de: 'Die Werkstatt hat deine Buchung. Wir melden uns, sobald sie antwortet.',
   },
   dropoff: (address: string) => ({
@@ -22,12 +22,12 @@ const outlooks = {
   pickup: (window: string) => ({
     en: `The driver picks it up ${window}.`,
     da: `Chaufføren henter den ${window}.`,
-    de: `Die Abholung ist ${window} Uhr.`,
+    de: `Abholtermin: ${window} Uhr.`,
   }),
   arrival: {
     en: 'A mechanic looks it over when it arrives.',
     da: 'En mekaniker ser på den, når den kommer frem.',
-    de: 'Nach der Ankunft wird es durchgesehen.',
+    de: 'Sobald es da ist, sieht die Werkstatt es sich an.',
   },
   quote: {
     en: 'You will get a quote. Nothing is repaired until you accept it.',
@@ -67,7 +67,7 @@ const outlooks = {
   delivery: (window: string) => ({
     en: `The driver brings it ${window}.`,
     da: `Chaufføren kommer med den ${window}.`,
-    de: `Die Lieferung kommt ${window} Uhr.`,
+    de: `Liefertermin: ${window} Uhr.`,
   }),
   collection: (address: string) => ({
     en: `Collect it at ${address} during opening hours.`,

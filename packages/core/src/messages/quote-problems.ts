@@ -45,12 +45,12 @@ export const quoteProblems = {
   payDeliveryFirst: problem(409, 'pay_delivery_first', {
     en: 'Pay the quote that includes delivery first, or choose to collect the bicycle yourself.',
     da: 'Betal først tilbuddet med levering, eller vælg selv at hente cyklen.',
-    de: 'Bezahle zuerst das Angebot mit Lieferung oder hole das Fahrrad selbst ab.',
+    de: 'Bezahle zuerst das Angebot mit Lieferung oder hol das Fahrrad selbst ab.',
   }),
   lacksDelivery: problem(409, 'quote_lacks_delivery', {
     en: 'This quote has no delivery. Wait for the workshop to replace it, or choose to collect the bicycle yourself.',
     da: 'Tilbuddet er uden levering. Vent på et nyt fra værkstedet, eller vælg selv at hente cyklen.',
-    de: 'Dieses Angebot enthält keine Lieferung. Warte auf ein neues oder hole das Fahrrad selbst ab.',
+    de: 'Dieses Angebot enthält keine Lieferung. Warte auf ein neues oder hol das Fahrrad selbst ab.',
   }),
   chargesUnusedDelivery: problem(409, 'quote_charges_unused_delivery', {
     en: 'This quote charges for a delivery that you no longer need. Wait for the workshop to replace it, or choose delivery again.',

@@ -18,8 +18,8 @@ export const stepTitles: Record<Step, Localized> = {
   'schedule-pickup': { en: 'Pickup scheduled', da: 'Afhentning planlagt', de: 'Abholung geplant' },
   'switch-to-dropoff': {
     en: 'Changed to self drop-off',
-    da: 'Ændret til egen aflevering',
-    de: 'Auf Selbstanlieferung geändert',
+    da: 'Ændret til aflevering på værkstedet',
+    de: 'Geändert: Abgabe in der Werkstatt',
   },
   'fail-attempt': {
     en: 'Handover not possible',

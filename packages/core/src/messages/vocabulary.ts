@@ -10,13 +10,13 @@ export const appName: Localized = {
 };
 
 export const bikeTypeNames: Record<BikeType, Localized> = {
-  city: { en: 'City bike', da: 'Bycykel', de: 'Citybike' },
+  city: { en: 'City bike', da: 'Citybike', de: 'Citybike' },
   road: { en: 'Road bike', da: 'Racercykel', de: 'Rennrad' },
   mtb: { en: 'Mountain bike', da: 'Mountainbike', de: 'Mountainbike' },
   e_bike: { en: 'E-bike', da: 'Elcykel', de: 'E-Bike' },
   cargo: { en: 'Cargo bike', da: 'Ladcykel', de: 'Lastenrad' },
   child: { en: 'Child’s bike', da: 'Børnecykel', de: 'Kinderrad' },
-  other: { en: 'Other', da: 'Anden', de: 'Sonstiges' },
+  other: { en: 'Other', da: 'Andet', de: 'Sonstiges' },
 };
 
 export const skillNames: Record<Skill, Localized> = {

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
+import { Emblem } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Inline } from '@/ui/layout';
@@ -62,7 +63,12 @@ function AddressRow({ address }: { address: Address }) {
   );
   return (
     <>
-      <Row title={line} subtitle={detailsOf(address)} trailing={buttons} />
+      <Row
+        leading={<Emblem icon={House} />}
+        title={line}
+        subtitle={detailsOf(address)}
+        trailing={buttons}
+      />
       {sheet === 'edit' && <AddressForm address={address} onClose={close} />}
       {sheet === 'delete' && (
         <ConfirmSheet

@@ -9,8 +9,8 @@ export const messages = {
   },
   noneText: {
     en: 'Save your home or your work, and booking a pickup takes a few taps.',
-    da: 'Gem dit hjem eller dit arbejde, så bestiller du afhentning med få tryk.',
-    de: 'Speichere dein Zuhause oder deine Arbeit, dann ist eine Abholung schnell gebucht.',
+    da: 'Gem din hjemme- eller arbejdsadresse, så bestiller du afhentning med få tryk.',
+    de: 'Speichere deine Wohn- oder Arbeitsadresse, dann ist eine Abholung schnell gebucht.',
   },
   add: { en: 'Add an address', da: 'Tilføj en adresse', de: 'Adresse hinzufügen' },
   edit: { en: 'Edit address', da: 'Rediger adresse', de: 'Adresse bearbeiten' },
@@ -65,9 +65,9 @@ export const messages = {
     da: 'Præcist sted (valgfrit)',
     de: 'Genauer Ort (optional)',
   },
-  placePin: { en: 'Place a pin', da: 'Sæt en nål', de: 'Auf Karte markieren' },
-  removePin: { en: 'Remove pin', da: 'Fjern nålen', de: 'Markierung entfernen' },
-  pin: { en: 'Your pin', da: 'Din nål', de: 'Deine Markierung' },
+  placePin: { en: 'Place a pin', da: 'Markér på kortet', de: 'Auf Karte markieren' },
+  removePin: { en: 'Remove pin', da: 'Fjern markering', de: 'Markierung entfernen' },
+  pin: { en: 'Your pin', da: 'Din markering', de: 'Deine Markierung' },
   map: { en: 'Map of the address', da: 'Kort over adressen', de: 'Karte der Adresse' },
   pinHint: {
     en: 'Helps the driver find you, also at the roadside.',

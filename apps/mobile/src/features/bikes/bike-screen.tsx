@@ -42,7 +42,12 @@ export function BikeScreen() {
       actions={
         <>
           <IconButton icon={Pencil} label={t(messages.edit)} onPress={() => setSheet('edit')} />
-          <IconButton icon={Trash} label={t(messages.delete)} onPress={() => setSheet('delete')} />
+          <IconButton
+            icon={Trash}
+            color="muted"
+            label={t(messages.delete)}
+            onPress={() => setSheet('delete')}
+          />
         </>
       }
       footer={<BookButton bikeId={id} />}
@@ -53,7 +58,7 @@ export function BikeScreen() {
       {sheet === 'delete' && (
         <ConfirmSheet
           danger
-          title={t(messages.delete)}
+          title={t(messages.deleteQuestion)}
           text={t(messages.deleteText(bike.label))}
           confirmLabel={t(messages.delete)}
           onConfirm={() => sendCommand(deleteBike, { params: { id } }).then(() => goBack(list))}

@@ -18,10 +18,15 @@ export const messages = {
   none: { en: 'No bicycles yet', da: 'Ingen cykler endnu', de: 'Noch keine Fahrräder' },
   noneText: {
     en: 'A saved bicycle is quicker to book, and keeps its service history.',
-    da: 'En gemt cykel er hurtigere at bestille til og får sin egen servicebog.',
-    de: 'Ein gespeichertes Fahrrad ist schneller gebucht und bekommt sein eigenes Serviceheft.',
+    da: 'Gem din cykel, så går bestillingen hurtigere, og cyklen får sin egen servicebog.',
+    de: 'Speichere dein Fahrrad: Du buchst schneller, und es bekommt ein eigenes Serviceheft.',
   },
   delete: { en: 'Delete bicycle', da: 'Slet cykel', de: 'Fahrrad löschen' },
+  deleteQuestion: {
+    en: 'Delete this bicycle?',
+    da: 'Vil du slette cyklen?',
+    de: 'Fahrrad löschen?',
+  },
   deleteText: (label: string) => ({
     en: `“${label}” is removed from your bicycles. Its orders and receipts stay under Orders.`,
     da: `“${label}” fjernes fra dine cykler. Du beholder dens ordrer og kvitteringer.`,
@@ -44,5 +49,5 @@ export const messages = {
     da: `Bestil igen hos ${workshop}`,
     de: `Erneut buchen bei ${workshop}`,
   }),
-  findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt finden' },
+  findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt suchen' },
 } satisfies Messages;

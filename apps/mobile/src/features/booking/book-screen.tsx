@@ -1,7 +1,7 @@
 import { getWorkshop } from '@bike-repair/core/contract/workshops';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { router, useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState } from 'react';
 import { useApi } from '@/platform/api/use-api';
@@ -63,12 +63,12 @@ function Placed({ order }: { order: PlacedOrder }) {
   const { t } = useLanguage();
   return (
     <Screen
-      title={t(messages.book)}
+      title={order.bike.label}
       subtitle={order.workshop.name}
       footer={<Button label={t(messages.seeOrder)} onPress={() => openOrder(order)} />}
     >
       <Column>
-        <EmptyState icon={CircleCheck} title={t(messages.placed)} />
+        <EmptyState icon={Check} title={t(messages.placed)} text={t(messages.nothingToPay)} />
         {order.warnings.map(({ code, message }) => (
           <Notice
             key={code}

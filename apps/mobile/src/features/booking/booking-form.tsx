@@ -6,9 +6,12 @@ import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
 import { useToday } from '@/platform/today';
 import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
+import { Column } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { ErrorNotice, Notice, OfflineNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { FieldNote, TextField } from '@/ui/text-field';
 import { changeDraft, useDraft } from './draft';
 import { HandoverSection } from './handover-section';
@@ -49,7 +52,16 @@ export function BookingForm({ workshop, onPlaced }: Props) {
         ) : (
           <ErrorNotice error={order.error} />
         ))}
-      <FieldNote error={summary} />
+      {summary ? (
+        <FieldNote error={summary} />
+      ) : (
+        online &&
+        !order.error && (
+          <Text variant="small" color="muted" align="center" maxFontSizeMultiplier={1.3}>
+            {t(messages.nothingNow)}
+          </Text>
+        )
+      )}
       <Button
         label={t(messages.placeOrder)}
         busy={order.busy}
@@ -60,54 +72,73 @@ export function BookingForm({ workshop, onPlaced }: Props) {
   );
 
   return (
-    <Screen title={t(messages.book)} subtitle={name} backTo={`/workshops/${id}`} footer={footer}>
+    <Screen
+      wide
+      title={t(messages.book)}
+      subtitle={name}
+      backTo={`/workshops/${id}`}
+      footer={footer}
+    >
       {opensAt && <Notice text={t(messages.closedUntil(formats.dayAndTime(opensAt, today)))} />}
-      <Section title={t(parts.bike)}>
-        <BikePicker
-          value={draft.bikeId}
-          onChange={(bikeId) => changeDraft({ bikeId })}
-          error={errors.bike}
-        />
-        <TextField
-          multiline
-          label={t(messages.fault)}
-          placeholder={t(messages.faultExample)}
-          value={draft.fault ?? ''}
-          onChangeText={(fault) => changeDraft({ fault })}
-          error={errors.fault}
-        />
-      </Section>
-      <HandoverSection workshop={workshop} plan={plan} error={errors.pickupAddress} />
-      {plan.picksUp && (
-        <WindowPicker
-          workshopId={id}
-          value={plan.window}
-          onChange={(window) => changeDraft({ window: window && { ...window, workshopId: id } })}
-        />
-      )}
-      <ReturnSection plan={plan} error={errors.returnAddress} />
-      {order.asksContact && (
-        <Section title={t(messages.contact)}>
-          <TextField
-            label={t(parts.name)}
-            autoComplete="name"
-            autoCapitalize="words"
-            value={contact.name}
-            onChangeText={(text) => changeDraft({ name: text })}
-            error={errors.name}
-          />
-          <TextField
-            label={t(parts.phone)}
-            hint={t(messages.contactHint)}
-            autoComplete="tel"
-            inputMode="tel"
-            value={contact.phone}
-            onChangeText={(phone) => changeDraft({ phone })}
-            error={errors.phone}
-          />
-        </Section>
-      )}
-      <SmallPrint workshop={workshop} />
+      <Columns>
+        <Column gap="xl">
+          <Section title={t(parts.bike)}>
+            <BikePicker
+              value={draft.bikeId}
+              onChange={(bikeId) => changeDraft({ bikeId })}
+              error={errors.bike}
+            />
+          </Section>
+          <Section title={t(messages.fault)}>
+            <TextField
+              multiline
+              hideLabel
+              label={t(messages.fault)}
+              placeholder={t(messages.faultExample)}
+              value={draft.fault ?? ''}
+              onChangeText={(fault) => changeDraft({ fault })}
+              error={errors.fault}
+            />
+          </Section>
+          <HandoverSection workshop={workshop} plan={plan} error={errors.pickupAddress} />
+        </Column>
+        <Column gap="xl">
+          {plan.picksUp && (
+            <WindowPicker
+              workshopId={id}
+              value={plan.window}
+              onChange={(window) =>
+                changeDraft({ window: window && { ...window, workshopId: id } })
+              }
+            />
+          )}
+          <ReturnSection plan={plan} error={errors.returnAddress} />
+          {order.asksContact && (
+            <Section title={t(messages.contact)}>
+              <Column gap="l">
+                <TextField
+                  label={t(parts.name)}
+                  autoComplete="name"
+                  autoCapitalize="words"
+                  value={contact.name}
+                  onChangeText={(text) => changeDraft({ name: text })}
+                  error={errors.name}
+                />
+                <TextField
+                  label={t(parts.phone)}
+                  hint={t(messages.contactHint)}
+                  autoComplete="tel"
+                  inputMode="tel"
+                  value={contact.phone}
+                  onChangeText={(phone) => changeDraft({ phone })}
+                  error={errors.phone}
+                />
+              </Column>
+            </Section>
+          )}
+          <SmallPrint workshop={workshop} />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Inline } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { space } from '@/ui/tokens';
 import { discardDraft, useDraft } from './draft';
 import { draftMessages as messages } from './draft-messages';
 
@@ -17,10 +18,10 @@ export function DraftNotice() {
   if (!workshop || !fault?.trim()) return null;
   return (
     <Notice tone="accent" icon={Pencil} text={t(messages.unsent(workshop.name))}>
-      <Inline wrap gap="l">
+      <Inline wrap gap="l" style={{ marginTop: space.xs }}>
         <Button
           compact
-          kind="quiet"
+          kind="secondary"
           label={t(messages.resume)}
           onPress={() => router.push(`/book/${workshop.id}`)}
         />

@@ -40,16 +40,16 @@ export const messages = {
   },
   fault: { en: 'What needs doing?', da: 'Hvad skal der laves?', de: 'Was ist zu tun?' },
   faultExample: {
-    en: 'For example: the chain slips in the top gears',
-    da: 'For eksempel: Kæden hopper i de høje gear',
-    de: 'Zum Beispiel: Die Kette springt in den hohen Gängen',
+    en: 'For example: the rear tyre is flat',
+    da: 'Fx: Baghjulet er punkteret',
+    de: 'Z. B.: Das Hinterrad ist platt',
   },
   handover: { en: 'To the workshop', da: 'Til værkstedet', de: 'Zur Werkstatt' },
   pickup: { en: 'Pick it up for me', da: 'Hent den hos mig', de: 'Abholen lassen' },
   pickupText: (radius: string) => ({
     en: `Within ${radius}, insured on the way`,
     da: `Inden for ${radius}, forsikret undervejs`,
-    de: `Im Umkreis von ${radius}, unterwegs versichert`,
+    de: `Bis ${radius}, unterwegs versichert`,
   }),
   dropOff: { en: 'I drop it off myself', da: 'Jeg afleverer selv', de: 'Selbst bringen' },
   notOffered: {
@@ -64,7 +64,7 @@ export const messages = {
   }),
   pinIt: {
     en: 'Closer than that? Pin the spot',
-    da: 'Er det tættere på? Sæt en nål',
+    da: 'Er det tættere på? Markér stedet',
     de: 'Doch näher? Ort markieren',
   },
   pickupTime: { en: 'Pickup time', da: 'Afhentningstid', de: 'Abholzeit' },
@@ -112,6 +112,11 @@ export const messages = {
     de: 'An eine Adresse deiner Wahl',
   },
   collect: { en: 'I collect it myself', da: 'Jeg henter selv', de: 'Selbst abholen' },
+  collectText: {
+    en: 'At the workshop, for free',
+    da: 'Gratis, på værkstedet',
+    de: 'Kostenlos, in der Werkstatt',
+  },
   elsewhere: {
     en: 'Deliver to another address',
     da: 'Lever til en anden adresse',
@@ -133,10 +138,15 @@ export const messages = {
     da: 'Forbindelsen røg. Send igen. Du får kun én ordre.',
     de: 'Die Verbindung ist abgebrochen. Schick die Buchung noch einmal ab, sie zählt nur einmal.',
   },
+  nothingNow: {
+    en: 'You pay nothing now.',
+    da: 'Du betaler ikke noget nu.',
+    de: 'Du zahlst jetzt noch nichts.',
+  },
   nothingToPay: {
     en: 'Booking is free. You get a quote first, and pay only what you accept.',
     da: 'Det er gratis at bestille. Du får først et tilbud og betaler kun det, du siger ja til.',
-    de: 'Die Buchung ist kostenlos. Du bekommst erst ein Angebot und zahlst nur, was du annimmst.',
+    de: 'Die Buchung ist kostenlos. Du bekommst erst ein Angebot und zahlst nur den Preis, dem du zustimmst.',
   },
   feeIfDeclined: (fee: string) => ({
     en: `If you decline, collect the bicycle for free or pay ${fee} for delivery.`,

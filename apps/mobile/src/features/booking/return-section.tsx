@@ -1,6 +1,7 @@
 import { addressText } from '@bike-repair/core/format';
-import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
+import Truck from 'lucide-react-native/icons/truck';
 import { AddressPicker } from '@/features/addresses';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
@@ -30,12 +31,17 @@ export function ReturnSection({ plan, error }: { plan: TransportPlan; error: str
           options={[
             {
               value: 'delivery',
-              icon: House,
+              icon: Truck,
               label: t(messages.delivery),
               description: destination(),
               disabled: !plan.canDeliver,
             },
-            { value: 'self_collect', icon: Store, label: t(messages.collect) },
+            {
+              value: 'self_collect',
+              icon: Store,
+              label: t(messages.collect),
+              description: t(messages.collectText),
+            },
           ]}
           value={plan.delivers ? 'delivery' : 'self_collect'}
           onChange={(returnMethod) => changeDraft({ returnMethod })}
@@ -44,6 +50,7 @@ export function ReturnSection({ plan, error }: { plan: TransportPlan; error: str
           <Button
             compact
             kind="quiet"
+            icon={MapPin}
             label={t(messages.elsewhere)}
             onPress={() => changeDraft({ returnsElsewhere: true })}
           />

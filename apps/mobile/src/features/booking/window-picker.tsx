@@ -1,13 +1,13 @@
 import { listPickupWindows } from '@bike-repair/core/contract/workshops';
 import type { TimeSpan } from '@bike-repair/core/format';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { useToday } from '@/platform/today';
 import { Choice } from '@/ui/choice';
 import { Rule } from '@/ui/layout';
 import { Section } from '@/ui/list';
+import { Sideways } from '@/ui/sideways';
 import { Spinner } from '@/ui/states';
 import { FieldNote } from '@/ui/text-field';
 import { messages } from './messages';
@@ -55,7 +55,7 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
   return (
     <Section title={t(messages.pickupTime)}>
       {days.length > 0 && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <Sideways>
           <Choice
             chips
             hideLabel
@@ -64,7 +64,7 @@ export function WindowPicker({ workshopId, value, onChange }: Props) {
             value={day}
             onChange={setShownDay}
           />
-        </ScrollView>
+        </Sideways>
       )}
       {days.length > 0 && <Rule />}
       <Choice

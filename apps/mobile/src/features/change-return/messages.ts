@@ -13,7 +13,7 @@ export const messages = {
   }),
   forFee: (fee: string) => ({
     en: `For a fixed ${fee}`,
-    da: `For et fast gebyr på ${fee}`,
+    da: `Fast pris: ${fee}`,
     de: `Pauschal ${fee}`,
   }),
   inQuote: {
@@ -40,7 +40,7 @@ export const messages = {
   otherAddress: { en: 'Another address', da: 'En anden adresse', de: 'Andere Adresse' },
   quoteStands: {
     en: 'The paid quote stands: its delivery is not refunded.',
-    da: 'Det betalte tilbud står ved magt: Leveringen refunderes ikke.',
+    da: 'Det betalte tilbud gælder stadig: Leveringen refunderes ikke.',
     de: 'Das bezahlte Angebot bleibt bestehen: Die Lieferung wird nicht erstattet.',
   },
   feeRefunded: {

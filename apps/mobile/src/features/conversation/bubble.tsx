@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { PhotoRow } from '@/features/photos';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
+import { useToday } from '@/platform/today';
 import { Icon } from '@/ui/icon';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -14,6 +15,7 @@ import { useAuthorOf } from './use-conversation';
 /** The reader's own side stands to the right. */
 export function Bubble({ message }: { message: Message }) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const styles = useStyles();
   const authorOf = useAuthorOf();
   const { from, internal, text, photos, sentAt } = message;
@@ -33,7 +35,7 @@ export function Bubble({ message }: { message: Message }) {
         {text ? <Text selectable>{text}</Text> : null}
       </Column>
       <Text variant="small" color="muted">
-        {[authorOf(message), formats.dayAndTime(sentAt)].join(' · ')}
+        {[authorOf(message), formats.dayAndTime(sentAt, today)].join(' · ')}
       </Text>
     </Column>
   );

@@ -4,8 +4,8 @@ export const messages = {
   title: { en: 'Messages', da: 'Beskeder', de: 'Nachrichten' },
   invitation: {
     en: 'Ask the workshop a question, or send a photo.',
-    da: 'Stil værkstedet et spørgsmål, eller send et billede.',
-    de: 'Stell der Werkstatt eine Frage oder schick ein Foto.',
+    da: 'Stil et spørgsmål, eller send et billede.',
+    de: 'Stell eine Frage oder schick ein Foto.',
   },
   staffInvitation: {
     en: 'Write to the customer, or leave a note for your colleagues.',

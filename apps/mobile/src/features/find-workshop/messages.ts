@@ -2,7 +2,7 @@ import type { Insurance } from '@bike-repair/core/contract/workshops';
 import type { Messages } from '@bike-repair/core/language';
 
 export const messages = {
-  findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt finden' },
+  findWorkshop: { en: 'Find a workshop', da: 'Find værksted', de: 'Werkstatt suchen' },
   nearYou: { en: 'Nearest to you', da: 'Tættest på dig', de: 'In deiner Nähe' },
   near: (place: string) => ({
     en: `Nearest to ${place}`,
@@ -28,7 +28,7 @@ export const messages = {
   },
   noneWithSkills: {
     en: 'No workshop does all of this',
-    da: 'Intet værksted kan det hele',
+    da: 'Intet værksted tilbyder alt det',
     de: 'Keine Werkstatt bietet all das an',
   },
   clearSkills: { en: 'Clear the filter', da: 'Ryd filteret', de: 'Filter zurücksetzen' },
@@ -68,7 +68,7 @@ export const messages = {
   inTheQuote: {
     en: 'Transport is part of the quote. You pay only what you accept.',
     da: 'Transporten indgår i tilbuddet. Du betaler kun det, du siger ja til.',
-    de: 'Der Transport ist Teil des Angebots. Du zahlst nur, was du annimmst.',
+    de: 'Der Transport ist Teil des Angebots. Du zahlst nur den Preis, dem du zustimmst.',
   },
   noPickup: {
     en: 'You bring the bicycle to the workshop.',
@@ -92,7 +92,7 @@ export const messages = {
   },
   insuredBy: ({ insurer, policyNumber, cover }: Insurance) => ({
     en: `${insurer}, policy ${policyNumber}. Cover: ${cover}`,
-    da: `${insurer}, police ${policyNumber}. Dækning: ${cover}`,
-    de: `${insurer}, Police ${policyNumber}. Deckung: ${cover}`,
+    da: `${insurer}, policenr. ${policyNumber}. Dækning: ${cover}`,
+    de: `${insurer}, Police Nr. ${policyNumber}. Deckung: ${cover}`,
   }),
 } satisfies Messages;

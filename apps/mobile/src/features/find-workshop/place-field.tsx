@@ -12,6 +12,7 @@ import { Row } from '@/ui/list';
 import { common } from '@/ui/messages';
 import { Sheet } from '@/ui/sheet';
 import { FieldNote, TextField } from '@/ui/text-field';
+import { size } from '@/ui/tokens';
 import { messages } from './messages';
 import type { SearchPlace } from './use-search-place';
 
@@ -23,7 +24,7 @@ export function PlaceField({ place }: { place: SearchPlace }) {
     ? messages.near(`${postcode.data.code} ${postcode.data.place}`)
     : messages.nearYou;
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ maxWidth: size.narrowColumn }}>
       <Inline>
         <Column>
           <Button

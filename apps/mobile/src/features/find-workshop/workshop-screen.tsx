@@ -3,6 +3,7 @@ import { workshopAddress } from '@bike-repair/core/format';
 import { orderProblems } from '@bike-repair/core/messages/order-problems';
 import { skillNames } from '@bike-repair/core/messages/vocabulary';
 import { router, useLocalSearchParams } from 'expo-router';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share-2';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -12,12 +13,14 @@ import { WorkshopPrices } from '@/features/price-list';
 import { serverUrl } from '@/platform/api/client';
 import { refreshOpenScreens, useApi } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
+import { showTheWayTo } from '@/platform/directions';
 import { useLanguage } from '@/platform/language';
 import { dial } from '@/platform/phone';
 import { useRole } from '@/platform/session';
 import { shareLink } from '@/platform/share-link';
 import { Badge } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 import { Column, Inline } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { common } from '@/ui/messages';
@@ -53,8 +56,9 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
 
   return (
     <Screen
+      wide
       title={name}
-      subtitle={workshopAddress(workshop)}
+      subtitle={workshop.city}
       backTo="/"
       actions={<IconButton icon={Share} label={t(messages.share)} onPress={share.run} />}
       onRefresh={() => refreshOpenScreens()}
@@ -62,43 +66,58 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
         mayBook && <Button label={t(messages.book)} onPress={() => router.push(`/book/${id}`)} />
       }
     >
-      <Column>
-        {copied && <Notice tone="good" text={t(common.linkCopied)} />}
-        <ErrorNotice error={share.error} />
-        {!workshop.bookable && <Notice tone="attention" text={t(orderProblems.notBookable.text)} />}
-        <OpeningBadge opening={workshop} />
-        <MapView
-          label={t(messages.map)}
-          height={170}
-          markers={[{ id, lat, lng, label: name, symbol: Wrench }]}
-          circle={
-            workshop.offersPickup ? { lat, lng, radiusKm: workshop.pickupRadiusKm } : undefined
-          }
-        />
-        <List>
-          <Row
-            role="button"
-            icon={Phone}
-            title={phone}
-            subtitle={t(common.callWorkshop)}
-            onPress={() => dial(phone)}
-          />
-        </List>
-      </Column>
-      {workshop.skills.length > 0 && (
-        <Section title={t(messages.skills)}>
-          <Inline wrap gap="xs">
-            {workshop.skills.map((skill) => (
-              <Badge key={skill} tone="accent" label={t(skillNames[skill])} />
-            ))}
-          </Inline>
-        </Section>
-      )}
-      <TransportTerms workshop={workshop} />
-      <Section title={t(messages.openingHours)}>
-        <OpeningWeek week={workshop.week} />
-      </Section>
-      <WorkshopPrices workshopId={id} />
+      <Columns>
+        <Column gap="xl">
+          <Column>
+            {copied && <Notice tone="good" text={t(common.linkCopied)} />}
+            <ErrorNotice error={share.error} />
+            {!workshop.bookable && (
+              <Notice tone="attention" text={t(orderProblems.notBookable.text)} />
+            )}
+            <OpeningBadge opening={workshop} />
+            <MapView
+              label={t(messages.map)}
+              height={170}
+              markers={[{ id, lat, lng, label: name, symbol: Wrench }]}
+              circle={
+                workshop.offersPickup ? { lat, lng, radiusKm: workshop.pickupRadiusKm } : undefined
+              }
+            />
+            <List>
+              <Row
+                role="button"
+                icon={Phone}
+                title={phone}
+                subtitle={t(common.callWorkshop)}
+                onPress={() => dial(phone)}
+              />
+              <Row
+                role="button"
+                icon={Navigation}
+                title={t(common.directions)}
+                subtitle={workshopAddress(workshop)}
+                onPress={() => showTheWayTo(workshopAddress(workshop))}
+              />
+            </List>
+          </Column>
+          {workshop.skills.length > 0 && (
+            <Section title={t(messages.skills)}>
+              <Inline wrap gap="xs">
+                {workshop.skills.map((skill) => (
+                  <Badge key={skill} tone="accent" label={t(skillNames[skill])} />
+                ))}
+              </Inline>
+            </Section>
+          )}
+          <TransportTerms workshop={workshop} />
+        </Column>
+        <Column gap="xl">
+          <Section title={t(messages.openingHours)}>
+            <OpeningWeek week={workshop.week} />
+          </Section>
+          <WorkshopPrices workshopId={id} />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

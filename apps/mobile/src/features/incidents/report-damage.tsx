@@ -19,6 +19,7 @@ import { Column } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { Notice, OfflineNotice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { DamageDetails } from './damage-details';
 import { damageMessages as messages } from './messages';
 
@@ -35,7 +36,7 @@ export function ReportDamage({ order }: { order: Order }) {
   if (!mayReport && reports.length === 0) return null;
 
   return (
-    <Column gap="s">
+    <Column gap="s" style={mayReport && reports.length > 0 && { marginTop: space.l }}>
       {reports.length > 0 && (
         <Section title={t(messages.damage)}>
           {reports.map((report) => (

@@ -2,7 +2,6 @@ import { escapeHtml } from '@bike-repair/core/html';
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useColorScheme } from 'react-native';
 import { useLanguage } from '@/platform/language';
 import { useColors } from '@/ui/theme';
 import { size } from '@/ui/tokens';
@@ -20,7 +19,7 @@ const zoomButtonsWidth = size.target + 12;
 
 export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailable }: Props) {
   const { t } = useLanguage();
-  const { accent } = useColors();
+  const { accent, surface, hairline, muted } = useColors();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
   const pick = useEffectEvent(({ lat, lng }: L.LatLng) => onPick?.({ lat, lng }));
@@ -73,8 +72,14 @@ export function LeafletMap({ tiles, markers, bounds, circle, onPick, onUnavailab
     return () => void drawn.remove();
   }, [map, lat, lng, radiusKm, accent]);
 
+  const theme = {
+    '--accent': accent,
+    '--surface': surface,
+    '--hairline': hairline,
+    '--muted': muted,
+  };
   return (
-    <div ref={container} data-scheme={useColorScheme()} style={{ flex: 1, background: 'none' }}>
+    <div ref={container} style={{ flex: 1, background: 'none', ...theme }}>
       {map && markers.map((marker) => <LeafletMarker key={marker.id} map={map} {...marker} />)}
     </div>
   );

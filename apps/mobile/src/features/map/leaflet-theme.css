@@ -3,19 +3,30 @@
   filter: saturate(0.6) sepia(0.15);
 }
 
-.leaflet-container[data-scheme='dark'] .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) saturate(0.4) contrast(0.8) brightness(1.1);
+@media (prefers-color-scheme: dark) {
+  .leaflet-tile-pane {
+    filter: invert(1) hue-rotate(180deg) saturate(0.4) contrast(0.8) brightness(1.1);
+  }
 }
 
 .leaflet-container .leaflet-control-attribution.leaflet-control {
-  background: Canvas;
-  color: CanvasText;
+  background: var(--surface);
+  color: var(--muted);
+}
+
+.leaflet-container .leaflet-bar.leaflet-control {
+  overflow: hidden;
+  border: 1px solid var(--hairline);
+  border-radius: 999px;
+  box-shadow: none;
 }
 
 .leaflet-container .leaflet-bar.leaflet-control a {
   width: 44px;
   height: 44px;
   line-height: 42px;
-  background: Canvas;
-  color: CanvasText;
+  border-color: var(--hairline);
+  outline-offset: -6px;
+  background: var(--surface);
+  color: var(--accent);
 }

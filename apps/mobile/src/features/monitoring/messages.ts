@@ -7,5 +7,5 @@ export const messages = {
     da: 'Noget gik galt i appen. Der er ikke sket noget med dine ordrer og betalinger.',
     de: 'In der App ist etwas schiefgelaufen. Deinen Aufträgen und Zahlungen ist nichts passiert.',
   },
-  restart: { en: 'Back to the start', da: 'Tilbage til forsiden', de: 'Zurück zur Startseite' },
+  restart: { en: 'Back to the start', da: 'Gå til forsiden', de: 'Zur Startseite' },
 } satisfies Messages;

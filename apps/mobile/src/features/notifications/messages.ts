@@ -13,8 +13,8 @@ export const messages = {
   channel: { en: 'Orders', da: 'Ordrer', de: 'Aufträge' },
   onThisDevice: {
     en: 'Push to this device',
-    da: 'Push til denne enhed',
-    de: 'Push auf dieses Gerät',
+    da: 'Notifikationer på denne enhed',
+    de: 'Mitteilungen auf diesem Gerät',
   },
   onThisDeviceText: {
     en: 'Whenever something happens to an order.',
@@ -24,13 +24,13 @@ export const messages = {
   blocked: {
     en: 'Notifications are turned off for this app in the phone’s settings.',
     da: 'Notifikationer er slået fra for appen i telefonens indstillinger.',
-    de: 'Mitteilungen sind für diese App in den Einstellungen des Telefons ausgeschaltet.',
+    de: 'Mitteilungen sind für diese App in den Einstellungen deines Handys ausgeschaltet.',
   },
   openSettings: { en: 'Open settings', da: 'Åbn indstillinger', de: 'Einstellungen öffnen' },
   phonesOnly: {
     en: 'Push comes with the phone app. Here, open screens update by themselves, and all news is under Updates.',
-    da: 'Push findes i appen til telefonen. Her opdaterer siderne sig selv, og alt nyt står under Nyt.',
-    de: 'Push gibt es in der Handy-App. Hier aktualisieren sich die Seiten von selbst, und alles steht unter Neues.',
+    da: 'Notifikationer får du i appen på telefonen. Her opdaterer siderne sig selv, og alt nyt står under Nyt.',
+    de: 'Mitteilungen bekommst du in der Handy-App. Hier aktualisieren sich die Seiten von selbst, und alles steht unter Neues.',
   },
   byEmail: { en: 'By e-mail', da: 'På e-mail', de: 'Per E-Mail' },
   customerMail: (email: string) => ({

@@ -6,18 +6,20 @@ import {
 import { router, useIsFocused } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { orderPathFor } from '@/features/orders';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { useToday } from '@/platform/today';
-import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/list';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { themed } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
 import { messages } from './messages';
 import { PushOffer } from './push-offer';
 import { useUnreadCount } from './use-unread-count';
@@ -71,8 +73,13 @@ function NotificationRow({ notification }: { notification: Notification }) {
 /** What was new stays marked until the tab is left. */
 function NewMark({ unread }: { unread: boolean }) {
   const { t } = useLanguage();
+  const styles = useStyles();
   const focused = useIsFocused();
   const [marked, setMarked] = useState(unread);
   if (!focused && marked !== unread) setMarked(unread);
-  return marked && <Badge tone="attention" label={t(messages.unread)} />;
+  return marked && <View role="img" aria-label={t(messages.unread)} style={styles.unread} />;
 }
+
+const useStyles = themed((colors) => ({
+  unread: { width: 10, height: 12, borderRadius: radius.oval, backgroundColor: colors.accent },
+}));

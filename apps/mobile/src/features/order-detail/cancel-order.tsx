@@ -16,6 +16,7 @@ export function CancelOrder({ order }: { order: Order }) {
   return (
     <>
       <Button
+        compact
         kind="danger"
         label={t(messages.cancel)}
         disabled={!online}

@@ -1,5 +1,6 @@
 import { cancel } from '@bike-repair/core/contract/order-actions';
 import { getOrder } from '@bike-repair/core/contract/orders';
+import { workshopAddress } from '@bike-repair/core/format';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -49,4 +50,34 @@ test('a request’s key is on the device before it is sent, and is used again af
   await waitFor(() => expect(keptWhenSent).toEqual([true, true]));
   const [first, second] = server.sentTo(cancel).map(({ headers }) => headers['Idempotency-Key']);
   expect(second).toBe(first);
+});
+
+test('a customer who collects the bicycle is shown the way, by any means of travel', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const order = anOrder(customer, { status: 'ready_for_collection', waitingFor: 'collection' });
+  await openApp('/orders/order', { user: customer, answers: [[getOrder, order]] });
+
+  await press('Directions');
+
+  const [url] = openURL.mock.lastCall;
+  expect(url).toContain(encodeURIComponent(workshopAddress(order.workshop)));
+  expect(url).not.toMatch(/dirflg|travelmode/);
+});
+
+test('once the driver has set out, the order no longer opens with "still with you"', async () => {
+  const window = { start: '2027-03-30T07:00:00.000Z', end: '2027-03-30T09:00:00.000Z' };
+  const legs = [
+    {
+      ...window,
+      id: 'leg',
+      kind: 'pickup',
+      state: 'under_way',
+      driverId: 'driver',
+      driverName: null,
+    },
+  ];
+  const order = anOrder(customer, { status: 'pickup_scheduled', waitingFor: 'pickup', legs });
+  await openApp('/orders/order', { user: customer, answers: [[getOrder, order]] });
+
+  expect(await screen.findByText('The driver is on the way to your bicycle')).toBeOnTheScreen();
 });

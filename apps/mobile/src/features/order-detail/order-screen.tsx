@@ -15,6 +15,7 @@ import { Whereabouts } from '@/features/tracking';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
 import { BelowTheFold } from '@/ui/below-the-fold';
+import { Columns } from '@/ui/columns';
 import { Column } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { Screen } from '@/ui/screen';
@@ -41,6 +42,7 @@ function OrderDetail({ id }: { id: string }) {
   const chooseReturn = () => setChoosing(true);
   return (
     <Screen
+      wide
       title={order?.bike.label ?? t(messages.order)}
       subtitle={order && t(messages.number(order.number))}
       backTo="/orders"
@@ -59,35 +61,41 @@ function Sections({ order, onChangeReturn }: { order: Order; onChangeReturn: () 
   const { t } = useLanguage();
   const { workshop } = order;
   return (
-    <>
-      <SituationPanel order={order} />
-      <Whereabouts order={order} />
-      {order.waitingFor !== 'nothing' && <PushOffer />}
-      <QuoteList order={order} />
-      <BelowTheFold>
-        <Section title={t(messages.workshop)}>
-          <List>
-            <Row
-              icon={Store}
-              title={workshop.name}
-              subtitle={workshop.phone}
-              onPress={() => router.push(`/workshops/${workshop.id}`)}
-            />
-            <ConversationLink order={order} />
-          </List>
-        </Section>
-        <Timeline order={order} />
-        <Column gap="s">
-          <Journey order={order} onChangeReturn={onChangeReturn} />
-          <ReportDamage order={order} />
-        </Column>
-        <PaymentList order={order} />
-        <DocumentList order={order} />
-        <Section title={t(messages.fault)}>
-          <Text selectable>{order.fault}</Text>
-        </Section>
-        <CancelOrder order={order} />
-      </BelowTheFold>
-    </>
+    <Columns>
+      <Column gap="xl">
+        <SituationPanel order={order} />
+        <Whereabouts order={order} />
+        {order.waitingFor !== 'nothing' && <PushOffer />}
+        <QuoteList order={order} />
+        <BelowTheFold>
+          <Section title={t(messages.workshop)}>
+            <List>
+              <Row
+                icon={Store}
+                title={workshop.name}
+                subtitle={workshop.phone}
+                onPress={() => router.push(`/workshops/${workshop.id}`)}
+              />
+              <ConversationLink order={order} />
+            </List>
+          </Section>
+          <Timeline order={order} />
+        </BelowTheFold>
+      </Column>
+      <Column gap="xl">
+        <BelowTheFold>
+          <Column gap="s">
+            <Journey order={order} onChangeReturn={onChangeReturn} />
+            <ReportDamage order={order} />
+          </Column>
+          <PaymentList order={order} />
+          <DocumentList order={order} />
+          <Section title={t(messages.fault)}>
+            <Text selectable>{order.fault}</Text>
+          </Section>
+          <CancelOrder order={order} />
+        </BelowTheFold>
+      </Column>
+    </Columns>
   );
 }

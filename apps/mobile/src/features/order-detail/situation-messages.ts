@@ -7,6 +7,11 @@ export const places = {
     da: 'Din cykel er stadig hos dig',
     de: 'Dein Fahrrad ist noch bei dir',
   },
+  vanToYou: {
+    en: 'The driver is on the way to your bicycle',
+    da: 'Chaufføren er på vej efter din cykel',
+    de: 'Dein Fahrrad wird gleich abgeholt',
+  },
   toWorkshop: {
     en: 'Your bicycle is on its way to the workshop',
     da: 'Din cykel er på vej til værkstedet',

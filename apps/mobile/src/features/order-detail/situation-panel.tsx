@@ -1,5 +1,5 @@
 import type { Order } from '@bike-repair/core/contract/orders';
-import { StatusBadge } from '@/features/orders';
+import { CustomerBadges } from '@/features/orders';
 import { useLanguage } from '@/platform/language';
 import { useToday } from '@/platform/today';
 import { Column, Inline, Panel, Rule } from '@/ui/layout';
@@ -7,6 +7,7 @@ import { Text } from '@/ui/text';
 import { messages } from './messages';
 import { whatIsNext, whereItIs } from './situation';
 import { Stages } from './stages';
+import { WayToWorkshop } from './way-to-workshop';
 
 /** Where the bicycle is, and what happens next. */
 export function SituationPanel({ order }: { order: Order }) {
@@ -15,10 +16,13 @@ export function SituationPanel({ order }: { order: Order }) {
   return (
     <Panel gap="l">
       <Column gap="s" aria-live="polite">
-        <StatusBadge order={order} />
+        <CustomerBadges order={order} />
         <Text variant="title">{t(whereItIs(order))}</Text>
         <Text>{whatIsNext(order, language, today)}</Text>
       </Column>
+      {(order.waitingFor === 'dropoff' || order.waitingFor === 'collection') && (
+        <WayToWorkshop workshop={order.workshop} />
+      )}
       {!order.closeReason && <Stages order={order} />}
       {order.waitingFor === 'collection' && (
         <>

@@ -1,7 +1,7 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import type { Language, Localized } from '@bike-repair/core/language';
 import { outlookOf } from '@bike-repair/core/messages/outlooks';
-import { pendingPayment, type Status } from '@bike-repair/core/rules/order';
+import { activeLeg, pendingPayment, type Status } from '@bike-repair/core/rules/order';
 import { messages } from './messages';
 import { places } from './situation-messages';
 
@@ -25,6 +25,8 @@ const placeAt: Record<Status, Localized> = {
 
 export function whereItIs(order: Order): Localized {
   if (order.closeReason) return places.closed;
+  if (order.waitingFor === 'pickup' && activeLeg(order)?.state === 'under_way')
+    return places.vanToYou;
   const onStand = order.waitingFor === 'repair' && order.repairStartedAt;
   return onStand ? places.onStand : placeAt[order.status];
 }

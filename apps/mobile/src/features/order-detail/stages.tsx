@@ -1,5 +1,7 @@
 import type { Order } from '@bike-repair/core/contract/orders';
+import { isFinal } from '@bike-repair/core/rules/order';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
@@ -64,12 +66,17 @@ export function Stages({ order: { status, quotes } }: { order: Order }) {
               ]}
             >
               <Icon
-                glyph={icon}
+                glyph={index === reached && isFinal(status) ? Check : icon}
                 size={18}
                 color={index === reached ? 'onAccent' : index < reached ? 'accent' : 'outline'}
               />
             </View>
-            <View style={road(index + 1)} />
+            <View
+              style={[
+                road(index + 1),
+                index === reached && status === 'picked_up' && styles.travelled,
+              ]}
+            />
           </Inline>
           {hasRoomForNames && (
             <Text variant="caption" align="center" color={index === reached ? 'accent' : 'muted'}>

@@ -1,3 +1,3 @@
 export { orderPathFor, payPathOf, quotePathOf } from './order-path';
-export { StatusBadge } from './status-badge';
+export { CustomerBadges, StatusBadge } from './status-badge';
 export { useOrder } from './use-order';

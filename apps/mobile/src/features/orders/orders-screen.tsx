@@ -3,23 +3,23 @@ import { isFinal } from '@bike-repair/core/rules/order';
 import { waitsForCustomer } from '@bike-repair/core/rules/waiting-for';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
 import { DraftNotice } from '@/features/booking';
 import { Invitations } from '@/features/team';
 import { refreshOpenScreens } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { useToday } from '@/platform/today';
-import { Badge, Emblem } from '@/ui/badge';
+import { Emblem } from '@/ui/badge';
 import { Bicycle } from '@/ui/bicycle';
 import { Button } from '@/ui/button';
-import { Inline } from '@/ui/layout';
 import { Row } from '@/ui/list';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { messages } from './messages';
-import { StatusBadge } from './status-badge';
+import { NoBookings } from './no-bookings';
+import { CustomerBadges } from './status-badge';
 
 export function OrdersScreen() {
   const { t } = useLanguage();
@@ -41,13 +41,7 @@ export function OrdersScreen() {
         endpoint={listOrders}
         input={{}}
         row={(order) => <OrderRow order={order} />}
-        empty={
-          <EmptyState
-            icon={Bicycle}
-            title={t(messages.noBookings)}
-            text={t(messages.noBookingsText)}
-          />
-        }
+        empty={<NoBookings />}
       />
     </Screen>
   );
@@ -65,10 +59,9 @@ function OrderRow({ order }: { order: OrderSummary }) {
       leading={<Emblem icon={Bicycle} tone={isFinal(order.status) ? 'muted' : activeTone} />}
       onPress={() => router.push(`/orders/${order.id}`)}
     >
-      <Inline wrap gap="xs" style={{ marginVertical: space.xs }}>
-        <StatusBadge order={order} />
-        {yourTurn && <Badge tone="attention" label={t(messages.yourTurn)} />}
-      </Inline>
+      <View style={{ marginVertical: space.xs }}>
+        <CustomerBadges order={order} />
+      </View>
       <Text variant="small" color="muted">
         {t(messages.updated(formats.dayAndTime(order.updatedAt, today)))}
       </Text>

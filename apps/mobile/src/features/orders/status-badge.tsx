@@ -1,8 +1,10 @@
 import type { OrderSummary } from '@bike-repair/core/contract/orders';
 import { statusNames } from '@bike-repair/core/messages/statuses';
 import { isFinal, type Status } from '@bike-repair/core/rules/order';
+import { waitsForCustomer } from '@bike-repair/core/rules/waiting-for';
 import { useLanguage } from '@/platform/language';
 import { Badge } from '@/ui/badge';
+import { Inline } from '@/ui/layout';
 import type { Tone } from '@/ui/tokens';
 import { messages } from './messages';
 
@@ -11,15 +13,28 @@ function toneOf(status: Status): Tone {
   return isFinal(status) ? 'muted' : 'accent';
 }
 
-export function StatusBadge({
-  order,
-}: {
+interface Props {
   order: Pick<OrderSummary, 'status' | 'waitingFor' | 'closeReason'>;
-}) {
+}
+
+export function StatusBadge({ order }: Props) {
   const { t } = useLanguage();
   // A lost or abandoned bicycle ends as `collected`, which it was not.
   if (order.closeReason) return <Badge label={t(messages.closed)} />;
   // The status stays until staff move it on, but the customer has nothing left to choose.
   if (order.waitingFor === 'release') return <Badge tone="accent" label={t(messages.returnPaid)} />;
   return <Badge label={t(statusNames[order.status])} tone={toneOf(order.status)} />;
+}
+
+/** The status, and whether the next move is the customer's. */
+export function CustomerBadges({ order }: Props) {
+  const { t } = useLanguage();
+  return (
+    <Inline wrap gap="xs">
+      <StatusBadge order={order} />
+      {waitsForCustomer(order.waitingFor) && (
+        <Badge tone="attention" label={t(messages.yourTurn)} />
+      )}
+    </Inline>
+  );
 }

@@ -2,6 +2,7 @@ import type { Payment } from '@bike-repair/core/contract/payments';
 import { addressText } from '@bike-repair/core/format';
 import { pendingPayment } from '@bike-repair/core/rules/order';
 import { openAlternativesTo } from '@bike-repair/core/rules/quotes';
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { summaryOf } from '@/features/quotes';
@@ -48,12 +49,19 @@ export function PayLayout({ purchase, paying, resume, children }: Props) {
       />
     </>
   );
+  const toOrder = (
+    <Button
+      kind="secondary"
+      label={t(messages.toOrder)}
+      onPress={() => router.dismissTo(`/orders/${order.id}`)}
+    />
+  );
   return (
     <Screen
       title={t(messages.title)}
       subtitle={order.workshop.name}
       backTo={`/orders/${order.id}`}
-      footer={!pending && footer}
+      footer={pending ? !pending.needsAction && toOrder : footer}
     >
       <AmountDue purchase={purchase} />
       {pending && <UnfinishedPayment key={pending.id} payment={pending} resume={resume} />}

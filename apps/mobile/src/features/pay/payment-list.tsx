@@ -8,6 +8,7 @@ import { payPathOf } from '@/features/orders';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
+import { useToday } from '@/platform/today';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -40,6 +41,7 @@ export function PaymentList({ order }: { order: Order }) {
 
 function PaymentRow({ order, payment }: { order: Order; payment: Payment }) {
   const { t, formats } = useLanguage();
+  const today = useToday();
   const role = useRole();
   const online = useOnline();
   const [refunding, setRefunding] = useState(false);
@@ -58,7 +60,7 @@ function PaymentRow({ order, payment }: { order: Order; payment: Payment }) {
   return (
     <Row
       title={subject}
-      subtitle={formats.dayAndTime(payment.createdAt)}
+      subtitle={formats.dayAndTime(payment.createdAt, today)}
       trailing={amount}
       onPress={canFollow ? () => router.push(payPathOf(order, quoteId)) : undefined}
     >

@@ -2,7 +2,7 @@ import type { Quote } from '@bike-repair/core/contract/quotes';
 import type { Localized, Messages } from '@bike-repair/core/language';
 
 export const stateNames: Record<Quote['state'], Localized> = {
-  sent: { en: 'Awaiting answer', da: 'Afventer svar', de: 'Antwort offen' },
+  sent: { en: 'Awaiting answer', da: 'Afventer svar', de: 'Wartet auf Antwort' },
   accepted: { en: 'Accepted and paid', da: 'Accepteret og betalt', de: 'Angenommen und bezahlt' },
   declined: { en: 'Declined', da: 'Afslået', de: 'Abgelehnt' },
   withdrawn: { en: 'Withdrawn', da: 'Trukket tilbage', de: 'Zurückgezogen' },
@@ -28,18 +28,18 @@ export const messages = {
   }),
   beingPaid: { en: 'Being paid', da: 'Betaling i gang', de: 'Zahlung läuft' },
   sent: (time: string) => ({ en: `Sent ${time}`, da: `Sendt ${time}`, de: `Gesendet ${time}` }),
-  delivery: { en: 'Delivery included', da: 'Levering inkluderet', de: 'Lieferung inklusive' },
+  delivery: { en: 'Delivery included', da: 'Levering', de: 'Lieferung' },
   total: { en: 'Total', da: 'I alt', de: 'Gesamt' },
   fixedPrice: {
     en: 'VAT is included. This is the price: any further work needs a new quote.',
     da: 'Prisen er fast og inkl. moms. Yderligere arbejde kræver et nyt tilbud.',
-    de: 'Festpreis inkl. MwSt. Für weitere Arbeiten braucht es ein neues Angebot.',
+    de: 'Festpreis inkl. MwSt. Für weitere Arbeiten bekommst du ein neues Angebot.',
   },
   alternatives: { en: 'Alternatives', da: 'Alternativer', de: 'Alternativen' },
   chooseOne: {
     en: 'You can accept this quote or an alternative, but only one.',
-    da: 'Du kan acceptere dette tilbud eller et alternativ, men kun ét.',
-    de: 'Du kannst dieses Angebot oder eine Alternative annehmen, aber nur eines.',
+    da: 'Du kan kun acceptere ét af tilbuddene.',
+    de: 'Du kannst nur eines der Angebote annehmen.',
   },
   withdrawn: {
     en: 'The workshop has withdrawn this quote. There is nothing to answer or pay.',

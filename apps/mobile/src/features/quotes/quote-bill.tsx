@@ -4,6 +4,7 @@ import { itemText } from '@bike-repair/core/format';
 import { carriesDelivery } from '@bike-repair/core/rules/order';
 import { Fragment } from 'react';
 import { useLanguage } from '@/platform/language';
+import { useToday } from '@/platform/today';
 import { Column, Inline, Panel, Rule } from '@/ui/layout';
 import { AmountLine } from '@/ui/list';
 import { Text } from '@/ui/text';
@@ -12,6 +13,7 @@ import { QuoteBadge } from './quote-badge';
 
 export function QuoteBill({ order, quote }: { order: Order; quote: Quote }) {
   const { t, formats, language } = useLanguage();
+  const today = useToday();
   const work = quote.items.map((item) => ({
     label: itemText(item, language),
     ore: item.amountOre,
@@ -25,7 +27,7 @@ export function QuoteBill({ order, quote }: { order: Order; quote: Quote }) {
       <Inline spread wrap>
         <QuoteBadge order={order} quote={quote} />
         <Text variant="small" color="muted">
-          {t(messages.sent(formats.dayAndTime(quote.sentAt)))}
+          {t(messages.sent(formats.dayAndTime(quote.sentAt, today)))}
         </Text>
       </Inline>
       <Column gap="none">

@@ -22,7 +22,7 @@ export const messages = {
   exportText: {
     en: 'Your details, orders and messages in one file',
     da: 'Dine oplysninger, ordrer og beskeder i én fil',
-    de: 'Deine Angaben, Aufträge und Nachrichten in einer Datei',
+    de: 'Angaben, Aufträge und Nachrichten als Datei',
   },
   exporting: {
     en: 'Gathering your data…',
@@ -50,7 +50,7 @@ export const messages = {
     da: 'Du forlader holdet. Det, du har skrevet og fotograferet på værkstedets ordrer, bliver stående uden dit navn.',
     de: 'Du verlässt das Team. Was du zu Aufträgen der Werkstatt geschrieben und fotografiert hast, bleibt ohne deinen Namen erhalten.',
   },
-  deleteForGood: { en: 'Delete for good', da: 'Slet for altid', de: 'Endgültig löschen' },
+  deleteForGood: { en: 'Delete for good', da: 'Slet permanent', de: 'Endgültig löschen' },
   keepAccount: { en: 'Keep my account', da: 'Behold min konto', de: 'Konto behalten' },
   about: { en: 'About', da: 'Om appen', de: 'Über die App' },
   termsUrl: { en: 'Terms', da: 'Vilkår', de: 'AGB' },

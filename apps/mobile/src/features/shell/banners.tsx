@@ -26,10 +26,8 @@ export function Banners() {
       )}
       {!online && (
         <Inline role="status" style={[styles.banner, styles.offline]}>
-          <Icon glyph={WifiOff} color="ground" size={16} />
-          <Text variant="label" color="ground">
-            {t(messages.offline)}
-          </Text>
+          <Icon glyph={WifiOff} color="ink" size={16} />
+          <Text variant="label">{t(messages.offline)}</Text>
         </Inline>
       )}
     </View>
@@ -39,5 +37,5 @@ export function Banners() {
 const useStyles = themed((colors) => ({
   banner: { justifyContent: 'center', paddingHorizontal: space.l, paddingVertical: space.xs },
   demo: { backgroundColor: colors.accentWash },
-  offline: { backgroundColor: colors.ink },
+  offline: { backgroundColor: colors.hairline },
 }));

@@ -9,11 +9,10 @@ import { messages } from './messages';
 export function NotFoundScreen() {
   const { t } = useLanguage();
   return (
-    <Screen
-      title={t(messages.notFound)}
-      footer={<Button label={t(messages.toStart)} onPress={() => router.replace('/')} />}
-    >
-      <EmptyState icon={SearchX} title={t(messages.notFoundText)} />
+    <Screen title={t(messages.notFound)}>
+      <EmptyState icon={SearchX} title={t(messages.notFoundText)}>
+        <Button label={t(messages.toStart)} onPress={() => router.replace('/')} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ export const messages = {
   signInToBook: { en: 'Sign in to book', da: 'Log ind for at bestille', de: 'Zum Buchen anmelden' },
   promise: {
     en: 'Your bicycle: fetched, fixed and brought home.',
-    da: 'Din cykel hentet, ordnet og bragt hjem.',
+    da: 'Din cykel: hentet, repareret og bragt hjem.',
     de: 'Dein Rad: abgeholt, repariert, zurück bei dir.',
   },
   howItWorks: {
@@ -33,7 +33,7 @@ export const messages = {
     da: 'En ny kode er på vej. Kommer der ikke noget, så se i din spammappe.',
     de: 'Ein neuer Code ist unterwegs. Kommt nichts an, sieh im Spam-Ordner nach.',
   },
-  otherAddress: { en: 'Change address', da: 'Skift adresse', de: 'Adresse ändern' },
+  otherAddress: { en: 'Change e-mail', da: 'Skift e-mail', de: 'E-Mail ändern' },
   unavailable: {
     en: 'Sign-in unavailable, try again',
     da: 'Login er ikke tilgængeligt. Prøv igen',
@@ -48,7 +48,7 @@ export const messages = {
 
 export const demoMessages = {
   title: { en: 'Or try the demo as', da: 'Eller prøv demoen som', de: 'Oder teste die Demo als' },
-  customer: { en: 'Customer', da: 'Kunde', de: 'Kundschaft' },
+  customer: { en: 'Customer', da: 'Kunde', de: 'Kunde' },
   manager: { en: 'Workshop', da: 'Værksted', de: 'Werkstatt' },
   driver: { en: 'Driver', da: 'Chauffør', de: 'Fahrdienst' },
   otherManager: { en: 'Another workshop', da: 'Et andet værksted', de: 'Andere Werkstatt' },

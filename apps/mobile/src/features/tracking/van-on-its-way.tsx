@@ -5,7 +5,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import { MapView } from '@/features/map';
 import { useLanguage } from '@/platform/language';
 import { useMinutesSince } from '@/platform/use-minutes-since';
-import { Row } from '@/ui/list';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { messages } from './messages';
 
 interface Props {
@@ -30,11 +31,12 @@ export function VanOnItsWay({ van, address }: Props) {
   ] as const;
   return (
     <>
-      <Row
-        icon={Truck}
-        title={t(messages.estimatedArrival(formats.time(van.estimatedArrival)))}
-        subtitle={`${t(messages.youAreNext)} · ${t(age)}`}
-      />
+      <Column gap="none">
+        <Text variant="heading" color="accent">
+          {t(messages.estimatedArrival(formats.time(van.estimatedArrival)))}
+        </Text>
+        <Text variant="small" color="muted">{`${t(messages.youAreNext)} · ${t(age)}`}</Text>
+      </Column>
       <MapView label={t(messages.vanMap)} markers={markers} />
     </>
   );

@@ -5,7 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { Column } from '@/ui/layout';
-import { Row } from '@/ui/list';
+import { List, Row } from '@/ui/list';
 import { messages } from './messages';
 import { VanOnItsWay } from './van-on-its-way';
 
@@ -37,11 +37,13 @@ export function Whereabouts({ order }: { order: Order }) {
       {van && address ? (
         <VanOnItsWay van={van} address={address} />
       ) : (
-        <Row
-          icon={Truck}
-          title={t(place === 'van' ? messages.inTheVan : messages.vanIsOut)}
-          subtitle={stops && t(stops)}
-        />
+        <List>
+          <Row
+            icon={Truck}
+            title={t(place === 'van' ? messages.inTheVan : messages.vanIsOut)}
+            subtitle={stops && t(stops)}
+          />
+        </List>
       )}
     </Column>
   );

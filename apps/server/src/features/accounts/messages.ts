@@ -14,7 +14,7 @@ export const codeMail = {
   use: {
     en: `Enter this code in the app to sign in. It works once, for ${codeMinutes} minutes.`,
     da: `Skriv koden i appen for at logge ind. Den kan bruges én gang og gælder i ${codeMinutes} minutter.`,
-    de: `Gib diesen Code in der App ein, um dich anzumelden. Er gilt einmalig und ${codeMinutes} Minuten lang.`,
+    de: `Gib diesen Code in der App ein, um dich anzumelden. Er ist ${codeMinutes} Minuten gültig und funktioniert nur einmal.`,
   },
   notYou: {
     en: 'Never give the code to anyone. If you did not ask for it, you can ignore this e-mail.',
@@ -37,7 +37,7 @@ export const signInProblems = {
   expiredCode: problem(401, 'expired_code', {
     en: `A code works once, for ${codeMinutes} minutes. Ask for a new one.`,
     da: `En kode kan bruges én gang og gælder i ${codeMinutes} minutter. Bed om en ny.`,
-    de: `Ein Code gilt einmalig und ${codeMinutes} Minuten lang. Fordere einen neuen an.`,
+    de: `Ein Code ist ${codeMinutes} Minuten gültig und funktioniert nur einmal. Fordere einen neuen an.`,
   }),
   tooManyTries: problem(429, 'too_many_tries', {
     en: `A code allows ${triesPerCode} tries. Ask for a new one.`,

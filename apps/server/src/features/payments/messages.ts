@@ -39,7 +39,7 @@ export const paymentProblems = {
 export const refundFailed = {
   title: {
     en: 'A refund failed',
-    da: 'En refusion mislykkedes',
+    da: 'En refundering mislykkedes',
     de: 'Eine Erstattung ist fehlgeschlagen',
   },
   advice: {

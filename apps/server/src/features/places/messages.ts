@@ -17,7 +17,7 @@ export const placeProblems = {
   }),
   pinTooFar: problem(422, 'pin_too_far', {
     en: `The pin is more than ${limits.pinFromPostalCodeKm} km from the postal code. Move the pin, or correct the code.`,
-    da: `Nålen er mere end ${limits.pinFromPostalCodeKm} km fra postnummeret. Flyt nålen, eller ret postnummeret.`,
+    da: `Markeringen er mere end ${limits.pinFromPostalCodeKm} km fra postnummeret. Flyt den, eller ret postnummeret.`,
     de: `Die Markierung liegt mehr als ${limits.pinFromPostalCodeKm} km von der Postleitzahl entfernt. Verschiebe sie oder korrigiere die Postleitzahl.`,
   }),
   halfAPosition: problem(422, 'position_incomplete', {
