@@ -43,7 +43,7 @@ export function BookScreen() {
   if (placed) return <Placed order={placed} />;
   if (query.data?.bookable) return <BookingForm workshop={query.data} onPlaced={finish} />;
   return (
-    <Screen title={t(messages.book)} backTo="/find">
+    <Screen wide title={t(messages.book)} backTo="/find">
       {query.data ? (
         <EmptyState icon={Store} title={t(orderProblems.notBookable.text)}>
           <Button

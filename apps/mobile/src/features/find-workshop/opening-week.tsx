@@ -3,6 +3,8 @@ import { addDays, fromWorkshopTime } from '@bike-repair/core/rules/calendar';
 import { useLanguage } from '@/platform/language';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { themed } from '@/ui/theme';
+import { space } from '@/ui/tokens';
 import { messages } from './messages';
 
 function lastsAllDay({ date, spans: [span] }: OpeningDay): boolean {
@@ -13,6 +15,7 @@ function lastsAllDay({ date, spans: [span] }: OpeningDay): boolean {
 /** Real dates, so that a holiday shows as closed. The first is today. */
 export function OpeningWeek({ week }: { week: OpeningDay[] }) {
   const { t, formats } = useLanguage();
+  const styles = useStyles();
   if (week.every(lastsAllDay)) return <Text>{t(messages.allWeek)}</Text>;
 
   function hoursOf(day: OpeningDay) {
@@ -20,12 +23,12 @@ export function OpeningWeek({ week }: { week: OpeningDay[] }) {
     return [...day.spans.map(formats.hours), day.note].filter(Boolean).join('\n');
   }
   return (
-    <Column gap="s" role="list">
+    <Column gap="none" role="list">
       {week.map((day, index) => {
         const variant = index === 0 ? 'strong' : 'body';
         const hours = hoursOf(day);
         return (
-          <Inline key={day.date} role="listitem" spread top gap="l">
+          <Inline key={day.date} role="listitem" spread top gap="l" style={styles.day}>
             <Text variant={variant}>{formats.day(fromWorkshopTime(day.date))}</Text>
             <Text
               variant={variant}
@@ -41,3 +44,7 @@ export function OpeningWeek({ week }: { week: OpeningDay[] }) {
     </Column>
   );
 }
+
+const useStyles = themed((colors) => ({
+  day: { paddingVertical: space.s, borderTopWidth: 1, borderColor: colors.hairline },
+}));

@@ -39,7 +39,7 @@ export function WorkshopScreen() {
   const query = useApi(getWorkshop, { params: { id } });
   if (query.data) return <Workshop workshop={query.data} />;
   return (
-    <Screen title={t(messages.workshop)} backTo="/">
+    <Screen wide title={t(messages.workshop)} backTo="/">
       <Pending query={query} />
     </Screen>
   );

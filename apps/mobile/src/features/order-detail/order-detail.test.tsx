@@ -79,5 +79,5 @@ test('once the driver has set out, the order no longer opens with "still with yo
   const order = anOrder(customer, { status: 'pickup_scheduled', waitingFor: 'pickup', legs });
   await openApp('/orders/order', { user: customer, answers: [[getOrder, order]] });
 
-  expect(await screen.findByText('The driver is on the way to your bicycle')).toBeOnTheScreen();
+  expect(await screen.findByText('Your bicycle is about to be picked up')).toBeOnTheScreen();
 });

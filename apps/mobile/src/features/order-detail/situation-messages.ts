@@ -8,8 +8,8 @@ export const places = {
     de: 'Dein Fahrrad ist noch bei dir',
   },
   vanToYou: {
-    en: 'The driver is on the way to your bicycle',
-    da: 'Chaufføren er på vej efter din cykel',
+    en: 'Your bicycle is about to be picked up',
+    da: 'Din cykel bliver snart hentet',
     de: 'Dein Fahrrad wird gleich abgeholt',
   },
   toWorkshop: {
