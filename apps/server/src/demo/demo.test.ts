@@ -1,4 +1,5 @@
 import { demoAccounts, enterDemo } from '@bike-repair/core/contract/demo';
+import { listNotifications } from '@bike-repair/core/contract/notifications';
 import { listOrders } from '@bike-repair/core/contract/orders';
 import { clientFor } from '#test/client.js';
 import { useServer } from '#test/use-server.js';
@@ -7,10 +8,13 @@ import { seedDemo } from './seed-demo.ts';
 const demo = useServer({ config: { demo: true } });
 const production = useServer();
 
-async function statusesSeenBy(email) {
+async function listSeenBy(email, endpoint) {
   const { token } = await demo.stranger.call(enterDemo, { body: { email } });
-  return (await clientFor(demo.url, token).call(listOrders)).items.map(({ status }) => status);
+  return (await clientFor(demo.url, token).call(endpoint)).items;
 }
+
+const statusesSeenBy = async (email) =>
+  (await listSeenBy(email, listOrders)).map(({ status }) => status);
 
 test('the demo has a dozen workshops and orders at several stages, however often it starts', async () => {
   await seedDemo(demo.services);
@@ -25,6 +29,13 @@ test('the demo has a dozen workshops and orders at several stages, however often
   ]);
   expect(await statusesSeenBy(demoAccounts.manager)).toHaveLength(12);
   expect(await statusesSeenBy(demoAccounts.otherManager)).toEqual(['requested']);
+  const updates = await listSeenBy(demoAccounts.customer, listNotifications);
+  expect(
+    updates
+      .filter(({ read }) => !read)
+      .map(({ status }) => status)
+      .sort(),
+  ).toEqual(['pickup_scheduled', 'quote_sent']);
 });
 
 test('one tap signs in to the demo accounts only, and only in the demo', async () => {
