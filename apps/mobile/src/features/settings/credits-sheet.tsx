@@ -20,7 +20,7 @@ const credits = [
     url: 'https://www.geonames.org/',
   },
   {
-    name: 'Young Serif, Inter',
+    name: 'Young Serif, Inter, Noto',
     use: creditedFor.typefaces,
     licence: 'SIL Open Font License',
     url: 'https://openfontlicense.org/',

@@ -30,6 +30,19 @@ test('a quote keeps every letter as it was typed, and shows its photos', async (
   expect(pdf.photoCount).toBe(4);
 });
 
+test.each(['王小明 髙橋さくら 김민준', 'محمد عبد', 'דוד כהן', 'ተስፋይ ნინო Արամ', 'Ladcykel 🚲'])(
+  'a quote prints %s in its own letters',
+  async (text) => {
+    const pdf = await quotePdf([{ text, amountOre: 100 }]);
+    expect(pdf.text).toContain(text);
+  },
+);
+
+test('a script without a font prints as boxes, and a sentence without spaces wraps', async () => {
+  const { text } = await quotePdf([{ text: `ᏣᎳᎩ ${'修'.repeat(100)}`, amountOre: 100 }]);
+  expect(text).toMatch(/□□□ ?修{20,40} 修{20,40} 修{20,40} 1.00 kr/);
+});
+
 test('a quote is written in the customer’s language, its price list lines too', async () => {
   const item = { text: 'Ny kæde', translations: { de: 'Neue Kette' }, amountOre: 113_450 };
   const { text } = await quotePdf([item], { language: 'de' });

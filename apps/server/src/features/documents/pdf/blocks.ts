@@ -1,11 +1,16 @@
-import { contentWidth, onOneLine, page, type Sheet } from './sheet.ts';
+import { colours, contentWidth, onOneLine, page, type Sheet } from './sheet.ts';
 
 export type Fact = [label: string, value: string | null | false];
 
-const labelWidth = 104;
+interface Place {
+  x?: number;
+  width?: number;
+  labelWidth?: number;
+}
 
 /** Labels with their values. A fact without a value is left out. */
-export function drawFacts(sheet: Sheet, facts: Fact[], x = 0, width = contentWidth - x): void {
+export function drawFacts(sheet: Sheet, facts: Fact[], place: Place = {}): void {
+  const { x = 0, width = contentWidth - x, labelWidth = 104 } = place;
   for (const [label, value] of facts) {
     if (!value) continue;
     sheet.row(
@@ -32,10 +37,16 @@ interface PhotoBox {
   height: number;
 }
 
-/** Never cropped: a photo is evidence. Leaves the writing position where it was. */
+/** On a mat, and never cropped: a photo is evidence. Leaves the writing position where it was. */
 export function drawPhoto({ pdf }: Sheet, jpeg: Uint8Array, { x, width, height }: PhotoBox): void {
   const { y } = pdf;
-  pdf.image(Buffer.from(jpeg), page.margin + x, y, { fit: [width, height] });
+  const left = page.margin + x;
+  pdf.rect(left, y, width, height).fill(colours.paper);
+  pdf.image(Buffer.from(jpeg), left, y, {
+    fit: [width, height],
+    align: 'center',
+    valign: 'center',
+  });
   pdf.y = y;
 }
 

@@ -15,7 +15,7 @@ export const titleOf = (content: Content): string =>
   [documentNames[content.kind][content.language], numberOf(content)].filter(Boolean).join(' ');
 
 function vatNumberOf({ say }: Sheet, { country, vatNumber }: Letterhead['seller']) {
-  return vatNumber && `${say(labels.vatNumber(country))} ${vatNumber}`;
+  return vatNumber && `${say(labels.vatNumber(country))} ${vatNumber}`.replaceAll(' ', '\u00a0');
 }
 
 function drawLetterhead(sheet: Sheet, { seller }: Letterhead): void {
@@ -68,7 +68,7 @@ export function drawHead(sheet: Sheet, content: Content): void {
       [say(labels.order), `#${content.orderNumber}`],
       [say(labels.bike), content.bike],
     ],
-    contentWidth / 2,
+    { x: contentWidth / 2, labelWidth: 64 },
   );
   pdf.y = Math.max(pdf.y, belowCustomer) + 8;
 }

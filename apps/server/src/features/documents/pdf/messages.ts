@@ -68,8 +68,6 @@ export const notes = {
 } satisfies Messages;
 
 export const transportLabels = {
-  pickup: { en: 'Pickup', da: 'Afhentning', de: 'Abholung' },
-  return: { en: 'Return delivery', da: 'Returlevering', de: 'Rücklieferung' },
   from: { en: 'From', da: 'Fra', de: 'Von' },
   to: { en: 'To', da: 'Til', de: 'Nach' },
   agreed: { en: 'Agreed time', da: 'Aftalt tid', de: 'Termin' },
@@ -79,7 +77,7 @@ export const transportLabels = {
   policy: { en: 'Policy number', da: 'Policenummer', de: 'Policennummer' },
   cover: { en: 'Cover', da: 'Dækning', de: 'Deckung' },
   occurred: { en: 'Happened', da: 'Tidspunkt', de: 'Zeitpunkt' },
-  reported: { en: 'Reported', da: 'Indberettet', de: 'Gemeldet' },
+  reported: { en: 'Reported', da: 'Meldt', de: 'Gemeldet' },
   confirmedBy: { en: 'Confirmed by', da: 'Bekræftet af', de: 'Bestätigt von' },
   note: { en: 'Note', da: 'Bemærkning', de: 'Anmerkung' },
 } satisfies Messages;
@@ -99,7 +97,7 @@ export const handoverNames: Record<Handover['step'], Localized> = {
   deliver: {
     en: 'Delivered to the customer',
     da: 'Leveret til kunden',
-    de: 'Beim Kunden zugestellt',
+    de: 'An den Kunden geliefert',
   },
   close: {
     en: 'Closed without a handover',

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { formatsFor, type Formats } from '@bike-repair/core/format';
 import type { Language, Localized } from '@bike-repair/core/language';
 import PdfDocument from 'pdfkit';
-import { paths } from '#platform/paths.ts';
+import { bytesOf, canDraw, ownFonts } from './fonts.ts';
+import { linesOf, runsOf, type Run } from './mixed-text.ts';
 
 export const colours = {
   plum: '#6B2150',
@@ -16,13 +15,6 @@ export const colours = {
 /** A4, in points. */
 export const page = { width: 595.28, height: 841.89, margin: 56, top: 84, bottom: 764 };
 export const contentWidth = page.width - 2 * page.margin;
-
-const readFont = (name: string) => readFileSync(join(paths.assets, 'fonts', `${name}.ttf`));
-const fonts = {
-  regular: readFont('Inter-Regular'),
-  strong: readFont('Inter-SemiBold'),
-  serif: readFont('YoungSerif-Regular'),
-};
 
 const styles = {
   title: { font: 'serif', size: 26, colour: colours.ink },
@@ -50,16 +42,20 @@ const serifLetters = /^[ -\u017f–’]*$/;
 const featuresFor = ({ inColumn }: { inColumn: boolean }) =>
   ({ calt: false, tnum: inColumn }) as unknown as PDFKit.Mixins.OpenTypeFeatures[];
 
-const beyondFont =
-  /\p{Emoji_Presentation}|[^\P{L}\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}]/gu;
+// Other scripts need their contextual forms.
+const runFeatures = (font: string) =>
+  font.startsWith('noto/') ? [] : featuresFor({ inColumn: false });
 
-/** Tabs have no glyph, and accents stacked without end would cover the page. */
+/** From the top of a line to its baseline, as a share of the type's size. */
+const interAscent = 0.969;
+
+/** Tabs and keycaps have no glyph, and accents stacked without end would cover the page. */
 const printable = (text: string) =>
   text
     .normalize()
     .replace(/\r\n?/g, '\n')
     .replaceAll('\t', ' ')
-    .replace(beyondFont, '□')
+    .replaceAll('\ufe0f\u20e3', '')
     .replace(/([\p{M}\p{Cf}]{3})[\p{M}\p{Cf}]+/gu, '$1');
 
 /** A cell must fit on a page, however many line breaks were typed into it. */
@@ -70,6 +66,7 @@ export class Sheet {
   readonly pdf: PDFKit.PDFDocument;
   readonly formats: Formats;
   readonly #language: Language;
+  readonly #fonts = new Set<string>();
 
   constructor(language: Language, info: PDFKit.DocumentInfo) {
     const { margin, top } = page;
@@ -85,33 +82,61 @@ export class Sheet {
       bufferPages: true,
       info,
     });
-    for (const [name, bytes] of Object.entries(fonts)) this.pdf.registerFont(name, bytes);
   }
 
   say = (text: Localized): string => text[this.#language];
 
+  #inFont(file: string): PDFKit.PDFDocument {
+    if (!this.#fonts.has(file)) this.pdf.registerFont(file, bytesOf(file));
+    this.#fonts.add(file);
+    return this.pdf.font(file);
+  }
+
   #prepare({ text, style = 'body', x = 0, width = contentWidth - x, align }: Cell) {
     const { font, size, colour } = styles[style];
     const shown = printable(text);
-    const face = font === 'serif' && !serifLetters.test(shown) ? 'strong' : font;
-    this.pdf.font(face).fontSize(size).fillColor(colour);
+    const face = ownFonts[font === 'serif' && !serifLetters.test(shown) ? 'strong' : font];
+    this.#inFont(face).fontSize(size).fillColor(colour);
     const features = featuresFor({ inColumn: align === 'right' });
     const options = { width, align, lineGap: font === 'serif' ? 0 : size / 4, features };
-    return { shown, left: page.margin + x, options };
+    const lineHeight = this.pdf.currentLineHeight(true) + options.lineGap;
+    const widthOf = (part: string) =>
+      runsOf(part, face).reduce((sum, run) => sum + this.#widthOf(run), 0);
+    const isPlain = Array.from(shown).every((character) => canDraw(face, character));
+    const mixedLines = isPlain ? undefined : linesOf(shown, width, widthOf);
+    return { shown, left: page.margin + x, options, face, size, lineHeight, mixedLines };
+  }
+
+  #widthOf({ text, font }: Run): number {
+    return this.#inFont(font).widthOfString(text, { features: runFeatures(font) });
   }
 
   heightOf(...cells: Cell[]): number {
     const heights = cells.map((cell) => {
-      const { shown, options } = this.#prepare(cell);
-      return this.pdf.heightOfString(shown, options);
+      const { shown, options, lineHeight, mixedLines } = this.#prepare(cell);
+      return mixedLines ? mixedLines.length * lineHeight : this.pdf.heightOfString(shown, options);
     });
     return Math.max(...heights);
   }
 
   /** Text that may run on over further pages. */
   write(cell: Cell): void {
-    const { shown, left, options } = this.#prepare(cell);
-    this.pdf.text(shown, left, this.pdf.y, options);
+    const { shown, left, options, face, size, lineHeight, mixedLines } = this.#prepare(cell);
+    if (!mixedLines) this.pdf.text(shown, left, this.pdf.y, options);
+    for (const line of mixedLines ?? []) {
+      if (this.makeRoom(lineHeight)) this.pdf.fillColor(styles[cell.style ?? 'body'].colour);
+      const top = this.pdf.y;
+      let x = left;
+      for (const run of runsOf(line, face)) {
+        this.#inFont(run.font).text(run.text, x, top + size * interAscent, {
+          baseline: 'alphabetic',
+          lineBreak: false,
+          features: runFeatures(run.font),
+        });
+        x += this.#widthOf(run);
+      }
+      this.pdf.y = top + lineHeight;
+    }
   }
 
   /** Cells side by side, kept together on one page. */

@@ -1,3 +1,4 @@
+import { legKindNames } from '@bike-repair/core/messages/legs';
 import type { Handover, TransportContent } from '../content.ts';
 import { drawFacts, drawHeading, drawPhoto } from './blocks.ts';
 import { handoverNames, transportLabels as labels } from './messages.ts';
@@ -21,8 +22,7 @@ function drawHandover(sheet: Sheet, handover: Handover, jpeg: Uint8Array | undef
       [say(labels.confirmedBy), handover.confirmedBy],
       [say(labels.note), handover.note],
     ],
-    0,
-    width,
+    { width },
   );
   if (jpeg && pdf.page === firstPage) pdf.y = Math.max(pdf.y, top + photoBox.height);
 }
@@ -33,7 +33,7 @@ export function drawTransportRecord(
   photos: ReadonlyMap<string, Uint8Array>,
 ): void {
   const { say, formats } = sheet;
-  drawHeading(sheet, say(labels[legKind]));
+  drawHeading(sheet, say(legKindNames[legKind]));
   drawFacts(sheet, [
     [say(labels.from), from],
     [say(labels.to), to],
