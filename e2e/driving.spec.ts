@@ -67,7 +67,7 @@ test('fourteen stops, half of them without coverage, while a customer follows th
   const phone = page.context();
   await keptForOffline(page);
   await tap(page, 'Share my position', 'switch');
-  await tap(page, 'Load all 4 deliveries');
+  await tap(page, 'Load 4 deliveries');
   await press(page, 'They are in the van');
   for (const stop of stops.slice(0, 4)) await serve(page, stop);
   await expect(shown(page, 'Everything is sent')).toBeVisible();

@@ -21,6 +21,6 @@ export const settingMessages = {
 
 export const teamRoleNames: Record<TeamRole, Localized> = {
   driver: { en: 'Driver', da: 'Chauffør', de: 'Fahrdienst' },
-  staff: { en: 'Staff', da: 'Medarbejder', de: 'Werkstattteam' },
+  staff: { en: 'Staff', da: 'Medarbejder', de: 'Werkstatt' },
   manager: { en: 'Manager', da: 'Leder', de: 'Leitung' },
 };

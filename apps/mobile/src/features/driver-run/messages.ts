@@ -5,7 +5,7 @@ type ByLeg = Record<Leg['kind'], Localized>;
 
 export const underWayNames: ByLeg = {
   pickup: { en: 'On the way', da: 'På vej', de: 'Unterwegs' },
-  return: { en: 'In the van', da: 'I bilen', de: 'Eingeladen' },
+  return: { en: 'In the van', da: 'I bilen', de: 'Im Transporter' },
 };
 
 export const confirmLabels: ByLeg = {
@@ -15,7 +15,7 @@ export const confirmLabels: ByLeg = {
 
 export const messages = {
   run: { en: 'Run', da: 'Rute', de: 'Tour' },
-  dayBefore: { en: 'Previous day', da: 'Forrige dag', de: 'Vorheriger Tag' },
+  dayBefore: { en: 'Previous day', da: 'Forrige dag', de: 'Voriger Tag' },
   dayAfter: { en: 'Next day', da: 'Næste dag', de: 'Nächster Tag' },
   seeTomorrow: { en: 'See tomorrow', da: 'Se i morgen', de: 'Morgen ansehen' },
   backToToday: { en: 'Back to today', da: 'Tilbage til i dag', de: 'Zurück zu heute' },
@@ -48,9 +48,9 @@ export const messages = {
   goNext: { en: 'Make next', da: 'Tag som næste', de: 'Vorziehen' },
   setOut: { en: 'Set out', da: 'Kør af sted', de: 'Losfahren' },
   load: (count: number) => ({
-    en: `Load all ${count} deliveries`,
-    da: `Tag alle ${count} leveringer med`,
-    de: `Alle ${count} Lieferungen einladen`,
+    en: `Load ${count} deliveries`,
+    da: `Læs ${count} leveringer i bilen`,
+    de: `${count} Lieferungen einladen`,
   }),
   loadText: {
     en: 'Their customers are told that they are out for delivery.',
@@ -59,9 +59,9 @@ export const messages = {
   },
   loaded: { en: 'They are in the van', da: 'De er i bilen', de: 'Sie sind im Transporter' },
   shortest: {
-    en: 'Take the shortest order',
-    da: 'Tag den korteste rækkefølge',
-    de: 'Kürzeste Reihenfolge nehmen',
+    en: 'Take the shortest route',
+    da: 'Kør den korteste rute',
+    de: 'Kürzeste Route fahren',
   },
   shortestText: (distance: string) => ({
     en: `Saves about ${distance} by swapping stops whose windows overlap.`,

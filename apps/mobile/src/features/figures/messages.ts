@@ -2,7 +2,7 @@ import type { Measures } from '@bike-repair/core/contract/figures';
 import type { Localized, Messages } from '@bike-repair/core/language';
 
 export const messages = {
-  figures: { en: 'Figures', da: 'Nøgletal', de: 'Zahlen' },
+  figures: { en: 'Figures', da: 'Nøgletal', de: 'Kennzahlen' },
   period: { en: 'Period', da: 'Periode', de: 'Zeitraum' },
   month: { en: 'Month', da: 'Måned', de: 'Monat' },
   quarter: { en: 'Quarter', da: 'Kvartal', de: 'Quartal' },
@@ -29,7 +29,7 @@ export const messages = {
   nothingText: {
     en: 'Figures come with the first quote. Try an earlier period.',
     da: 'Tallene kommer med det første tilbud. Prøv en tidligere periode.',
-    de: 'Zahlen gibt es ab dem ersten Angebot. Versuch einen früheren Zeitraum.',
+    de: 'Kennzahlen gibt es ab dem ersten Angebot. Versuch einen früheren Zeitraum.',
   },
   exportBookkeeping: {
     en: 'Export for bookkeeping',
@@ -48,11 +48,11 @@ export const measureTexts: Record<keyof Measures, { title: Localized; meaning: L
     meaning: {
       en: 'Receipts less credit notes, with VAT',
       da: 'Kvitteringer minus kreditnotaer, inkl. moms',
-      de: 'Quittungen abzüglich Gutschriften, brutto',
+      de: 'Quittungen abzüglich Rechnungskorrekturen, brutto',
     },
   },
   jobs: {
-    title: { en: 'Jobs finished', da: 'Afsluttede ordrer', de: 'Erledigte Aufträge' },
+    title: { en: 'Jobs finished', da: 'Afsluttede ordrer', de: 'Abgeschlossene Aufträge' },
     meaning: {
       en: 'Bicycles back with their owner',
       da: 'Cykler, der er tilbage hos ejeren',

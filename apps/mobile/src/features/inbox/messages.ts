@@ -4,16 +4,16 @@ import type { LaneName } from './lanes';
 
 export const laneTitles: Record<LaneName, Localized> = {
   new: { en: 'New', da: 'Nye', de: 'Neu' },
-  fetch: { en: 'To fetch', da: 'Skal hentes', de: 'Abholen' },
+  fetch: { en: 'To fetch', da: 'Skal hentes', de: 'Abholung' },
   quote: { en: 'To quote', da: 'Skal have tilbud', de: 'Angebot fällig' },
   customer: { en: 'Waiting for the customer', da: 'Venter på kunden', de: 'Wartet auf Kunden' },
   repair: { en: 'In repair', da: 'Under reparation', de: 'In Reparatur' },
-  return: { en: 'To return', da: 'Skal retur', de: 'Ausliefern' },
+  return: { en: 'To return', da: 'Skal retur', de: 'Rückgabe' },
 };
 
 export const waitLabels: Record<Exclude<Wait, 'nothing'>, Localized> = {
   acceptance: { en: 'Unanswered', da: 'Mangler svar', de: 'Antwort fehlt' },
-  dropoff: { en: 'To be dropped off', da: 'Skal afleveres', de: 'Wird gebracht' },
+  dropoff: { en: 'To be dropped off', da: 'Kunden afleverer', de: 'Wird gebracht' },
   pickup_time: { en: 'Needs a time', da: 'Mangler en tid', de: 'Termin fehlt' },
   pickup: { en: 'Pickup planned', da: 'Afhentning planlagt', de: 'Abholung geplant' },
   arrival: { en: 'On its way in', da: 'På vej ind', de: 'Auf dem Weg' },
@@ -55,9 +55,9 @@ export const messages = {
     de: 'Neue Aufträge erscheinen hier, sobald sie gebucht werden.',
   },
   noMatch: {
-    en: 'No open job matches.',
-    da: 'Ingen åben ordre passer.',
-    de: 'Kein offener Auftrag passt.',
+    en: 'No open job found.',
+    da: 'Ingen åbne ordrer fundet.',
+    de: 'Kein offener Auftrag gefunden.',
   },
   nothingHere: { en: 'Nothing waits here', da: 'Intet venter her', de: 'Hier wartet nichts' },
   finished: { en: 'Finished', da: 'Afsluttede', de: 'Abgeschlossen' },

@@ -6,8 +6,8 @@ export const taskLabels = {
   cancel: { en: 'Cancel order', da: 'Annuller ordren', de: 'Auftrag stornieren' },
   close: {
     en: 'Close as lost or abandoned',
-    da: 'Luk som bortkommet eller efterladt',
-    de: 'Als verloren oder herrenlos schließen',
+    da: 'Luk som bortkommet eller uafhentet',
+    de: 'Als verloren oder nicht abgeholt schließen',
   },
   'schedule-pickup': { en: 'Schedule pickup', da: 'Planlæg afhentning', de: 'Abholung planen' },
   'schedule-return': { en: 'Schedule delivery', da: 'Planlæg levering', de: 'Lieferung planen' },
@@ -19,7 +19,7 @@ export const taskLabels = {
   'switch-to-dropoff': {
     en: 'Change to drop-off',
     da: 'Skift til egen aflevering',
-    de: 'Auf Selbstanlieferung ändern',
+    de: 'Kunde bringt es selbst',
   },
   'fail-attempt': {
     en: 'Record a failed attempt',

@@ -43,7 +43,7 @@ export const recordMessages = {
   refundWhy: {
     en: 'The money goes back the way it came, and the customer gets a credit note. This cannot be undone.',
     da: 'Pengene går retur samme vej, som de kom, og kunden får en kreditnota. Det kan ikke fortrydes.',
-    de: 'Das Geld geht auf demselben Weg zurück, und es wird eine Gutschrift ausgestellt. Das lässt sich nicht rückgängig machen.',
+    de: 'Das Geld geht auf demselben Weg zurück, und es wird eine Rechnungskorrektur ausgestellt. Das lässt sich nicht rückgängig machen.',
   },
   amount: { en: 'Amount', da: 'Beløb', de: 'Betrag' },
   left: (amount: string) => ({
@@ -55,7 +55,7 @@ export const recordMessages = {
   reasonIsShown: {
     en: 'The customer sees it.',
     da: 'Kunden kan se den.',
-    de: 'Sie steht auf der Gutschrift.',
+    de: 'Sie steht auf der Rechnungskorrektur.',
   },
   setUp: { en: 'Set up payments', da: 'Opsæt betaling', de: 'Zahlungen einrichten' },
   goOn: { en: 'Continue at Stripe', da: 'Fortsæt hos Stripe', de: 'Bei Stripe fortfahren' },

@@ -6,7 +6,7 @@ export const messages = {
   guide: {
     en: 'Prices include VAT. You get a quote before any work is done.',
     da: 'Priserne er inkl. moms. Du får et tilbud, før arbejdet går i gang.',
-    de: 'Preise inkl. MwSt.. Vor jeder Arbeit bekommst du ein Angebot.',
+    de: 'Alle Preise enthalten die MwSt. Vor jeder Arbeit bekommst du ein Angebot.',
   },
   showAll: (count: number) => ({
     en: `Show all ${count}`,
@@ -26,9 +26,9 @@ export const messages = {
   },
   search: { en: 'Search the price list', da: 'Søg i prislisten', de: 'Preisliste durchsuchen' },
   noMatch: {
-    en: 'No line has that name.',
-    da: 'Ingen linje har det navn.',
-    de: 'Keine Position heißt so.',
+    en: 'No price found.',
+    da: 'Ingen priser fundet.',
+    de: 'Kein Preis gefunden.',
   },
   add: { en: 'Add a price', da: 'Tilføj en pris', de: 'Preis anlegen' },
   change: { en: 'Change the price', da: 'Ret prisen', de: 'Preis ändern' },

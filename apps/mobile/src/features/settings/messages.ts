@@ -47,7 +47,7 @@ export const messages = {
   },
   whatStaffLeave: {
     en: 'You leave the team. What you wrote and photographed on the workshop’s jobs stays, without your name.',
-    da: 'Du forlader holdet. Det, du har skrevet og fotograferet på værkstedets ordrer, bliver stående uden dit navn.',
+    da: 'Du forlader teamet. Det, du har skrevet og fotograferet på værkstedets ordrer, bliver stående uden dit navn.',
     de: 'Du verlässt das Team. Was du zu Aufträgen der Werkstatt geschrieben und fotografiert hast, bleibt ohne deinen Namen erhalten.',
   },
   deleteForGood: { en: 'Delete for good', da: 'Slet permanent', de: 'Endgültig löschen' },

@@ -14,19 +14,19 @@ export const roleTexts: Record<TeamRole, Localized> = {
   },
   manager: {
     en: 'Also changes settings, prices and the team, refunds and exports.',
-    da: 'Kan desuden ændre indstillinger, priser og hold, refundere og eksportere.',
+    da: 'Kan desuden ændre indstillinger, priser og team, refundere og eksportere.',
     de: 'Ändert außerdem Einstellungen, Preise und Team, erstattet und exportiert.',
   },
 };
 
 export const messages = {
-  team: { en: 'Team', da: 'Holdet', de: 'Team' },
+  team: { en: 'Team', da: 'Team', de: 'Team' },
   you: (name: string) => ({ en: `${name} (you)`, da: `${name} (dig)`, de: `${name} (du)` }),
   role: { en: 'Role', da: 'Rolle', de: 'Rolle' },
   invite: { en: 'Invite someone', da: 'Inviter en kollega', de: 'Jemanden einladen' },
   inviteHint: {
     en: 'They join the team once they accept.',
-    da: 'Personen kommer med på holdet efter at have sagt ja.',
+    da: 'Personen kommer med i teamet efter at have sagt ja.',
     de: 'Die Person gehört zum Team, sobald sie annimmt.',
   },
   send: { en: 'Send invitation', da: 'Send invitation', de: 'Einladung senden' },
@@ -41,7 +41,7 @@ export const messages = {
     da: `Træk invitationen til ${email} tilbage`,
     de: `Einladung an ${email} zurückziehen`,
   }),
-  remove: { en: 'Remove from the team', da: 'Fjern fra holdet', de: 'Aus dem Team entfernen' },
+  remove: { en: 'Remove from the team', da: 'Fjern fra teamet', de: 'Aus dem Team entfernen' },
   removeText: (name: string) => ({
     en: `${name} loses access to the workshop at once.`,
     da: `${name} mister straks adgangen til værkstedet.`,
@@ -60,7 +60,7 @@ export const messages = {
   }),
   invitedBy: (workshop: string) => ({
     en: `${workshop} invites you to its team`,
-    da: `${workshop} inviterer dig med på holdet`,
+    da: `${workshop} inviterer dig med i teamet`,
     de: `${workshop} lädt dich ins Team ein`,
   }),
   yourRole: (role: Localized) => ({
@@ -70,10 +70,10 @@ export const messages = {
   }),
   accept: { en: 'Accept', da: 'Accepter', de: 'Annehmen' },
   decline: { en: 'Decline', da: 'Afslå', de: 'Ablehnen' },
-  join: { en: 'Join the team', da: 'Kom med på holdet', de: 'Dem Team beitreten' },
+  join: { en: 'Join the team', da: 'Kom med i teamet', de: 'Dem Team beitreten' },
   joinText: {
     en: 'This account will show the workshop’s jobs instead of your own bookings, for as long as you are on the team.',
-    da: 'Så længe du er på holdet, viser kontoen værkstedets ordrer i stedet for dine egne bestillinger.',
+    da: 'Så længe du er i teamet, viser kontoen værkstedets ordrer i stedet for dine egne bestillinger.',
     de: 'Solange du im Team bist, zeigt dieses Konto die Aufträge der Werkstatt statt deiner eigenen Buchungen.',
   },
   name: { en: 'Your name', da: 'Dit navn', de: 'Dein Name' },

@@ -3,11 +3,11 @@ import type { Localized, Messages } from '@bike-repair/core/language';
 
 export const messages = {
   workshop: { en: 'Workshop', da: 'Værksted', de: 'Betrieb' },
-  figures: { en: 'Figures', da: 'Nøgletal', de: 'Zahlen' },
+  figures: { en: 'Figures', da: 'Nøgletal', de: 'Kennzahlen' },
   figuresText: {
-    en: 'Takings, pace and bookkeeping',
-    da: 'Omsætning, tempo og bogføring',
-    de: 'Umsatz, Tempo und Buchhaltung',
+    en: 'Takings, turnaround and bookkeeping',
+    da: 'Omsætning, gennemløbstid og bogføring',
+    de: 'Umsatz, Durchlaufzeit und Buchhaltung',
   },
   prices: { en: 'Price list', da: 'Prisliste', de: 'Preisliste' },
   pricesText: {
@@ -15,7 +15,7 @@ export const messages = {
     da: 'Grundlaget for jeres tilbud',
     de: 'Die Grundlage eurer Angebote',
   },
-  team: { en: 'Team', da: 'Holdet', de: 'Team' },
+  team: { en: 'Team', da: 'Team', de: 'Team' },
   teamText: {
     en: 'Staff, drivers and managers',
     da: 'Medarbejdere, chauffører og ledere',
@@ -27,7 +27,7 @@ export const messages = {
     da: 'Ugen, pauser og lukkedage',
     de: 'Woche, Pausen und Schließtage',
   },
-  details: { en: 'Details', da: 'Oplysninger', de: 'Angaben' },
+  details: { en: 'Details', da: 'Oplysninger', de: 'Stammdaten' },
   detailsText: {
     en: 'Address, skills, pickups, insurance and VAT',
     da: 'Adresse, specialer, afhentning, forsikring og moms',

@@ -18,5 +18,5 @@ export const bookkeepingTitles: Localized[] = [
 export const bookkeepingTexts = {
   fileName: { en: 'bookkeeping', da: 'bogfoering', de: 'buchhaltung' },
   receipt: { en: 'Receipt', da: 'Kvittering', de: 'Quittung' },
-  credit_note: { en: 'Credit note', da: 'Kreditnota', de: 'Gutschrift' },
+  credit_note: { en: 'Credit note', da: 'Kreditnota', de: 'Rechnungskorrektur' },
 } satisfies Messages;

@@ -18,6 +18,6 @@ export const driverSetOut = (bike: string): { title: Localized; body: Localized 
 
 export const latePhoto = (takenAt: string): Localized => ({
   en: `The driver’s photo from the stop, taken ${formatsFor('en').dayAndTime(takenAt)}.`,
-  da: `Chaufførens foto fra stoppet, taget ${formatsFor('da').dayAndTime(takenAt)}.`,
+  da: `Chaufførens billede fra stoppet, taget ${formatsFor('da').dayAndTime(takenAt)}.`,
   de: `Foto vom Stopp, aufgenommen am ${formatsFor('de').dayAndTime(takenAt)}.`,
 });

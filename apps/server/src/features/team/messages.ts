@@ -16,7 +16,7 @@ export const teamProblems = {
     }),
   alreadyOnTeam: problem(409, 'already_on_team', {
     en: 'This person is already on the team.',
-    da: 'Personen er allerede med på holdet.',
+    da: 'Personen er allerede med i teamet.',
     de: 'Diese Person ist schon im Team.',
   }),
   tooManyInvitations: problem(409, 'too_many_invitations', {
@@ -39,12 +39,12 @@ export const teamProblems = {
 export const invitationMail = {
   subject: (workshop: string) => ({
     en: `Join the team at ${workshop}`,
-    da: `Kom med på holdet hos ${workshop}`,
+    da: `Kom med i teamet hos ${workshop}`,
     de: `Komm ins Team von ${workshop}`,
   }),
   invited: (workshop: string, role: Localized) => ({
     en: `${workshop} has invited you to its team. Your role: ${role.en}.`,
-    da: `${workshop} har inviteret dig med på holdet. Din rolle: ${role.da}.`,
+    da: `${workshop} har inviteret dig med i teamet. Din rolle: ${role.da}.`,
     de: `${workshop} hat dich ins Team eingeladen. Deine Rolle: ${role.de}.`,
   }),
   howTo: {

@@ -75,7 +75,7 @@ export const messages = {
     de: 'Neue Kunden können dann weder Abholung noch Lieferung wählen.',
   },
   receipts: { en: 'On receipts', da: 'På kvitteringer', de: 'Auf Quittungen' },
-  vat: { en: 'VAT', da: 'Moms', de: 'Umsatzsteuer' },
+  vat: { en: 'VAT', da: 'Moms', de: 'Mehrwertsteuer' },
   vatNumber: { en: 'VAT number', da: 'CVR-nummer', de: 'USt-IdNr.' },
   vatRate: { en: 'VAT rate', da: 'Momssats', de: 'Steuersatz' },
   vatRateHint: {
