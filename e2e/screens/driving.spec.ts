@@ -1,10 +1,15 @@
 import { reportDamage } from '@bike-repair/core/contract/incidents';
 import { cancel } from '@bike-repair/core/contract/order-actions';
 import { sharePosition } from '@bike-repair/core/contract/tracking';
+import { reportNames } from '@bike-repair/core/messages/legs';
+import {
+  messages as run,
+  queueMessages,
+} from '../../apps/mobile/src/features/driver-run/messages.ts';
 import { aPhoto } from '../../apps/server/test/photos.js';
 import { checkScreen } from '../support/check-screen.js';
 import { aStop, north, report } from '../support/driving.js';
-import { anOrder, aWorkshop, expect, press, shown, test } from '../support/fixtures.js';
+import { anOrder, aWorkshop, expect, press, shown, tap, test } from '../support/fixtures.js';
 
 async function aDay(server) {
   const workshop = await aWorkshop(server);
@@ -23,26 +28,44 @@ test(
   checkScreen(async (server) => ({ person: (await aWorkshop(server)).driver, path: '/run' })),
 );
 
-test(
-  'Run',
-  checkScreen(async (server) => ({ person: (await aDay(server)).driver, path: '/run' })),
-);
+const onTheRun = (who, prepare) =>
+  checkScreen(async (server) => ({ person: (await aDay(server))[who], path: '/run', prepare }));
+
+test('Run', onTheRun('driver'));
 
 test(
   'Run confirming a pickup',
-  checkScreen(async (server) => ({
-    person: (await aDay(server)).driver,
-    path: '/run',
-    async prepare(page, t) {
-      await press(page, t({ en: 'Collected', da: 'Hentet', de: 'Abgeholt' }));
-      await expect(page.getByRole('dialog')).toBeVisible();
-    },
-  })),
+  onTheRun('driver', async (page, t) => {
+    await press(page, t(reportNames.pickup.handed_over));
+    await expect(page.getByRole('dialog')).toBeVisible();
+  }),
+);
+
+test('Run of all drivers', onTheRun('staff'));
+
+test(
+  'Run with nobody home',
+  onTheRun('driver', (page, t) => press(page, t(reportNames.pickup.nobody_home))),
 );
 
 test(
-  'Run of all drivers',
-  checkScreen(async (server) => ({ person: (await aDay(server)).staff, path: '/run' })),
+  'Run loading the van',
+  onTheRun('driver', (page, t) => tap(page, t(run.load(2)))),
+);
+
+test(
+  'Run without coverage',
+  onTheRun('driver', async (page, t) => {
+    await expect(shown(page, t(run.nextStop))).toBeVisible();
+    await page.context().setOffline(true);
+    await press(page, t(run.setOut));
+    await expect(shown(page, t(queueMessages.waiting(1)))).toBeVisible();
+  }),
+);
+
+test(
+  'Run moving a stop',
+  onTheRun('staff', (page, t) => tap(page, `${t(run.move)}: Skovvejen 17`)),
 );
 
 test(

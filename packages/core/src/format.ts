@@ -68,6 +68,8 @@ function createFormats(language: Language) {
     percent: numbers({ style: 'percent' }),
     day,
     time,
+    /** A time of day that is kept as `09:30`. */
+    clock: (kept: string) => (language === 'da' ? kept.replace(':', '.') : kept),
     dayAndTime: (at: Time, today?: Date) => day(at, today) + beforeTime[language] + time(at),
     hours,
     window: (span: TimeSpan, today?: Date) =>

@@ -3,8 +3,8 @@ import type { Messages } from '@bike-repair/core/language';
 export const messages = {
   title: {
     en: 'How should it come back?',
-    da: 'Hvordan vil du have cyklen tilbage?',
-    de: 'Wie kommt dein Fahrrad zurück?',
+    da: 'Hvordan skal cyklen retur?',
+    de: 'Wie kommt das Rad zurück?',
   },
   free: (address: string) => ({
     en: `Free, at ${address}`,

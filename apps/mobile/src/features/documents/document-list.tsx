@@ -25,7 +25,7 @@ export function DocumentList({ order }: { order: Order }) {
     />
   );
   return (
-    <Section title={t(messages.title)} action={addReport}>
+    <Section title={t(messages.title)}>
       {order.documents.length === 0 ? (
         <Text color="muted">{t(messages.empty)}</Text>
       ) : (
@@ -35,6 +35,7 @@ export function DocumentList({ order }: { order: Order }) {
           ))}
         </List>
       )}
+      {addReport}
       {writing && <ReportSheet orderId={order.id} onClose={() => setWriting(false)} />}
     </Section>
   );

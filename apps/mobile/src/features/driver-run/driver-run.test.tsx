@@ -127,7 +127,7 @@ test('the map link opens this phone’s own map at the customer’s pin', async 
   const opened = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openRun();
 
-  await press('Map: Nørregade 12B');
+  await press('Directions: Nørregade 12B');
 
   const host = Platform.OS === 'ios' ? 'maps.apple.com' : 'www.google.com';
   expect(opened).toHaveBeenCalledWith(expect.stringMatching(`${host}.*=56.15%2C10.21$`));

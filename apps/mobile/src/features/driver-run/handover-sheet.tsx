@@ -47,7 +47,10 @@ export function HandoverSheet({ stop, kind, onClose }: Handover & { onClose: () 
       submitLabel={t(handedOver ? confirmLabels[stop.kind] : messages.confirmNobodyHome)}
       onClose={onClose}
     >
-      <Text variant="strong">{`${stop.address.line} · ${stop.bike.label}`}</Text>
+      <Column gap="xxs">
+        <Text variant="strong">{`#${stop.orderNumber} ${stop.bike.label}`}</Text>
+        <Text color="muted">{stop.address.line}</Text>
+      </Column>
       <Column gap="s">
         <Text variant="label">{t(common.optional(photoLabel))}</Text>
         <Inline wrap>

@@ -15,9 +15,10 @@ export const confirmLabels: ByLeg = {
 
 export const messages = {
   run: { en: 'Run', da: 'Rute', de: 'Tour' },
+  today: (day: string) => ({ en: `Today, ${day}`, da: `I dag, ${day}`, de: `Heute, ${day}` }),
   dayBefore: { en: 'Previous day', da: 'Forrige dag', de: 'Voriger Tag' },
   dayAfter: { en: 'Next day', da: 'Næste dag', de: 'Nächster Tag' },
-  seeTomorrow: { en: 'See tomorrow', da: 'Se i morgen', de: 'Morgen ansehen' },
+  seeTomorrow: { en: 'Show tomorrow', da: 'Vis i morgen', de: 'Tour für morgen' },
   backToToday: { en: 'Back to today', da: 'Tilbage til i dag', de: 'Zurück zu heute' },
   noStops: {
     en: 'No stops this day',
@@ -43,7 +44,7 @@ export const messages = {
     de: 'Das war der letzte Stopp',
   },
   overdue: { en: 'Overdue', da: 'Forsinket', de: 'Überfällig' },
-  map: { en: 'Map', da: 'Kort', de: 'Karte' },
+  directions: { en: 'Directions', da: 'Vis vej', de: 'Navigation' },
   call: { en: 'Call', da: 'Ring', de: 'Anrufen' },
   goNext: { en: 'Make next', da: 'Tag som næste', de: 'Vorziehen' },
   setOut: { en: 'Set out', da: 'Kør af sted', de: 'Losfahren' },
@@ -66,13 +67,13 @@ export const messages = {
   shortestText: (distance: string) => ({
     en: `Saves about ${distance} by swapping stops whose windows overlap.`,
     da: `Sparer ca. ${distance} ved at bytte om på stop, hvis tidsrum overlapper.`,
-    de: `Spart etwa ${distance}, indem Stopps mit überlappenden Zeitfenstern getauscht werden.`,
+    de: `Tauscht Stopps, deren Zeitfenster sich überschneiden, und spart etwa ${distance}.`,
   }),
   share: { en: 'Share my position', da: 'Del min position', de: 'Meinen Standort teilen' },
   shareText: {
     en: 'Only with the customer you are driving to, while the app is open. No trail is kept.',
     da: 'Kun med den kunde, du er på vej til, mens appen er åben. Din rute gemmes ikke.',
-    de: 'Nur mit dem nächsten Kunden und nur bei geöffneter App. Es wird kein Verlauf gespeichert.',
+    de: 'Nur mit dem nächsten Kunden, bei offener App. Kein Verlauf wird gespeichert.',
   },
   locationDenied: {
     en: 'The app may not use your location. Allow it in your device’s settings, then try again.',
@@ -82,7 +83,7 @@ export const messages = {
   photo: { en: 'Photo', da: 'Billede', de: 'Foto' },
   conditionPhoto: { en: 'Photo of the bicycle', da: 'Billede af cyklen', de: 'Foto des Fahrrads' },
   removePhoto: { en: 'Remove photo', da: 'Fjern billede', de: 'Foto entfernen' },
-  placePhoto: { en: 'Photo of the place', da: 'Billede af stedet', de: 'Foto vom Ort' },
+  placePhoto: { en: 'Photo of the place', da: 'Billede af stedet', de: 'Foto vor Ort' },
   note: {
     en: 'Note, seen by the customer',
     da: 'Note, som kunden kan se',

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useLanguage } from '@/platform/language';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 import { Column, Inline, Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
 import { EmptyState } from '@/ui/states';
@@ -24,68 +25,72 @@ export function MyDay({ day }: { day: Day }) {
   const toLoad = open.filter(({ kind, state }) => kind === 'return' && state === 'scheduled');
 
   return (
-    <>
-      <Column gap="xs">
-        <Inline spread wrap>
-          <Text variant="label">
-            {t(messages.progress(finished.length, finished.length + open.length))}
-          </Text>
-          <QueueStatus />
-        </Inline>
-        {next ? (
-          <Panel role="region" aria-label={t(messages.nextStop)}>
-            <Text variant="caption" color="accent" level={2}>
-              {t(messages.nextStop)}
+    <Columns>
+      <Column gap="xl">
+        <Column gap="xs">
+          <Inline spread wrap>
+            <Text variant="label">
+              {t(messages.progress(finished.length, finished.length + open.length))}
             </Text>
-            <StopCard isNext stop={next} date={date} />
-          </Panel>
-        ) : (
-          <EmptyState icon={CircleCheck} title={t(messages.allDone)} />
+            <QueueStatus />
+          </Inline>
+          {next ? (
+            <Panel role="region" aria-label={t(messages.nextStop)}>
+              <Text variant="caption" color="accent" level={2}>
+                {t(messages.nextStop)}
+              </Text>
+              <StopCard isNext stop={next} date={date} />
+            </Panel>
+          ) : (
+            <EmptyState icon={CircleCheck} title={t(messages.allDone)} />
+          )}
+        </Column>
+        {next && (
+          <List>
+            <SharingToggle />
+            {suggestion && (
+              <Toggle
+                label={t(messages.shortest)}
+                description={t(messages.shortestText(formats.distance(suggestion.savesKm)))}
+                value={takesShortest}
+                onChange={(on) => shortestOrderOn.set(on ? date : undefined)}
+              />
+            )}
+            {toLoad.length > 1 && <LoadDeliveries stops={toLoad} />}
+          </List>
         )}
       </Column>
-      {next && (
-        <List>
-          <SharingToggle />
-          {suggestion && (
-            <Toggle
-              label={t(messages.shortest)}
-              description={t(messages.shortestText(formats.distance(suggestion.savesKm)))}
-              value={takesShortest}
-              onChange={(on) => shortestOrderOn.set(on ? date : undefined)}
-            />
-          )}
-          {toLoad.length > 1 && <LoadDeliveries stops={toLoad} />}
-        </List>
-      )}
-      {later.length > 0 && (
-        <Section title={t(messages.later)}>
-          <List>
-            {later.map((stop) => (
-              <Column key={stop.id} style={{ paddingTop: space.m, paddingBottom: space.xs }}>
-                <StopCard stop={stop} date={date}>
-                  <Button
-                    compact
-                    kind="quiet"
-                    label={t(messages.goNext)}
-                    fullLabel={`${t(messages.goNext)}: ${stop.address.line}`}
-                    onPress={() => chosenStop.set(stop.id)}
-                  />
-                </StopCard>
-              </Column>
-            ))}
-          </List>
-        </Section>
-      )}
-      {finished.length > 0 && (
-        <Section title={t(messages.done)}>
-          <List>
-            {finished.map((stop) => (
-              <FinishedStop key={stop.id} stop={stop} />
-            ))}
-          </List>
-        </Section>
-      )}
-    </>
+      <Column gap="xl">
+        {later.length > 0 && (
+          <Section title={t(messages.later)}>
+            <List>
+              {later.map((stop) => (
+                <Column key={stop.id} style={{ paddingTop: space.m, paddingBottom: space.xs }}>
+                  <StopCard stop={stop} date={date}>
+                    <Button
+                      compact
+                      kind="quiet"
+                      label={t(messages.goNext)}
+                      fullLabel={`${t(messages.goNext)}: ${stop.address.line}`}
+                      onPress={() => chosenStop.set(stop.id)}
+                    />
+                  </StopCard>
+                </Column>
+              ))}
+            </List>
+          </Section>
+        )}
+        {finished.length > 0 && (
+          <Section title={t(messages.done)}>
+            <List>
+              {finished.map((stop) => (
+                <FinishedStop key={stop.id} stop={stop} />
+              ))}
+            </List>
+          </Section>
+        )}
+      </Column>
+    </Columns>
   );
 }
 

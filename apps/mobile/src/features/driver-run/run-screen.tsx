@@ -49,9 +49,9 @@ export function RunScreen() {
 
   return (
     <Screen
-      wide={view === 'team'}
+      wide
       title={t(messages.run)}
-      subtitle={dayName}
+      subtitle={date === workshopDate(new Date()) ? t(messages.today(dayName)) : dayName}
       scrollKey={next?.id}
       onRefresh={() => refreshOpenScreens()}
       footer={next && <StopActions stop={next} onArrive={setHandover} />}

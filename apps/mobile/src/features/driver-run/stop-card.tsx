@@ -30,7 +30,10 @@ export function StopCard({ stop, date, isNext, children }: Props) {
   const { t } = useLanguage();
   const { address, contact, bike } = stop;
   const { phone } = contact;
-  const kind = isNext ? 'secondary' : 'quiet';
+  const button = isNext
+    ? ({ kind: 'secondary' } as const)
+    : ({ kind: 'quiet', compact: true } as const);
+  const share = isNext && { flexGrow: 1 };
   return (
     <Column gap={isNext ? 'm' : 's'}>
       <StopWindow stop={stop} date={date} />
@@ -40,11 +43,9 @@ export function StopCard({ stop, date, isNext, children }: Props) {
             {address.line}
           </Text>
           <Text variant={isNext ? 'body' : 'small'}>{`${address.postalCode} ${address.city}`}</Text>
-          <Text variant="small" color="muted">
-            {joined(contact.name, phone, `#${stop.orderNumber}`)}
-          </Text>
-          <Text variant="small" color="muted">
-            {joined(t(bikeTypeNames[bike.type]), bike.label, bike.brand)}
+          <Text variant={isNext ? 'strong' : 'small'}>{joined(contact.name, phone)}</Text>
+          <Text variant={isNext ? 'body' : 'small'} color="muted">
+            {joined(`#${stop.orderNumber} ${bike.label}`, bike.brand, t(bikeTypeNames[bike.type]))}
           </Text>
         </Column>
         {bike.photoUrl && <Photo url={bike.photoUrl} label={bike.label} size={isNext ? 88 : 56} />}
@@ -56,23 +57,25 @@ export function StopCard({ stop, date, isNext, children }: Props) {
         </Inline>
       )}
       <Inline wrap gap={isNext ? 's' : 'l'}>
-        <Button
-          compact
-          kind={kind}
-          icon={Navigation}
-          label={t(messages.map)}
-          fullLabel={`${t(messages.map)}: ${address.line}`}
-          onPress={() => openDirections(address)}
-        />
-        {phone && (
+        <Column style={share}>
           <Button
-            compact
-            kind={kind}
-            icon={Phone}
-            label={t(messages.call)}
-            fullLabel={`${t(messages.call)}: ${contact.name ?? phone}`}
-            onPress={() => dial(phone)}
+            {...button}
+            icon={Navigation}
+            label={t(messages.directions)}
+            fullLabel={`${t(messages.directions)}: ${address.line}`}
+            onPress={() => openDirections(address)}
           />
+        </Column>
+        {phone && (
+          <Column style={share}>
+            <Button
+              {...button}
+              icon={Phone}
+              label={t(messages.call)}
+              fullLabel={`${t(messages.call)}: ${contact.name ?? phone}`}
+              onPress={() => dial(phone)}
+            />
+          </Column>
         )}
         {children}
       </Inline>

@@ -76,10 +76,7 @@ function DriverStops({ day: { name, stops }, date, onMove }: Props) {
             </Column>
             <Column grow={desk} gap="xxs">
               <Text variant="strong">{addressText(stop.address)}</Text>
-              <Text
-                variant="small"
-                color="muted"
-              >{`#${stop.orderNumber} · ${stop.bike.label}`}</Text>
+              <Text variant="small" color="muted">{`#${stop.orderNumber} ${stop.bike.label}`}</Text>
             </Column>
             <Inline wrap gap="xl" style={desk && { width: 220 }}>
               <Button

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { useLanguage } from '@/platform/language';
 import { Column, Inline } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { messages } from './messages';
 
 export interface Bar {
   label: string;
@@ -20,6 +22,7 @@ const widestBar = 28;
 
 /** Names its highest bar, or the one that was tapped. Screen readers hear every value. */
 export function BarChart({ bars, write, height }: Props) {
+  const { t } = useLanguage();
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState<number>();
@@ -31,6 +34,8 @@ export function BarChart({ bars, write, height }: Props) {
   const barWidth = Math.min(slot * 0.7, widestBar);
   const named = tapped ?? values.indexOf(top || bottom);
   const describe = ({ label, value }: Bar) => `${label}: ${value === null ? '–' : write(value)}`;
+  const caption = (bar: string) =>
+    tapped === undefined && top > 0 ? t(messages.highest(bar)) : bar;
 
   return (
     <View
@@ -43,7 +48,7 @@ export function BarChart({ bars, write, height }: Props) {
     >
       <Column gap="xs" aria-hidden>
         <Text variant="caption" color="accent" align="right">
-          {bars[named] && describe(bars[named])}
+          {bars[named] && caption(describe(bars[named]))}
         </Text>
         <Pressable
           tabIndex={-1}

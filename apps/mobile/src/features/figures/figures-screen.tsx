@@ -7,13 +7,12 @@ import { saveExport } from '@/platform/api/save-export';
 import { useApi } from '@/platform/api/use-api';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
-import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
 import { Column } from '@/ui/layout';
+import { useMainAction } from '@/ui/main-action';
 import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
-import { useIsDesk } from '@/ui/theme';
 import { MeasurePanel } from './measure-panel';
 import { messages } from './messages';
 import { PeriodPicker } from './period-picker';
@@ -21,7 +20,6 @@ import { periodAround } from './periods';
 
 export function FiguresScreen() {
   const { t } = useLanguage();
-  const desk = useIsDesk();
   const [period, setPeriod] = useState(() => periodAround(workshopDate(new Date()), 'month'));
   const { from, to } = period;
   const query = useApi(getFigures, { query: { from, to } });
@@ -32,27 +30,23 @@ export function FiguresScreen() {
       `${t(messages.bookkeeping)} ${from} ${to}.csv`,
     ),
   );
-  const footer = (
-    <>
-      <ErrorNotice error={download.error} />
-      <Button
-        compact={desk}
-        icon={Download}
-        label={t(messages.exportBookkeeping)}
-        busy={download.busy}
-        onPress={download.run}
-      />
-    </>
-  );
+  const mainAction = useMainAction({
+    icon: Download,
+    label: t(messages.exportBookkeeping),
+    busy: download.busy,
+    onPress: download.run,
+  });
   return (
     <Screen
       wide
       title={t(messages.figures)}
       backTo="/workshop"
       onRefresh={query.refresh}
-      footer={footer}
+      scrollKey={download.error ? 'failed' : undefined}
+      {...mainAction}
     >
       <Column>
+        <ErrorNotice error={download.error} />
         <PeriodPicker period={period} onChange={setPeriod} />
         <Loaded query={query}>{(figures) => <Panels figures={figures} />}</Loaded>
       </Column>

@@ -21,6 +21,11 @@ export const messages = {
     da: `Ugen fra ${date}`,
     de: `Woche ab ${date}`,
   }),
+  highest: (bar: string) => ({
+    en: `Highest · ${bar}`,
+    da: `Højest · ${bar}`,
+    de: `Höchstwert · ${bar}`,
+  }),
   nothing: {
     en: 'Nothing in this period',
     da: 'Intet i denne periode',
@@ -48,7 +53,7 @@ export const measureTexts: Record<keyof Measures, { title: Localized; meaning: L
     meaning: {
       en: 'Receipts less credit notes, with VAT',
       da: 'Kvitteringer minus kreditnotaer, inkl. moms',
-      de: 'Quittungen abzüglich Rechnungskorrekturen, brutto',
+      de: 'Einnahmen abzüglich Erstattungen, brutto',
     },
   },
   jobs: {

@@ -34,7 +34,9 @@ export function BoardList({ lanes }: { lanes: Lane[] }) {
   const header = (
     <Column>
       <BoardNotices />
-      <LaneCounts lanes={lanes} shown={shown} onShow={setShown} />
+      {(Boolean(shown) || items.length > 0) && (
+        <LaneCounts lanes={lanes} shown={shown} onShow={setShown} />
+      )}
     </Column>
   );
   const empty = shown ? (

@@ -15,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { Shelved } from '@/ui/shelved';
 import { Pending } from '@/ui/states';
 import { TextField } from '@/ui/text-field';
+import { space } from '@/ui/tokens';
 import { BoardColumns } from './board-columns';
 import { BoardList } from './board-list';
 import { BoardNotices } from './board-notices';
@@ -32,7 +33,9 @@ interface Props {
 }
 
 const LabelledTool = (props: ComponentProps<typeof IconButton>) => (
-  <Button compact kind="secondary" {...props} />
+  <Column style={{ marginLeft: space.xs }}>
+    <Button compact kind="secondary" {...props} />
+  </Column>
 );
 
 export function Board({ wide, selectedId, onOpen }: Props) {

@@ -14,7 +14,7 @@ export function FinishedJobs({ search }: { search: string }) {
   const { t } = useLanguage();
   const settled = useSettled(search);
 
-  if (settled !== search) return null;
+  if (search && settled !== search) return null;
   return (
     <Column style={{ paddingVertical: space.xl }}>
       <Section title={t(messages.finished)}>

@@ -24,6 +24,9 @@ interface Handlers {
 export const RowHandlers = createContext<Handlers>({});
 export const SelectedJob = createContext<string | undefined>(undefined);
 
+/** A narrow lane would otherwise break 10:00–12:00 after its dash. */
+const unbroken = (window: string) => window.replace('–', '–\u2060');
+
 export function JobRow({ job }: { job: JobCard }) {
   const { t, formats } = useLanguage();
   const { onOpen } = use(RowHandlers);
@@ -39,18 +42,29 @@ export function JobRow({ job }: { job: JobCard }) {
         style={styles.link}
       >
         <Text variant="strong" numberOfLines={2}>{`#${job.number} ${job.bikeLabel}`}</Text>
+        <Inline spread>
+          <Text variant="small" numberOfLines={1}>
+            {job.customerName}
+          </Text>
+          {job.waitingFor === 'nothing' ? (
+            <Text variant="small" color="muted">
+              {formats.shortDate(job.waitingSince)}
+            </Text>
+          ) : (
+            <Age since={job.waitingSince} />
+          )}
+        </Inline>
         <Text variant="small" color="muted" numberOfLines={2}>
-          {[job.customerName, job.faultStart].filter(Boolean).join(' · ')}
+          {job.faultStart}
         </Text>
         {nextLeg && (
           <Text variant="small">
-            {[formats.window(nextLeg), nextLeg.driverName].filter(Boolean).join(' · ')}
+            {[unbroken(formats.window(nextLeg)), nextLeg.driverName].filter(Boolean).join(' · ')}
           </Text>
         )}
-        {job.hasNewMessage && <Badge tone="attention" label={t(messages.newMessage)} />}
-        <Inline spread wrap gap="xs" style={styles.state}>
+        <Inline wrap gap="xs" style={styles.state}>
           <WaitBadge job={job} />
-          <Age since={job.waitingSince} />
+          {job.hasNewMessage && <Badge tone="attention" label={t(messages.newMessage)} />}
         </Inline>
       </Touchable>
       {job.status === 'requested' && <Decide job={job} />}

@@ -50,9 +50,9 @@ export const messages = {
   days: (count: number) => ({ en: `${count} days`, da: `${count} dage`, de: `${count} Tage` }),
   noJobs: { en: 'No open jobs', da: 'Ingen åbne ordrer', de: 'Keine offenen Aufträge' },
   noJobsText: {
-    en: 'New orders show here the moment that they are placed.',
-    da: 'Nye ordrer vises her, så snart de bliver bestilt.',
-    de: 'Neue Aufträge erscheinen hier, sobald sie gebucht werden.',
+    en: 'New orders show up here by themselves.',
+    da: 'Nye ordrer dukker selv op her.',
+    de: 'Neue Aufträge erscheinen hier von selbst.',
   },
   noMatch: {
     en: 'No open job found.',

@@ -34,7 +34,7 @@ export function AnswerDamageSheet({
       submitLabel={t(messages.sendAnswer)}
       onClose={onClose}
     >
-      <Text variant="strong">{`#${report.orderNumber} · ${report.bikeLabel}`}</Text>
+      <Text variant="strong">{`#${report.orderNumber} ${report.bikeLabel}`}</Text>
       <DamageDetails report={report} />
       {order && (
         <List>

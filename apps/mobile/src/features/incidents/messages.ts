@@ -55,7 +55,7 @@ export const refusalMessages = {
   backWithOwner: {
     en: 'It is back with its owner',
     da: 'Ejeren har cyklen igen',
-    de: 'Es ist zurück beim Kunden',
+    de: 'Fahrrad ist zurück beim Kunden',
   },
   orderGoesOn: { en: 'The order goes on', da: 'Ordren fortsætter', de: 'Der Auftrag läuft weiter' },
 } satisfies Messages;

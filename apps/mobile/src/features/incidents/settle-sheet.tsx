@@ -56,7 +56,7 @@ export function SettleSheet({
       <Text>{t(hasEnded ? messages.orderEnded : messages.planChanged)}</Text>
       <List>
         <Row
-          title={`#${handover.orderNumber} · ${bikeLabel}`}
+          title={`#${handover.orderNumber} ${bikeLabel}`}
           subtitle={said.filter(Boolean).join(' · ')}
           trailing={photoUrl && <Photo url={photoUrl} label={bikeLabel} size={64} />}
         >

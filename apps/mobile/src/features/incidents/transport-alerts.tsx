@@ -36,7 +36,7 @@ export function TransportAlerts() {
             icon={icon}
             color="attention"
             title={t(title)}
-            subtitle={`#${alert.orderNumber} · ${alert.bikeLabel}`}
+            subtitle={`#${alert.orderNumber} ${alert.bikeLabel}`}
             onPress={() => setOpenId(alert.id)}
           />
         ))}

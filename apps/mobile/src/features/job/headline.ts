@@ -4,7 +4,8 @@ import { waitTexts } from '@bike-repair/core/messages/waits';
 import { headlines } from './task-messages';
 
 /** What the job waits for. Where that is the workshop itself, it says what to do. */
-export function headlineOf({ waitingFor, actions }: Order): Localized {
+export function headlineOf({ status, waitingFor, actions }: Order): Localized {
+  if (status === 'cancelled') return headlines.cancelled;
   if (waitingFor === 'repair' && actions.includes('start-repair')) return headlines.start;
   const texts = { ...waitTexts, ...headlines };
   return texts[waitingFor];

@@ -12,6 +12,7 @@ import { Column, Inline } from '@/ui/layout';
 import { List, Row } from '@/ui/list';
 import { ErrorNotice, OfflineNotice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { useIsDesk } from '@/ui/theme';
 import { messages } from './messages';
 import { taskIcons } from './task-icons';
 import { isIn, needingNothing } from './task-needs';
@@ -22,6 +23,7 @@ import { endsTheJob, labelOf, planFor, type Task } from './tasks';
 export function JobActions({ order }: { order: Order }) {
   const { t } = useLanguage();
   const offline = !useOnline();
+  const desk = useIsDesk();
   const [open, setOpen] = useState<Task | 'menu'>();
   const { next, others } = planFor(order);
   const {
@@ -29,6 +31,12 @@ export function JobActions({ order }: { order: Order }) {
     contact: { phone },
   } = order;
   const close = () => setOpen(undefined);
+  const more = {
+    icon: Ellipsis,
+    label: t(messages.more),
+    disabled: offline,
+    onPress: () => setOpen('menu'),
+  };
 
   const begin = useTask(async (task: Task) => {
     close();
@@ -64,12 +72,7 @@ export function JobActions({ order }: { order: Order }) {
             />
           )}
         </Column>
-        <IconButton
-          icon={Ellipsis}
-          label={t(messages.more)}
-          disabled={offline}
-          onPress={() => setOpen('menu')}
-        />
+        {desk ? <Button kind="secondary" {...more} /> : <IconButton {...more} />}
       </Inline>
       {open === 'menu' && (
         <Sheet title={t(messages.more)} onClose={close}>

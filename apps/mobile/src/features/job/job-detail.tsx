@@ -1,6 +1,7 @@
 import type { Order } from '@bike-repair/core/contract/orders';
 import { jobName } from '@bike-repair/core/format';
 import { bikeTypeNames } from '@bike-repair/core/messages/vocabulary';
+import { activeLeg } from '@bike-repair/core/rules/order';
 import { misfitQuotes } from '@bike-repair/core/rules/quotes';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
@@ -29,7 +30,7 @@ import { Text } from '@/ui/text';
 import { headlineOf } from './headline';
 import { JobActions } from './job-actions';
 import { messages } from './messages';
-import { Trips } from './trips';
+import { PlannedTime, Trips } from './trips';
 
 interface Props {
   id: string;
@@ -76,6 +77,7 @@ export function JobDetail({ id, beside, onClose }: Props) {
 
 function Job({ order }: { order: Order }) {
   const { t } = useLanguage();
+  const leg = activeLeg(order);
   return (
     <>
       <Panel>
@@ -83,6 +85,7 @@ function Job({ order }: { order: Order }) {
         <Text variant="heading" aria-live="polite">
           {order.closeReason ?? order.cancelReason ?? t(headlineOf(order))}
         </Text>
+        {leg && <PlannedTime leg={leg} />}
         {misfitQuotes(order).length > 0 && <Notice tone="attention" text={t(messages.misfit)} />}
       </Panel>
       <Section title={t(messages.fault)}>

@@ -119,10 +119,20 @@ export const consequences = {
 } satisfies Messages;
 
 export const headlines = {
+  cancelled: {
+    en: 'The order is cancelled.',
+    da: 'Ordren er annulleret.',
+    de: 'Der Auftrag ist storniert.',
+  },
   acceptance: {
     en: 'A new order. Can you take it?',
     da: 'Ny ordre. Kan I tage den?',
-    de: 'Ein neuer Auftrag. Könnt ihr ihn annehmen?',
+    de: 'Neuer Auftrag. Könnt ihr ihn annehmen?',
+  },
+  collection: {
+    en: 'Ready. The customer collects it here.',
+    da: 'Klar. Kunden henter den her.',
+    de: 'Fertig. Der Kunde holt das Fahrrad hier ab.',
   },
   dropoff: {
     en: 'The customer is bringing the bicycle.',
@@ -137,7 +147,7 @@ export const headlines = {
   quote: {
     en: 'Look it over, and send a quote.',
     da: 'Se cyklen efter, og send et tilbud.',
-    de: 'Fahrrad ansehen und ein Angebot senden.',
+    de: 'Fahrrad prüfen und Angebot senden.',
   },
   start: {
     en: 'Paid. The repair can start.',

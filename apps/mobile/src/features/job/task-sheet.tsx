@@ -1,5 +1,6 @@
 import * as steps from '@bike-repair/core/contract/order-actions';
 import type { Order } from '@bike-repair/core/contract/orders';
+import { jobName } from '@bike-repair/core/format';
 import { ChangeReturn } from '@/features/change-return';
 import { sendCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
@@ -69,6 +70,7 @@ export function TaskSheet({
     return (
       <ReasonSheet
         {...sheet}
+        job={jobName(order)}
         text={t(consequences[action])}
         label={t(messages.reason)}
         danger={endsTheJob(task)}
@@ -85,6 +87,7 @@ export function TaskSheet({
     return (
       <ReasonSheet
         {...sheet}
+        job={jobName(order)}
         text={t(consequences[action])}
         label={t(messages.note)}
         onSubmit={async (note) =>

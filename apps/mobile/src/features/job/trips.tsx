@@ -31,6 +31,13 @@ export function Trips({ order }: { order: Order }) {
   );
 }
 
+export function PlannedTime({ leg }: { leg: Leg }) {
+  const { formats } = useLanguage();
+  return (
+    <Text variant="label">{[formats.window(leg), leg.driverName].filter(Boolean).join(' · ')}</Text>
+  );
+}
+
 function Trip({
   order,
   kind,
@@ -51,11 +58,7 @@ function Trip({
       title={`${t(name)} · ${formats.distance(address.distanceKm)}`}
       subtitle={[addressText(address), address.accessNotes].filter(Boolean).join('\n')}
     >
-      {leg?.kind === kind && (
-        <Text variant="label">
-          {[formats.window(leg), leg.driverName].filter(Boolean).join(' · ')}
-        </Text>
-      )}
+      {leg?.kind === kind && <PlannedTime leg={leg} />}
       {wish && <Text variant="label">{t(messages.wish(formats.window(wish)))}</Text>}
       {address.distanceKm > pickupRadiusKm && (
         <Badge

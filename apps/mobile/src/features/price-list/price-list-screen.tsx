@@ -7,13 +7,12 @@ import { useState } from 'react';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
 import { useRole } from '@/platform/session';
-import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { useMainAction } from '@/ui/main-action';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { useIsDesk } from '@/ui/theme';
 import { messages } from './messages';
 import { PriceFiles } from './price-files';
 import { PriceSheet } from './price-sheet';
@@ -21,26 +20,19 @@ import { PriceTable, type PricesProps } from './price-table';
 
 export function PriceListScreen() {
   const { t } = useLanguage();
-  const desk = useIsDesk();
   const manages = useRole() === 'manager';
   const query = useApi(listOwnPrices, {});
   const [editing, setEditing] = useState<{ price?: WrittenPrice }>();
+  const mainAction = useMainAction(
+    manages && { icon: Plus, label: t(messages.add), onPress: () => setEditing({}) },
+  );
   return (
     <Screen
       wide
       title={t(messages.priceList)}
       backTo="/workshop"
       onRefresh={query.refresh}
-      footer={
-        manages && (
-          <Button
-            compact={desk}
-            icon={Plus}
-            label={t(messages.add)}
-            onPress={() => setEditing({})}
-          />
-        )
-      }
+      {...mainAction}
     >
       {manages && <PriceFiles />}
       <Loaded query={query}>

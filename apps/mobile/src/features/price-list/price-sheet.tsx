@@ -64,7 +64,7 @@ export function PriceSheet({ price, onClose }: Props) {
         form={form}
         name="amountOre"
         label={t(messages.price)}
-        unit="DKK"
+        unit={t(common.kroner)}
         inputMode="decimal"
       />
       {languages

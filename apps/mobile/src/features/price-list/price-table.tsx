@@ -21,8 +21,20 @@ export function PriceTable(props: PricesProps) {
   return useIsDesk() ? <ColumnsOfNames {...props} /> : <RowsOfNames {...props} />;
 }
 
+function Amount({ ore, editable }: { ore: number; editable: boolean }) {
+  const { formats } = useLanguage();
+  return (
+    <>
+      <Text variant="heading" style={{ flexShrink: 0 }}>
+        {formats.money(ore)}
+      </Text>
+      {editable && <Icon glyph={Pencil} color="muted" size={18} />}
+    </>
+  );
+}
+
 function RowsOfNames({ prices, onEdit }: PricesProps) {
-  const { t, formats } = useLanguage();
+  const { t } = useLanguage();
   return (
     <List>
       {prices.map((price) => {
@@ -34,7 +46,7 @@ function RowsOfNames({ prices, onEdit }: PricesProps) {
             role="button"
             title={name}
             subtitle={others.join(' · ')}
-            trailing={<Text variant="heading">{formats.money(price.amountOre)}</Text>}
+            trailing={<Amount ore={price.amountOre} editable={Boolean(onEdit)} />}
             onPress={onEdit && (() => onEdit(price))}
           />
         );
@@ -48,7 +60,7 @@ const priceCell = { width: 180, justifyContent: 'flex-end' } as const;
 
 /** A column for each language, so that a missing translation shows at a glance. */
 function ColumnsOfNames({ prices, onEdit }: PricesProps) {
-  const { t, formats, language } = useLanguage();
+  const { t, language } = useLanguage();
   const columns = [language, ...languages.filter((other) => other !== language)];
   const cellsOf = ({ id, names, amountOre }: WrittenPrice) => (
     <Inline key={id} gap="l" style={{ paddingVertical: space.m }}>
@@ -58,8 +70,7 @@ function ColumnsOfNames({ prices, onEdit }: PricesProps) {
         </Text>
       ))}
       <Inline gap="m" style={priceCell}>
-        <Text variant="heading">{formats.money(amountOre)}</Text>
-        {onEdit && <Icon glyph={Pencil} color="muted" size={18} />}
+        <Amount ore={amountOre} editable={Boolean(onEdit)} />
       </Inline>
     </Inline>
   );

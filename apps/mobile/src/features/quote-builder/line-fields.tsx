@@ -22,7 +22,7 @@ export function LineFields({ line, number, showErrors, onChange, onRemove }: Pro
   return (
     <Column gap="xs">
       <Inline wrap gap="xs">
-        <Column style={{ flexGrow: 3, flexBasis: 170 }}>
+        <Column style={{ flexGrow: 3, flexBasis: 160 }}>
           <TextField
             hideLabel
             label={t(messages.lineText(number))}
@@ -34,7 +34,7 @@ export function LineFields({ line, number, showErrors, onChange, onRemove }: Pro
             onChangeText={(text) => onChange({ ...line, text, translations: undefined })}
           />
         </Column>
-        <Inline gap="none" style={{ flexGrow: 1, flexBasis: 160 }}>
+        <Inline gap="none" style={{ flexGrow: 1, flexBasis: 176 }}>
           <Column grow>
             <TextField
               hideLabel

@@ -54,7 +54,7 @@ export function QuoteFields({ order, quote, showErrors }: Props) {
         />
       </Section>
       {!quote.relation.replaces && <RelationChoice order={order} quote={quote} />}
-      <Column gap="s">
+      <Column gap="none">
         <Toggle
           label={t(messages.includeDelivery)}
           value={delivery.included}

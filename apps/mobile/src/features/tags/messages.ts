@@ -13,11 +13,16 @@ export const messages = {
     da: `Bestilt ${date}`,
     de: `Gebucht ${date}`,
   }),
+  goesBack: (method: Localized) => ({
+    en: `Return: ${method.en}`,
+    da: `Retur: ${method.da}`,
+    de: `Rückgabe: ${method.de}`,
+  }),
   print: { en: 'Print tag', da: 'Udskriv ordreseddel', de: 'Etikett drucken' },
   about: {
     en: 'Hang it on the handlebar. Scanning the code, or typing the number, opens the job.',
     da: 'Hæng den på styret. Scan koden, eller skriv nummeret, for at åbne ordren.',
-    de: 'Häng es an den Lenker. Code scannen oder Nummer eingeben öffnet den Auftrag.',
+    de: 'Häng es an den Lenker. Über den Code oder die Nummer öffnest du den Auftrag.',
   },
   qrCode: { en: 'QR code', da: 'QR-kode', de: 'QR-Code' },
   number: { en: 'Order number', da: 'Ordrenummer', de: 'Auftragsnummer' },

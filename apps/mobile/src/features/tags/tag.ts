@@ -15,7 +15,7 @@ export const tagOf = (order: Order, language: Language) => ({
     order.bike.label,
     order.contact.name,
     messages.booked(formatsFor(language).day(order.createdAt))[language],
-    returnMethodNames[order.returnMethod][language],
+    messages.goesBack(returnMethodNames[order.returnMethod])[language],
     order.workshop.name,
   ].filter((line) => line !== null),
 });

@@ -47,7 +47,7 @@ export const messages = {
     da: `${name} mister straks adgangen til værkstedet.`,
     de: `${name} verliert sofort den Zugang zur Werkstatt.`,
   }),
-  leave: { en: 'Leave the workshop', da: 'Forlad værkstedet', de: 'Werkstatt verlassen' },
+  leave: { en: 'Leave the workshop', da: 'Forlad teamet', de: 'Team verlassen' },
   leaveText: {
     en: 'You lose access at once, and need a new invitation to come back.',
     da: 'Du mister straks adgangen og skal have en ny invitation for at komme tilbage.',

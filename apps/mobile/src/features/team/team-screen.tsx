@@ -10,9 +10,12 @@ import { useCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { useRole, useSession } from '@/platform/session';
 import { Badge, Emblem } from '@/ui/badge';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
+import { useMainAction } from '@/ui/main-action';
 import { ErrorNotice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -31,43 +34,48 @@ export function TeamScreen() {
   const [sheet, setSheet] = useState<'invite' | { memberId: string }>();
   const close = () => setSheet(undefined);
   const chosen = typeof sheet === 'object' && team.find(({ id }) => id === sheet.memberId);
+  const mainAction = useMainAction(
+    manages && {
+      icon: UserRoundPlus,
+      label: t(messages.invite),
+      onPress: () => setSheet('invite'),
+    },
+  );
 
   return (
     <Screen
+      wide
       title={t(messages.team)}
       backTo="/workshop"
       onRefresh={() => refreshOpenScreens()}
-      footer={
-        manages && (
-          <Button
-            icon={UserRoundPlus}
-            label={t(messages.invite)}
-            onPress={() => setSheet('invite')}
-          />
-        )
-      }
+      {...mainAction}
     >
-      <Loaded query={query}>
-        {({ items }) => (
-          <List>
-            {items.map((member) => (
-              <Row
-                key={member.id}
-                role="button"
-                leading={<Emblem icon={roleIcons[member.role]} />}
-                title={member.id === myId ? t(messages.you(nameOf(member))) : nameOf(member)}
-                subtitle={member.name && member.email}
-                trailing={manages && <Icon glyph={Pencil} color="muted" size={18} />}
-                onPress={manages ? () => setSheet({ memberId: member.id }) : undefined}
-              >
-                <Badge label={t(teamRoleNames[member.role])} />
-              </Row>
-            ))}
-          </List>
-        )}
-      </Loaded>
-      {manages && <SentInvitations />}
-      {team.length > 1 && <LeaveRow />}
+      <Columns>
+        {' '}
+        <Loaded query={query}>
+          {({ items }) => (
+            <List>
+              {items.map((member) => (
+                <Row
+                  key={member.id}
+                  role="button"
+                  leading={<Emblem icon={roleIcons[member.role]} />}
+                  title={member.id === myId ? t(messages.you(nameOf(member))) : nameOf(member)}
+                  subtitle={member.name && member.email}
+                  trailing={manages && <Icon glyph={Pencil} color="muted" size={18} />}
+                  onPress={manages ? () => setSheet({ memberId: member.id }) : undefined}
+                >
+                  <Badge label={t(teamRoleNames[member.role])} />
+                </Row>
+              ))}
+            </List>
+          )}
+        </Loaded>
+        <Column gap="xl">
+          {manages && <SentInvitations />}
+          {team.length > 1 && <LeaveRow />}
+        </Column>
+      </Columns>
       {sheet === 'invite' && <InviteSheet onClose={close} />}
       {chosen && <MemberSheet member={chosen} team={team} onClose={close} />}
     </Screen>

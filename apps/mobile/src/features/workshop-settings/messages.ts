@@ -29,9 +29,9 @@ export const messages = {
   },
   details: { en: 'Details', da: 'Oplysninger', de: 'Stammdaten' },
   detailsText: {
-    en: 'Address, skills, pickups, insurance and VAT',
-    da: 'Adresse, specialer, afhentning, forsikring og moms',
-    de: 'Adresse, Leistungen, Abholung, Versicherung und Steuer',
+    en: 'Address, pickups, VAT and payments',
+    da: 'Adresse, afhentning, moms og betaling',
+    de: 'Adresse, Abholung, Steuer und Zahlungen',
   },
   busy: { en: 'Too busy?', da: 'For travlt?', de: 'Zu viel zu tun?' },
   pausePickups: { en: 'Pause pickups', da: 'Sæt afhentning på pause', de: 'Abholungen pausieren' },

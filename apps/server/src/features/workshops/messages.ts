@@ -10,12 +10,12 @@ export const hoursFaults = {
   },
   unreadableAt: (part: string) => ({
     en: `The opening hours go wrong at the end of “${part}”. Write them like this: ${example}`,
-    da: `Der er en fejl i åbningstiderne sidst i »${part}«. Skriv dem sådan: ${example}`,
+    da: `Der er en fejl i åbningstiderne sidst i “${part}”. Skriv dem sådan: ${example}`,
     de: `Die Öffnungszeiten haben am Ende von „${part}“ einen Fehler. Schreibe sie so: ${example}`,
   }),
   unsupported: (word: string) => ({
     en: `“${word}” cannot be used, since pickups need fixed dates and times. Write them like this: ${example}`,
-    da: `»${word}« kan ikke bruges, for afhentninger kræver faste datoer og tider. Skriv dem sådan: ${example}`,
+    da: `“${word}” kan ikke bruges, for afhentninger kræver faste datoer og tider. Skriv dem sådan: ${example}`,
     de: `„${word}“ ist nicht möglich, denn Abholungen brauchen feste Tage und Zeiten. Schreibe sie so: ${example}`,
   }),
 } satisfies Messages;

@@ -1,7 +1,7 @@
 import type { Messages } from '@bike-repair/core/language';
 
 export const messages = {
-  shop: { en: 'The shop', da: 'Butikken', de: 'Der Laden' },
+  shop: { en: 'The workshop', da: 'Værkstedet', de: 'Die Werkstatt' },
   contact: { en: 'Name and phone', da: 'Navn og telefon', de: 'Name und Telefon' },
   address: { en: 'Address', da: 'Adresse', de: 'Adresse' },
   addressHint: {
@@ -13,7 +13,7 @@ export const messages = {
   positionHint: {
     en: 'Put the pin on your door. Distances and the pickup radius are measured from it.',
     da: 'Sæt nålen ved jeres dør. Afstande og afhentningsradius måles derfra.',
-    de: 'Setze die Markierung an eure Tür. Entfernungen und Abholradius gelten ab dort.',
+    de: 'Setze die Markierung an eure Tür. Entfernungen und Abholradius werden von dort gemessen.',
   },
   usePosition: {
     en: 'I am at the workshop now',
@@ -32,7 +32,7 @@ export const messages = {
   radius: { en: 'Pickup radius', da: 'Afhentningsradius', de: 'Abholradius' },
   radiusHint: {
     en: 'As the crow flies. 0 means no pickups.',
-    da: 'I fugleflugt. 0 betyder ingen afhentning.',
+    da: 'I luftlinje. 0 betyder ingen afhentning.',
     de: 'Luftlinie. 0 bedeutet keine Abholung.',
   },
   perWindow: {
@@ -61,8 +61,8 @@ export const messages = {
   cover: { en: 'Cover', da: 'Dækning', de: 'Deckung' },
   coverHint: {
     en: 'Such as: up to 50,000 kr a bicycle',
-    da: 'Fx: op til 50.000 kr. pr. cykel',
-    de: 'Etwa: bis 8.000 € je Fahrrad',
+    da: 'Fx op til 50.000 kr. pr. cykel',
+    de: 'Zum Beispiel: bis 8.000 € je Fahrrad',
   },
   removeInsurance: {
     en: 'We are no longer insured',

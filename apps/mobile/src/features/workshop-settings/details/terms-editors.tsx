@@ -87,7 +87,7 @@ export function InsuranceEditor({ settings, onClose }: EditorProps) {
       {settings.insurance && (
         <Button
           compact
-          kind="quiet"
+          kind="danger"
           label={t(messages.removeInsurance)}
           onPress={() => setRemoving(true)}
         />

@@ -39,9 +39,14 @@ export function DayEditor({
   day: number;
   onClose: () => void;
 }) {
-  const { t } = useLanguage();
+  const { t, formats } = useLanguage();
   const [days, setDays] = useState([day]);
-  const form = useForm(daySchema, { spans: week[day] }, ({ spans }) => {
+  const shown = (spans: Week[number] = []) =>
+    spans.map(({ opens, closes }) => ({
+      opens: formats.clock(opens),
+      closes: formats.clock(closes),
+    }));
+  const form = useForm(daySchema, { spans: shown(week[day]) }, ({ spans }) => {
     const changed = week.map((before, each) => (days.includes(each) ? spans : before));
     return saveAnd(onClose)({ openingHours: writeWeek(changed) });
   });
@@ -68,7 +73,7 @@ export function DayEditor({
       <Toggle
         label={t(messages.open)}
         value={rows.length > 0}
-        onChange={(open) => replace(open ? usualDay : [])}
+        onChange={(open) => replace(open ? shown(usualDay) : [])}
       />
       {rows.map((row, at) => (
         <Inline key={row.id} top gap="m">

@@ -41,7 +41,7 @@ export function HoursScreen() {
 }
 
 function WeeklyHours({ settings }: { settings: WorkshopSettings }) {
-  const { t } = useLanguage();
+  const { t, formats } = useLanguage();
   const manages = useRole() === 'manager';
   const [editing, setEditing] = useState<number | 'text'>();
   const close = () => setEditing(undefined);
@@ -55,7 +55,9 @@ function WeeklyHours({ settings }: { settings: WorkshopSettings }) {
       {week ? (
         <List>
           {weekdayNames.map((name, day) => {
-            const times = week[day]?.map(({ opens, closes }) => `${opens}–${closes}`).join('\n');
+            const times = week[day]
+              ?.map(({ opens, closes }) => `${formats.clock(opens)}–${formats.clock(closes)}`)
+              .join('\n');
             return (
               <Row
                 key={name.en}

@@ -13,7 +13,7 @@ export const messages = {
   }),
   addBreak: { en: 'Add a break', da: 'Tilføj en pause', de: 'Pause hinzufügen' },
   removeBreak: { en: 'Remove the break', da: 'Fjern pausen', de: 'Pause entfernen' },
-  sameOn: { en: 'Use the same hours on', da: 'Brug samme tider', de: 'Dieselben Zeiten auch am' },
+  sameOn: { en: 'Use the same hours on', da: 'Samme tider også', de: 'Dieselben Zeiten auch am' },
   notATime: {
     en: 'Write a time, such as 09:30.',
     da: 'Skriv et klokkeslæt, fx 09.30.',
@@ -49,7 +49,7 @@ export const messages = {
   },
   closedDatesHint: {
     en: 'Customers get no pickup windows on these days. Pickups that are booked already stay.',
-    da: 'Kunder kan ikke vælge afhentning på disse dage. Bestilte afhentninger står ved magt.',
+    da: 'Kunder kan ikke vælge afhentning på disse dage. Bestilte afhentninger gælder stadig.',
     de: 'An diesen Tagen gibt es keine Abholfenster. Schon gebuchte Abholungen bleiben bestehen.',
   },
 } satisfies Messages;

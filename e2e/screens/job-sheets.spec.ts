@@ -1,0 +1,64 @@
+import { scanTitle } from '../../apps/mobile/src/features/tags/messages.ts';
+import { messages as inbox } from '../../apps/mobile/src/features/inbox/messages.ts';
+import { messages as job } from '../../apps/mobile/src/features/job/messages.ts';
+import { taskLabels } from '../../apps/mobile/src/features/job/task-messages.ts';
+import { checkScreen } from '../support/check-screen.js';
+import { anOrder, aWorkshop, expect, press, sheetOf, shown, test } from '../support/fixtures.js';
+
+/** A job with the buttons pressed that lead to a sheet. */
+const sheetAt = (status, ...buttons) =>
+  checkScreen(async (server) => {
+    const { order, manager } = await anOrder(server, status);
+    async function prepare(page, t) {
+      for (const button of buttons) await press(page, t(button));
+      if (buttons.length > 0) await expect(sheetOf(page)).toBeVisible();
+    }
+    return { person: manager, path: `/jobs/${order.id}`, prepare };
+  });
+
+test('Job that is new', sheetAt('requested'));
+
+test('Job that is cancelled', sheetAt('cancelled'));
+
+test('Job rejecting', sheetAt('requested', job.more, taskLabels.reject));
+
+test('Job scheduling', sheetAt('accepted', taskLabels['schedule-pickup']));
+
+test('Job picking up', sheetAt('pickup_scheduled', taskLabels['pick-up']));
+
+test('Job posting an update', sheetAt('in_repair', job.more, taskLabels.note));
+
+test('Job changing the return', sheetAt('at_workshop', job.more, taskLabels['choose-return']));
+
+test('Job handing over', sheetAt('ready_for_collection', taskLabels['hand-over']));
+
+test(
+  'Inbox on the first morning',
+  checkScreen(async (server) => {
+    const { manager } = await aWorkshop(server, { vatNumber: null, insurance: null });
+    const prepare = (page, t) => expect(shown(page, t(inbox.noJobs))).toBeVisible();
+    return { person: manager, path: '/inbox', prepare };
+  }),
+);
+
+test(
+  'Inbox finished jobs',
+  checkScreen(async (server) => {
+    const { workshop, staff } = await anOrder(server, 'collected');
+    await anOrder(server, 'rejected', { workshop });
+    return {
+      person: staff,
+      path: '/inbox',
+      prepare: (page, t) => press(page, t(inbox.showFinished)),
+    };
+  }),
+);
+
+test(
+  'Inbox opening by tag',
+  checkScreen(async (server) => ({
+    person: (await aWorkshop(server)).staff,
+    path: '/inbox',
+    prepare: (page, t) => press(page, t(scanTitle)),
+  })),
+);
