@@ -50,7 +50,7 @@ export const messages = {
   setOut: { en: 'Set out', da: 'Kør af sted', de: 'Losfahren' },
   load: (count: number) => ({
     en: `Load ${count} deliveries`,
-    da: `Læs ${count} leveringer i bilen`,
+    da: `Tag ${count} leveringer med`,
     de: `${count} Lieferungen einladen`,
   }),
   loadText: {

@@ -59,7 +59,9 @@ export function JobRow({ job }: { job: JobCard }) {
         </Text>
         {nextLeg && (
           <Text variant="small">
-            {[unbroken(formats.window(nextLeg)), nextLeg.driverName].filter(Boolean).join(' · ')}
+            {[unbroken(formats.window(nextLeg)), nextLeg.driverName?.replaceAll(' ', '\u00a0')]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         )}
         <Inline wrap gap="xs" style={styles.state}>

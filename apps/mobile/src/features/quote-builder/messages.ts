@@ -51,7 +51,7 @@ export const messages = {
     da: `Fjern linje ${number}`,
     de: `Position ${number} entfernen`,
   }),
-  workOrPart: { en: 'Work or part', da: 'Arbejde eller reservedel', de: 'Arbeit oder Ersatzteil' },
+  workOrPart: { en: 'Work or part', da: 'Arbejde eller del', de: 'Arbeit oder Teil' },
   price: { en: 'Price', da: 'Pris', de: 'Preis' },
   includeDelivery: { en: 'Include delivery', da: 'Medtag levering', de: 'Mit Lieferung' },
   deliveryPrice: { en: 'Price of delivery', da: 'Pris for levering', de: 'Preis der Lieferung' },

@@ -32,7 +32,7 @@ export function tagPage({ number, link, lines }: Tag): string {
   body { width: 56mm; margin: 0; font: 10pt/1.3 sans-serif; text-align: center }
   h1 { margin: 0; font-size: 30pt }
   svg { width: 42mm }
-  p { margin: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+  p { margin: 0; max-height: 2.6em; overflow: hidden; overflow-wrap: anywhere }
   p:first-of-type { font-weight: bold }
 </style>
 <h1>${number}</h1>

@@ -51,7 +51,6 @@ export function TeamScreen() {
       {...mainAction}
     >
       <Columns>
-        {' '}
         <Loaded query={query}>
           {({ items }) => (
             <List>

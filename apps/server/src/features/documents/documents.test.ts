@@ -30,7 +30,7 @@ test('a quote keeps every letter as it was typed, and shows its photos', async (
   expect(pdf.photoCount).toBe(4);
 });
 
-test.each(['王小明 髙橋さくら 김민준', 'محمد عبد', 'דוד כהן', 'ተስፋይ ნინო Արամ', 'Ladcykel 🚲'])(
+test.each(['王小明 髙橋さくら 김민준', 'محمد عمر', 'דוד כהן', 'ተስፋይ ნინო Արամ', 'Ladcykel 🚲'])(
   'a quote prints %s in its own letters',
   async (text) => {
     const pdf = await quotePdf([{ text, amountOre: 100 }]);
