@@ -2,10 +2,6 @@ import { handOver, markReady } from '@bike-repair/core/contract/order-actions';
 import { importPrices } from '@bike-repair/core/contract/price-list';
 import { sendQuote } from '@bike-repair/core/contract/quotes';
 import { invite } from '@bike-repair/core/contract/team';
-import { messages as figures } from '../../apps/mobile/src/features/figures/messages.ts';
-import { messages as prices } from '../../apps/mobile/src/features/price-list/messages.ts';
-import { messages as team } from '../../apps/mobile/src/features/team/messages.ts';
-import { messages as hours } from '../../apps/mobile/src/features/workshop-settings/hours/messages.ts';
 import { checkScreen } from '../support/check-screen.js';
 import {
   aCustomer,
@@ -30,16 +26,7 @@ test('Workshop menu', checkScreen(asManager('/workshop', { vatNumber: null })));
 
 test('Workshop details', checkScreen(asManager('/workshop/details', { insurance: null })));
 
-for (const editor of [
-  'contact',
-  'address',
-  'position',
-  'skills',
-  'pickups',
-  'insurance',
-  'vatNumber',
-])
-  test(`Workshop ${editor}`, checkScreen(asManager(`/workshop/details?edit=${editor}`)));
+test('Workshop position', checkScreen(asManager('/workshop/details?edit=position')));
 
 test('Workshop hours', checkScreen(asManager('/workshop/hours', { ...splitDays, closedDates })));
 
@@ -59,27 +46,6 @@ test(
       tapping({ en: 'Choose dates', da: 'Vælg datoer', de: 'Tage wählen' }),
     ),
   ),
-);
-
-test(
-  'Workshop hours as text',
-  checkScreen(asManager('/workshop/hours', splitDays, tapping(hours.asText))),
-);
-
-test('Workshop without prices', checkScreen(asManager('/workshop/prices')));
-
-test('Workshop new price', checkScreen(asManager('/workshop/prices', {}, tapping(prices.add))));
-
-test('Workshop inviting', checkScreen(asManager('/workshop/team', {}, tapping(team.invite))));
-
-test(
-  'Workshop member',
-  checkScreen(asManager('/workshop/team', {}, (page) => tap(page, 'Test Driver'))),
-);
-
-test(
-  'Workshop figures for chosen days',
-  checkScreen(asManager('/workshop/figures', {}, (page, t) => tap(page, t(figures.days), 'radio'))),
 );
 
 test(

@@ -53,7 +53,7 @@ export function StopActions({ stop, onArrive }: Props) {
         ) : (
           <Button icon={Check} {...handedOver} />
         )}
-      </Columns>{' '}
+      </Columns>
     </>
   );
 }

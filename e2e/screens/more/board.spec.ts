@@ -1,9 +1,9 @@
-import { scanTitle } from '../../apps/mobile/src/features/tags/messages.ts';
-import { messages as inbox } from '../../apps/mobile/src/features/inbox/messages.ts';
-import { messages as job } from '../../apps/mobile/src/features/job/messages.ts';
-import { taskLabels } from '../../apps/mobile/src/features/job/task-messages.ts';
-import { checkScreen } from '../support/check-screen.js';
-import { anOrder, aWorkshop, expect, press, sheetOf, shown, test } from '../support/fixtures.js';
+import { scanTitle } from '../../../apps/mobile/src/features/tags/messages.ts';
+import { messages as inbox } from '../../../apps/mobile/src/features/inbox/messages.ts';
+import { messages as job } from '../../../apps/mobile/src/features/job/messages.ts';
+import { taskLabels } from '../../../apps/mobile/src/features/job/task-messages.ts';
+import { checkScreen } from '../../support/check-screen.js';
+import { anOrder, aWorkshop, expect, press, sheetOf, shown, test } from '../../support/fixtures.js';
 
 /** A job with the buttons pressed that lead to a sheet. */
 const sheetAt = (status, ...buttons) =>
@@ -61,4 +61,20 @@ test(
     path: '/inbox',
     prepare: (page, t) => press(page, t(scanTitle)),
   })),
+);
+
+test(
+  'Quote for staff',
+  checkScreen(async (server) => {
+    const { order, staff } = await anOrder(server, 'quote_sent');
+    return { person: staff, path: `/orders/${order.id}/quotes/${order.quotes[0].id}` };
+  }),
+);
+
+test(
+  'Quote builder without prices',
+  checkScreen(async (server) => {
+    const { order, staff } = await anOrder(server, 'at_workshop');
+    return { person: staff, path: `/jobs/${order.id}/quote` };
+  }),
 );
