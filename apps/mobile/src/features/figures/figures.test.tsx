@@ -22,7 +22,7 @@ test('a chart names its best day, then the day that is tapped, and reads out all
   const drawn = (text) => screen.getByText(text, { includeHiddenElements: true });
 
   const chart = await screen.findByRole('img', { name: '1 Mar: 550 kr; 2 Mar: -50 kr' });
-  expect(drawn('1 Mar: 550 kr')).toBeTruthy();
+  expect(drawn('Highest · 1 Mar: 550 kr')).toBeTruthy();
   const [plot] = chart.queryAll((node) => node.props.onResponderGrant && node.props.onLayout);
   await fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 200 } } });
   await fireEvent(plot, 'pressIn', { nativeEvent: { locationX: 150 } });
