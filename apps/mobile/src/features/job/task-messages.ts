@@ -18,8 +18,8 @@ export const taskLabels = {
   },
   'switch-to-dropoff': {
     en: 'Change to drop-off',
-    da: 'Skift til egen aflevering',
-    de: 'Kunde bringt es selbst',
+    da: 'Skift til aflevering på værkstedet',
+    de: 'Auf Abgabe in der Werkstatt ändern',
   },
   'fail-attempt': {
     en: 'Record a failed attempt',
