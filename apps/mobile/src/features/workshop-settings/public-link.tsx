@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { shareLink } from '@/platform/share-link';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Button } from '@/ui/button';
 import { Column, Inline, Panel } from '@/ui/layout';
 import { common } from '@/ui/messages';
@@ -12,6 +13,8 @@ import { ErrorNotice, Notice } from '@/ui/notice';
 import { QrCode } from '@/ui/qr-code';
 import { Text } from '@/ui/text';
 import { messages } from './messages';
+
+const codeSize = 112;
 
 export function PublicLink({ settings: { id, publicLink } }: { settings: WorkshopSettings }) {
   const { t } = useLanguage();
@@ -28,7 +31,12 @@ export function PublicLink({ settings: { id, publicLink } }: { settings: Worksho
             {t(messages.linkText)}
           </Text>
         </Column>
-        <QrCode text={publicLink} size={112} />
+        {/* Working out the code is slow, so the tab does not wait for it. */}
+        <Column style={{ width: codeSize, height: codeSize }}>
+          <BelowTheFold>
+            <QrCode text={publicLink} size={codeSize} />
+          </BelowTheFold>
+        </Column>
       </Inline>
       <Text selectable variant="small">
         {publicLink}
