@@ -27,6 +27,8 @@ create table orders (
   "returnFee" text check ("returnFee" in ('due', 'paid')),
   status text not null,
   "waitingFor" text not null,
+  -- Indexes name this and not "waitingFor", so that a step which keeps the order open rewrites none.
+  "isOpen" boolean not null generated always as ("waitingFor" <> 'nothing') stored,
   "waitingSince" timestamptz not null,
   "driverId" uuid references users,
   "repairStartedAt" timestamptz,
@@ -35,11 +37,12 @@ create table orders (
   "collectionCode" text not null,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null
-);
+) with (fillfactor = 85); -- room for each step's new version of the row
 create index on orders ("customerId", number);
+create index on orders ("customerId") where "isOpen";
 create index on orders ("bikeId", number);
 create index on orders ("workshopId", number);
-create index on orders ("workshopId", number) where "waitingFor" <> 'nothing';
+create index on orders ("workshopId", number) where "isOpen";
 create index on orders ("workshopId", "pickupWindowEnd") where "pickupWindowEnd" is not null;
 
 create table status_events (

@@ -41,7 +41,7 @@ function switchTo(active: boolean) {
       const [found, other] = await query<{ id: string; name: string; open: number }>(
         db,
         sql`select id, name,
-            (select count(*) from orders where "workshopId" = w.id and "waitingFor" <> 'nothing') as open
+            (select count(*) from orders where "workshopId" = w.id and "isOpen") as open
           from workshops w where ${named} limit 2`,
       );
       if (!found || other) {

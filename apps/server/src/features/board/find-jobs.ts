@@ -12,15 +12,12 @@ const searchedText = sql`concat_ws('|', o.number, o.contact ->> 'name', o.contac
 
 export const findJobRoutes = [
   route(getBoard, async (context) => ({
-    items: await jobCards(
-      context,
-      sql`o."waitingFor" <> 'nothing' order by o."waitingSince", o.number`,
-    ),
+    items: await jobCards(context, sql`o."isOpen" order by o."waitingSince", o.number`),
   })),
 
   route(findJobs, async (context) => {
     const { search, only, ...paging } = context.query;
-    const finished = only ? sql`and o."waitingFor" = 'nothing'` : empty;
+    const finished = only ? sql`and not o."isOpen"` : empty;
     const cards = await jobCards(
       context,
       sql`${searchedText} ~* all(${searchPatterns(search)}) ${finished}

@@ -41,7 +41,7 @@ export async function lockBookingFacts(context: Booking) {
     query<BookingFacts>(
       db,
       sql`select ${jsonRow(newOrderKeys)} as keys,
-        (select count(*) from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing')
+        (select count(*) from orders where "customerId" = ${caller.id} and "isOpen")
           as "activeOrders",
         ${jsonRow(workshopById(context, workshopId))} as workshop,
         ${taken} as "takenWindows",

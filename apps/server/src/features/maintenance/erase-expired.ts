@@ -18,7 +18,7 @@ async function eraseOldOrders(services: Services, country: Country): Promise<voi
     services.db,
     sql`delete from orders where id in (
       select o.id from orders o join workshops w on w.id = o."workshopId"
-      where w.country = ${country} and o."waitingFor" = 'nothing' and o."updatedAt" < ${cutoff}
+      where w.country = ${country} and not o."isOpen" and o."updatedAt" < ${cutoff}
         and not exists (select from documents where "orderId" = o.id and "createdAt" >= ${cutoff})
         and not exists (select from refunds where "orderId" = o.id and state = 'pending')
       limit ${ordersAtOnce}) returning id`,

@@ -17,7 +17,7 @@ async function requireNoActiveOrder({ db, caller }: CallerContext): Promise<void
   const orders = await query<{ number: number; isActive: boolean }>(
     db,
     // A bicycle that was collected after its order was cancelled still has to find its way home.
-    sql`select number, "waitingFor" <> 'nothing' or exists (select from refused_handovers
+    sql`select number, "isOpen" or exists (select from refused_handovers
           where "orderId" = orders.id and settlement is null) as "isActive"
       from orders where "customerId" = ${caller.id} order by number for no key update`,
   );

@@ -64,7 +64,7 @@ export const sendReminders: Job = {
     const overdue = await query<Overdue>(
       services.db,
       sql`select id as "orderId", "waitingSince" from orders o
-        where "waitingFor" <> 'nothing'
+        where "isOpen"
           and "waitingSince" + (${patienceHours}::jsonb ->> "waitingFor")::int * interval '1 hour' <= ${now}
           and not exists (select from reminders r where r."orderId" = o.id and r."waitingSince" = o."waitingSince")`,
     );

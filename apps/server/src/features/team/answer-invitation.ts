@@ -45,7 +45,7 @@ export const answeringRoutes = [
     // Staff see their workshop's orders instead of their own, which would leave these unanswered.
     const [active] = await query(
       db,
-      sql`select from orders where "customerId" = ${caller.id} and "waitingFor" <> 'nothing' limit 1`,
+      sql`select from orders where "customerId" = ${caller.id} and "isOpen" limit 1`,
     );
     if (active) refuse(teamProblems.activeOrders);
 

@@ -32,7 +32,7 @@ async function lockAccounts({ db }: Services, emails: string[]) {
   const accounts = await query<Account>(
     db,
     sql`select email, "workshopId", "isManager",
-        exists (select from orders where "customerId" = u.id and "waitingFor" <> 'nothing') as "hasOrders"
+        exists (select from orders where "customerId" = u.id and "isOpen") as "hasOrders"
       from users u where email = any(${emails})`,
   );
   return new Map(accounts.map((account) => [account.email, account]));

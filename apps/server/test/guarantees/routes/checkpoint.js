@@ -23,7 +23,9 @@ const install = `
     for written in select distinct name from checkpoint.writes
         where name not in ('_private_jobs', 'files') loop
       execute format('delete from %1$I;
-        insert into %1$I overriding system value table checkpoint.%1$I', written);
+        insert into %1$I (%2$s) overriding system value select %2$s from checkpoint.%1$I', written,
+        (select string_agg(quote_ident(attname), ', ') from pg_attribute
+          where attrelid = written::regclass and attnum > 0 and attgenerated = ''));
     end loop;
     return query delete from checkpoint.writes returning *;
   end $$;`;
