@@ -70,31 +70,26 @@ function QuoteBuilder({ order, replacesId }: { order: Order; replacesId: string 
       {tried && !quote.complete && (
         <FieldNote error={t(lineCount > 0 ? messages.needsCorrecting : messages.needsALine)} />
       )}
-      <Column
-        gap={desk ? 'xl' : 's'}
-        style={desk && { flexDirection: 'row', alignItems: 'center' }}
-      >
-        <Inline spread grow={desk} aria-live="polite">
-          <Text color="muted">
-            {[
-              t(messages.lineCount(lineCount)),
-              delivery.included && t(messages.withDelivery(formats.money(delivery.ore))),
-            ]
-              .filter(Boolean)
-              .join(' ')}
-          </Text>
-          <Text variant="title" style={{ flexShrink: 0 }}>
-            {formats.money(quote.totalOre)}
-          </Text>
-        </Inline>
-        <Button
-          icon={Send}
-          label={t(messages.send)}
-          busy={send.busy}
-          disabled={!online || Boolean(blockedBy)}
-          onPress={send.run}
-        />
-      </Column>
+      <Inline spread aria-live="polite">
+        <Text color="muted">
+          {[
+            t(messages.lineCount(lineCount)),
+            delivery.included && t(messages.withDelivery(formats.money(delivery.ore))),
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        </Text>
+        <Text variant="title" style={{ flexShrink: 0 }}>
+          {formats.money(quote.totalOre)}
+        </Text>
+      </Inline>
+      <Button
+        icon={Send}
+        label={t(messages.send)}
+        busy={send.busy}
+        disabled={!online || Boolean(blockedBy)}
+        onPress={send.run}
+      />
     </>
   );
   return (
