@@ -1,4 +1,5 @@
 import { Children, type ReactNode } from 'react';
+import { useTopIsDrawn } from './below-the-fold';
 import { Column } from './layout';
 import { PlainView } from './plain';
 import { useIsDesk } from './theme';
@@ -6,13 +7,23 @@ import type { Space } from './tokens';
 
 const sideBySide = { flexDirection: 'row', alignItems: 'flex-start' } as const;
 
+interface Props {
+  gap?: Space;
+  /** The first child fills a phone's screen, so that the others can be drawn just after it. */
+  long?: boolean;
+  children: ReactNode;
+}
+
 /** Its children stand side by side at desk width, and under each other on a phone. */
-export function Columns({ gap = 'xl', children }: { gap?: Space; children: ReactNode }) {
+export function Columns({ gap = 'xl', long, children }: Props) {
   const desk = useIsDesk();
+  const showsAll = useTopIsDrawn() || desk || !long;
   return (
     <Column gap={gap} style={desk && sideBySide}>
-      {Children.map(children, (child) => (
-        <PlainView style={desk && { flex: 1, minWidth: 0 }}>{child}</PlainView>
+      {Children.map(children, (child, place) => (
+        <PlainView style={desk && { flex: 1, minWidth: 0 }}>
+          {(showsAll || place === 0) && child}
+        </PlainView>
       ))}
     </Column>
   );

@@ -80,7 +80,7 @@ export function BookingForm({ workshop, onPlaced }: Props) {
       footer={footer}
     >
       {opensAt && <Notice text={t(messages.closedUntil(formats.dayAndTime(opensAt, today)))} />}
-      <Columns>
+      <Columns long>
         <Column gap="xl">
           <Section title={t(parts.bike)}>
             <BikePicker

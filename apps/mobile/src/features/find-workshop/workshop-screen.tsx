@@ -66,7 +66,7 @@ function Workshop({ workshop }: { workshop: WorkshopDetail }) {
         mayBook && <Button label={t(messages.book)} onPress={() => router.push(`/book/${id}`)} />
       }
     >
-      <Columns>
+      <Columns long>
         <Column gap="xl">
           <Column>
             {copied && <Notice tone="good" text={t(common.linkCopied)} />}
