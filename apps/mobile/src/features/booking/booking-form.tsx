@@ -5,6 +5,7 @@ import { Unreachable } from '@/platform/api/errors';
 import { useOnline } from '@/platform/connection';
 import { useLanguage } from '@/platform/language';
 import { useToday } from '@/platform/today';
+import { useTopIsDrawn } from '@/ui/below-the-fold';
 import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
 import { Column } from '@/ui/layout';
@@ -35,7 +36,11 @@ export function BookingForm({ workshop, onPlaced }: Props) {
   const draft = useDraft();
   const plan = useTransportPlan(workshop, draft);
   const { errors, contact, ...order } = usePlaceOrder(workshop, draft, plan, onPlaced);
-  useEffect(() => changeDraft({ workshop: { id, name } }), [id, name]);
+  // Changing the draft draws the form again, which its first frame need not wait for.
+  const isDrawn = useTopIsDrawn();
+  useEffect(() => {
+    if (isDrawn) changeDraft({ workshop: { id, name } });
+  }, [isDrawn, id, name]);
 
   // The fields at fault may be scrolled out of sight.
   const atFault = Object.entries(parts).filter(([part]) => errors[part]);
