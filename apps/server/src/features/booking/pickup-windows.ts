@@ -71,7 +71,8 @@ export function grantWindow(
   if (!start || !end) return { warning: bookingWarnings.windowInvalid };
 
   const window = { start, end };
-  const { open } = scheduleFrom(workshopDate(start), workshop);
+  const coming = scheduleFrom(workshopDate(now), workshop);
+  const { open } = end <= coming.horizon ? coming : scheduleFrom(workshopDate(start), workshop);
   if (!isValidWindow(window, open, now)) return { warning: bookingWarnings.windowInvalid };
   return hasRoom(window, taken, workshop.pickupsPerWindow)
     ? { window }

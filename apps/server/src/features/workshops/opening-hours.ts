@@ -4,6 +4,7 @@ import type { Localized } from '@bike-repair/core/language';
 import { addDays, fromWorkshopTime } from '@bike-repair/core/rules/calendar';
 import dayjs from 'dayjs';
 import OpeningHours from 'opening_hours';
+import { LruMap } from 'toad-cache';
 import { hoursFaults } from './messages.ts';
 
 // The library reckons in the process's own zone. So it is only ever asked about wall-clock times,
@@ -33,11 +34,17 @@ function worksOnHolidays(hours: OpeningHours): boolean {
   );
 }
 
+// Many workshops write the same, and reading it is half the work.
+const withHolidayRule = new LruMap<string>(5000);
+
 function withHolidays(text: string, country: Country, state = ''): OpeningHours {
-  const written = parse(text, country, state);
-  return worksOnHolidays(written)
-    ? written
-    : parse(`${written.prettifyValue()}; PH off`, country, state);
+  let complete = withHolidayRule.get(text);
+  if (complete === undefined) {
+    const written = parse(text, country, state);
+    complete = worksOnHolidays(written) ? text : `${written.prettifyValue()}; PH off`;
+    withHolidayRule.set(text, complete);
+  }
+  return parse(complete, country, state);
 }
 
 /** Reads hours in OpenStreetMap's notation. Gives the function that says what they mean on a date. */
