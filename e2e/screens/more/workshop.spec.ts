@@ -7,6 +7,7 @@ import { checkScreen } from '../../support/check-screen.js';
 import {
   aCustomer,
   anOrder,
+  aUser,
   aWorkshop,
   expect,
   sheetOf,
@@ -43,10 +44,12 @@ test('Settings for a manager', asManager('/settings'));
 
 test(
   'Updates for staff',
-  checkScreen(async (server) => ({
-    person: (await anOrder(server, 'in_repair')).manager,
-    path: '/notifications',
-  })),
+  checkScreen(async (server, language) => {
+    const workshop = await aWorkshop(server);
+    const person = await aUser(server, { role: 'staff', workshopId: workshop.id, language });
+    await anOrder(server, 'in_repair', { workshop });
+    return { person, path: '/notifications' };
+  }),
 );
 
 test(

@@ -5,7 +5,6 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTask } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
-import { Columns } from '@/ui/columns';
 import { Column, Inline } from '@/ui/layout';
 import { ErrorNotice } from '@/ui/notice';
 import type { Handover } from './handover-sheet';
@@ -37,23 +36,22 @@ export function StopActions({ stop, onArrive }: Props) {
   return (
     <>
       <ErrorNotice error={setOut.error} />
-      <Columns gap="s">
-        <Inline>
-          {stop.state === 'scheduled' && (
-            <Column grow>
-              <Button kind="secondary" {...handedOver} />
-            </Column>
-          )}
+
+      <Inline>
+        {stop.state === 'scheduled' && (
           <Column grow>
-            <Button kind="secondary" {...nobodyHome} />
+            <Button kind="secondary" {...handedOver} />
           </Column>
-        </Inline>
-        {stop.state === 'scheduled' ? (
-          <Button icon={Truck} label={t(messages.setOut)} onPress={setOut.run} />
-        ) : (
-          <Button icon={Check} {...handedOver} />
         )}
-      </Columns>
+        <Column grow>
+          <Button kind="secondary" {...nobodyHome} />
+        </Column>
+      </Inline>
+      {stop.state === 'scheduled' ? (
+        <Button icon={Truck} label={t(messages.setOut)} onPress={setOut.run} />
+      ) : (
+        <Button icon={Check} {...handedOver} />
+      )}
     </>
   );
 }

@@ -48,7 +48,7 @@ export function JobRow({ job }: { job: JobCard }) {
           </Text>
           {job.waitingFor === 'nothing' ? (
             <Text variant="small" color="muted">
-              {formats.shortDate(job.waitingSince)}
+              {formats.date(job.waitingSince)}
             </Text>
           ) : (
             <Age since={job.waitingSince} />

@@ -54,7 +54,7 @@ export function QuoteFields({ order, quote, showErrors }: Props) {
         />
       </Section>
       {!quote.relation.replaces && <RelationChoice order={order} quote={quote} />}
-      <Column gap="none">
+      <Column gap="s">
         <Toggle
           label={t(messages.includeDelivery)}
           value={delivery.included}

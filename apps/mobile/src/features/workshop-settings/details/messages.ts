@@ -6,13 +6,13 @@ export const messages = {
   address: { en: 'Address', da: 'Adresse', de: 'Adresse' },
   addressHint: {
     en: 'A new address moves your pin. Check it on the map afterwards.',
-    da: 'En ny adresse flytter jeres nål. Tjek den på kortet bagefter.',
+    da: 'En ny adresse flytter jeres markering. Tjek den på kortet bagefter.',
     de: 'Eine neue Adresse verschiebt eure Markierung. Prüfe sie danach auf der Karte.',
   },
   position: { en: 'Position on the map', da: 'Placering på kortet', de: 'Position auf der Karte' },
   positionHint: {
     en: 'Put the pin on your door. Distances and the pickup radius are measured from it.',
-    da: 'Sæt nålen ved jeres dør. Afstande og afhentningsradius måles derfra.',
+    da: 'Sæt markeringen ved jeres dør. Afstande og afhentningsradius måles derfra.',
     de: 'Setze die Markierung an eure Tür. Entfernungen und Abholradius werden von dort gemessen.',
   },
   usePosition: {
