@@ -27,7 +27,10 @@ export async function scheduleLeg(
   const { db, clock } = services;
   if (new Date(end) <= clock.now()) refuse(transportProblems.timePassed, 'end');
   // Shares the lock with removal from the team, so that nobody is assigned while they leave.
-  const team = await db('users').where({ id: driverId, workshopId: order.workshopId }).forShare();
+  const team = await db('users')
+    .where({ id: driverId, workshopId: order.workshopId })
+    .forShare()
+    .pluck<string[]>('id');
   if (team.length === 0) refuse(problems.notFound, 'driverId');
 
   return {
