@@ -9,6 +9,7 @@ import { NewOrderSheet, type Decision } from '@/features/job';
 import { ScanSheet, scanTitle, tagNumberIn } from '@/features/tags';
 import { useApi } from '@/platform/api/use-api';
 import { useLanguage } from '@/platform/language';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -97,7 +98,9 @@ export function Board({ wide, selectedId, onOpen }: Props) {
           {searching && (
             <ScrollView keyboardShouldPersistTaps="handled">
               {!showsFinished && jobs && <SearchResults search={search} jobs={jobs} />}
-              <FinishedJobs search={search} />
+              <BelowTheFold>
+                <FinishedJobs search={search} />
+              </BelowTheFold>
             </ScrollView>
           )}
         </SelectedJob>

@@ -3,6 +3,7 @@ import { matcherFor } from '@bike-repair/core/rules/search';
 import { useState } from 'react';
 import { tagNumberIn } from '@/features/tags';
 import { useLanguage } from '@/platform/language';
+import { useTopIsDrawn } from '@/ui/below-the-fold';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { List } from '@/ui/list';
@@ -13,6 +14,7 @@ import { messages } from './messages';
 
 // A screenful. Drawing rows is what takes time between two keystrokes; filtering does not.
 const shownAtFirst = 6;
+const aboveTheKeyboard = 2;
 
 function jobsMatching(search: string, jobs: readonly JobCard[]): JobCard[] {
   const matches = matcherFor(search);
@@ -30,6 +32,7 @@ export function SearchResults({ search, jobs }: { search: string; jobs: readonly
   const { t } = useLanguage();
   const [more, setMore] = useState({ search, shown: shownAtFirst });
   const shown = more.search === search ? more.shown : shownAtFirst;
+  const topIsDrawn = useTopIsDrawn();
   const found = jobsMatching(search, jobs);
   return (
     <Column gap="s">
@@ -37,12 +40,12 @@ export function SearchResults({ search, jobs }: { search: string; jobs: readonly
         {t(found.length > 0 ? messages.openJobs(found.length) : messages.noMatch)}
       </Text>
       <List>
-        {found.slice(0, shown).map((job, place) => (
+        {found.slice(0, topIsDrawn ? shown : aboveTheKeyboard).map((job, place) => (
           // Keyed by place, so that a keystroke rewrites the rows and builds no new ones.
           <JobRow key={place} job={job} />
         ))}
       </List>
-      {found.length > shown && (
+      {topIsDrawn && found.length > shown && (
         <Button
           kind="quiet"
           label={t(common.showMore)}

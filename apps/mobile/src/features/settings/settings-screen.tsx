@@ -16,6 +16,7 @@ import { useSession } from '@/platform/session';
 import { signOut } from '@/platform/sign-out';
 import { Emblem } from '@/ui/badge';
 import { Bicycle } from '@/ui/bicycle';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Inline, Panel } from '@/ui/layout';
 import { List, Row, Section } from '@/ui/list';
@@ -66,39 +67,41 @@ export function SettingsScreen() {
       <Section title={t(messages.language)}>
         <LanguageChoice />
       </Section>
-      <Section title={t(messages.yourData)}>
-        <List>
-          <ExportRow />
-          {user.isDriver && <LeaveRow />}
-          <Row
-            role="button"
-            icon={Trash}
-            color="danger"
-            title={t(messages.deleteAccount)}
-            onPress={() => setSheet('delete')}
-          />
-        </List>
-      </Section>
-      <Section title={t(messages.about)}>
-        <List>
-          {legalLinks.map(({ title, open }) => (
-            <Row key={title} icon={FileText} title={title} onPress={open} />
-          ))}
-          <Row
-            role="button"
-            icon={BookOpen}
-            title={t(messages.credits)}
-            onPress={() => setSheet('credits')}
-          />
-        </List>
-      </Section>
-      <Button
-        kind="secondary"
-        icon={LogOut}
-        label={t(messages.signOut)}
-        busy={leaving.busy}
-        onPress={leaving.run}
-      />
+      <BelowTheFold>
+        <Section title={t(messages.yourData)}>
+          <List>
+            <ExportRow />
+            {user.isDriver && <LeaveRow />}
+            <Row
+              role="button"
+              icon={Trash}
+              color="danger"
+              title={t(messages.deleteAccount)}
+              onPress={() => setSheet('delete')}
+            />
+          </List>
+        </Section>
+        <Section title={t(messages.about)}>
+          <List>
+            {legalLinks.map(({ title, open }) => (
+              <Row key={title} icon={FileText} title={title} onPress={open} />
+            ))}
+            <Row
+              role="button"
+              icon={BookOpen}
+              title={t(messages.credits)}
+              onPress={() => setSheet('credits')}
+            />
+          </List>
+        </Section>
+        <Button
+          kind="secondary"
+          icon={LogOut}
+          label={t(messages.signOut)}
+          busy={leaving.busy}
+          onPress={leaving.run}
+        />
+      </BelowTheFold>
       {sheet === 'contact' && <ContactSheet user={user} onClose={close} />}
       {sheet === 'credits' && <CreditsSheet onClose={close} />}
       {sheet === 'delete' && <DeleteAccountSheet user={user} onClose={close} />}
