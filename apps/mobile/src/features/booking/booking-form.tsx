@@ -105,7 +105,9 @@ export function BookingForm({ workshop, onPlaced }: Props) {
               error={errors.fault}
             />
           </Section>
-          <HandoverSection workshop={workshop} plan={plan} error={errors.pickupAddress} />
+          {isDrawn && (
+            <HandoverSection workshop={workshop} plan={plan} error={errors.pickupAddress} />
+          )}
         </Column>
         <Column gap="xl">
           {plan.picksUp && (
