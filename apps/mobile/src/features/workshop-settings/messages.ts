@@ -1,4 +1,5 @@
 import type { Gap } from '@bike-repair/core/contract/workshop-settings';
+import type { Country } from '@bike-repair/core/countries';
 import type { Localized, Messages } from '@bike-repair/core/language';
 
 export const messages = {
@@ -66,14 +67,24 @@ export const messages = {
   },
 } satisfies Messages;
 
-export const gapTexts: Record<Gap, { why: Localized; action: Localized }> = {
+/** The workshop's country decides which number it has, whatever language it is read in. */
+const vatNumberNames: Record<Country, Localized> = {
+  dk: { en: 'VAT number', da: 'CVR-nummer', de: 'CVR-Nummer' },
+  de: { en: 'VAT number', da: 'momsnummer', de: 'USt-IdNr.' },
+};
+
+export const gapTexts = (country: Country): Record<Gap, { why: Localized; action: Localized }> => ({
   vatNumber: {
     why: {
-      en: 'Customers cannot find or book you without your VAT number.',
-      da: 'Kunder kan hverken finde jer eller bestille uden jeres CVR-nummer.',
-      de: 'Ohne eure USt-IdNr. kann euch niemand finden oder buchen.',
+      en: `Customers cannot find or book you without your ${vatNumberNames[country].en}.`,
+      da: `Kunder kan hverken finde jer eller bestille uden jeres ${vatNumberNames[country].da}.`,
+      de: `Ohne eure ${vatNumberNames[country].de} kann euch niemand finden oder buchen.`,
     },
-    action: { en: 'Enter VAT number', da: 'Angiv CVR-nummer', de: 'USt-IdNr. eintragen' },
+    action: {
+      en: `Enter ${vatNumberNames[country].en}`,
+      da: `Angiv ${vatNumberNames[country].da}`,
+      de: `${vatNumberNames[country].de} eintragen`,
+    },
   },
   payments: {
     why: {
@@ -107,4 +118,4 @@ export const gapTexts: Record<Gap, { why: Localized; action: Localized }> = {
     },
     action: { en: 'Add prices', da: 'Tilføj priser', de: 'Preise anlegen' },
   },
-};
+});

@@ -29,6 +29,7 @@ export function SetupNotice({ complete }: { complete?: boolean }) {
 
   const gaps = complete ? settings.missing : settings.missing.filter(costsBookings).slice(0, 1);
   if (gaps.length === 0) return null;
+  const texts = gapTexts(settings.country);
   return (
     <View style={styles.checklist}>
       <Text variant="heading" level={2}>
@@ -40,8 +41,8 @@ export function SetupNotice({ complete }: { complete?: boolean }) {
           role="button"
           icon={CircleDashed}
           color="attention"
-          title={t(gapTexts[gap].action)}
-          subtitle={t(gapTexts[gap].why)}
+          title={t(texts[gap].action)}
+          subtitle={t(texts[gap].why)}
           trailing={<Icon glyph={ChevronRight} color="attention" />}
           onPress={() => router.push(whereToMend(gap))}
         />

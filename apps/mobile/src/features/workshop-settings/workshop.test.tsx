@@ -1,6 +1,7 @@
 import { changeSettings, getSettings } from '@bike-repair/core/contract/workshop-settings';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { setLanguage } from '@/platform/language';
 import { openApp } from '@test/open-app';
 import { press } from '@test/press';
 import { manager, staff, workshopCard } from '@test/samples';
@@ -46,4 +47,22 @@ test('a manager opens on Saturdays, with the time typed on a keypad that has no 
       { openingHours: 'Mo-Fr 09:00-17:00; Sa 09:00-13:30' },
     ]),
   );
+});
+
+describe('the VAT number is named by the workshop’s country', () => {
+  afterEach(() => act(() => setLanguage('en')));
+
+  test.each([
+    ['de', 'da', 'Angiv momsnummer', 'Momsnummer'],
+    ['dk', 'de', 'CVR-Nummer eintragen', 'CVR-Nummer'],
+  ])('in %s, read in %s', async (country, language, action, label) => {
+    await setLanguage(language);
+    await openApp('/workshop', {
+      user: { ...manager, language },
+      answers: [[getSettings, { ...settings, country }]],
+    });
+    await press(new RegExp(action));
+
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  });
 });

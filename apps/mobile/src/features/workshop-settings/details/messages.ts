@@ -1,3 +1,4 @@
+import type { Country } from '@bike-repair/core/countries';
 import type { Messages } from '@bike-repair/core/language';
 
 export const messages = {
@@ -69,6 +70,11 @@ export const messages = {
     da: 'Vi er ikke længere forsikret',
     de: 'Wir sind nicht mehr versichert',
   },
+  deleteInsurance: {
+    en: 'Delete the insurance',
+    da: 'Slet forsikringen',
+    de: 'Versicherung löschen',
+  },
   removeInsuranceText: {
     en: 'New customers can then choose neither pickup nor delivery.',
     da: 'Nye kunder kan så hverken vælge afhentning eller levering.',
@@ -76,7 +82,10 @@ export const messages = {
   },
   receipts: { en: 'On receipts', da: 'På kvitteringer', de: 'Auf Quittungen' },
   vat: { en: 'VAT', da: 'Moms', de: 'Mehrwertsteuer' },
-  vatNumber: { en: 'VAT number', da: 'CVR-nummer', de: 'USt-IdNr.' },
+  vatNumber: (country: Country) =>
+    country === 'dk'
+      ? { en: 'VAT number', da: 'CVR-nummer', de: 'CVR-Nummer' }
+      : { en: 'VAT number', da: 'Momsnummer', de: 'USt-IdNr.' },
   vatRate: { en: 'VAT rate', da: 'Momssats', de: 'Steuersatz' },
   vatRateHint: {
     en: 'Prices include it. Receipts already issued keep their rate.',

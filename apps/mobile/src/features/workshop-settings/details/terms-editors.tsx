@@ -8,7 +8,6 @@ import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { FormField } from '@/ui/form-field';
 import { FormSheet } from '@/ui/form-sheet';
-import { common } from '@/ui/messages';
 import { Text } from '@/ui/text';
 import { saveAnd, saveSettings, type EditorProps } from '../use-settings';
 import { messages } from './messages';
@@ -62,7 +61,7 @@ export function InsuranceEditor({ settings, onClose }: EditorProps) {
         danger
         title={t(messages.removeInsurance)}
         text={t(messages.removeInsuranceText)}
-        confirmLabel={t(common.delete)}
+        confirmLabel={t(messages.deleteInsurance)}
         onConfirm={() => saveSettings({ insurance: null })}
         onClose={onClose}
       />
@@ -113,7 +112,7 @@ export function VatEditor({ settings, onClose }: EditorProps) {
       <FormField
         form={form}
         name="vatNumber"
-        label={t(messages.vatNumber)}
+        label={t(messages.vatNumber(settings.country))}
         autoCapitalize="characters"
         autoCorrect={false}
       />
