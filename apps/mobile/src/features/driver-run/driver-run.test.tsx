@@ -113,6 +113,7 @@ test('a report that the server cannot take is kept with its photo, and can be tr
   const server = await openRun([reportLeg, () => answers.shift()], ...accepting);
   await collectWithPhoto();
   await screen.findByText(/The workshop has not got this/);
+  expect(screen.getByText('Something is not sent')).toBeOnTheScreen();
   expect(files.size).toBe(1);
 
   await press('Try again');

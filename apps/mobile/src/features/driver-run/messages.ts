@@ -113,6 +113,7 @@ export const queueMessages = {
     de: 'Was wartet, bleibt auf diesem Gerät und wird gesendet, sobald die App offen ist und Empfang hat.',
   },
   allSent: { en: 'Everything is sent', da: 'Alt er sendt', de: 'Alles gesendet' },
+  notAllSent: { en: 'Something is not sent', da: 'Ikke alt er sendt', de: 'Nicht alles gesendet' },
   notSent: { en: 'Not sent yet', da: 'Ikke sendt endnu', de: 'Ungesendet' },
   refused: {
     en: 'This stop had been called off or moved. The workshop and the customer have been told. Ask the workshop what to do about the bicycle.',

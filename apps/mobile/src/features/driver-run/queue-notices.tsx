@@ -13,7 +13,7 @@ import { common } from '@/ui/messages';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { size } from '@/ui/tokens';
+import { size, space } from '@/ui/tokens';
 import { messages, queueMessages } from './messages';
 import {
   forgetRefusals,
@@ -23,6 +23,8 @@ import {
   useQueue,
   type QueuedReport,
 } from './queue/queue';
+
+const isStuck = ({ state }: QueuedReport) => state === 'stuck';
 
 function useSummary() {
   const { t, formats } = useLanguage();
@@ -35,17 +37,17 @@ export function QueueTroubles({ workshopPhone }: { workshopPhone: string | undef
   const { t } = useLanguage();
   const summary = useSummary();
   const queue = useQueue();
-  const titleOf = (report: QueuedReport) => `${report.addressLine}: ${summary(report)}`;
+  const titleOf = (report: QueuedReport) => `${report.addressLine} · ${summary(report)}`;
   const refused = queue.filter(({ state }) => state === 'refused');
   const lastPerLeg = new Map(refused.map((report) => [report.legId, report]));
-  const stuck = queue.filter(({ state }) => state === 'stuck');
+  const stuck = queue.filter(isStuck);
   const withoutPhoto = queue.filter(
     (each) => each.state === 'sent' && each.hasPhoto && !each.photoId,
   );
 
   const actions = (label: string, onPress: () => unknown) => (
-    <Inline wrap gap="l">
-      <Button compact kind="quiet" label={label} onPress={onPress} />
+    <Inline wrap gap="l" style={{ marginTop: space.xs, rowGap: 0 }}>
+      <Button compact kind="secondary" label={label} onPress={onPress} />
       {workshopPhone && (
         <Button
           compact
@@ -96,7 +98,9 @@ export function QueueTroubles({ workshopPhone }: { workshopPhone: string | undef
 export function QueueStatus() {
   const { t } = useLanguage();
   const summary = useSummary();
-  const waiting = useQueue().filter(isWaiting);
+  const queue = useQueue();
+  const waiting = queue.filter(isWaiting);
+  const rest = t(queue.some(isStuck) ? queueMessages.notAllSent : queueMessages.allSent);
   const [listed, setListed] = useState(false);
   const label = t(queueMessages.waiting(waiting.length));
   return (
@@ -111,14 +115,11 @@ export function QueueStatus() {
         />
       ) : (
         <Text variant="small" color="muted">
-          {t(queueMessages.allSent)}
+          {rest}
         </Text>
       )}
       {listed && (
-        <Sheet
-          title={waiting.length > 0 ? label : t(queueMessages.allSent)}
-          onClose={() => setListed(false)}
-        >
+        <Sheet title={waiting.length > 0 ? label : rest} onClose={() => setListed(false)}>
           <Text color="muted">{t(queueMessages.waitingText)}</Text>
           <List>
             {waiting.map((report) => (
