@@ -101,7 +101,7 @@ export function BookingForm({ workshop, onPlaced }: Props) {
               label={t(messages.fault)}
               placeholder={t(messages.faultExample)}
               value={draft.fault ?? ''}
-              onChangeText={(fault) => changeDraft({ fault })}
+              onChangeText={(fault) => changeDraft({ fault, workshop: { id, name } })}
               error={errors.fault}
             />
           </Section>
