@@ -1,9 +1,19 @@
-import { scanTitle } from '../../../apps/mobile/src/features/tags/messages.ts';
+import { addBike } from '@bike-repair/core/contract/bikes';
+import { messages as tags, scanTitle } from '../../../apps/mobile/src/features/tags/messages.ts';
 import { messages as inbox } from '../../../apps/mobile/src/features/inbox/messages.ts';
 import { messages as job } from '../../../apps/mobile/src/features/job/messages.ts';
 import { taskLabels } from '../../../apps/mobile/src/features/job/task-messages.ts';
 import { checkScreen } from '../../support/check-screen.js';
-import { anOrder, aWorkshop, expect, press, sheetOf, shown, test } from '../../support/fixtures.js';
+import {
+  aCustomer,
+  anOrder,
+  aWorkshop,
+  expect,
+  press,
+  sheetOf,
+  shown,
+  test,
+} from '../../support/fixtures.js';
 
 /** A job with the buttons pressed that lead to a sheet. */
 const sheetAt = (status, ...buttons) =>
@@ -25,6 +35,35 @@ test('Job rejecting', sheetAt('requested', job.more, taskLabels.reject));
 test('Job scheduling', sheetAt('accepted', taskLabels['schedule-pickup']));
 
 test('Job picking up', sheetAt('pickup_scheduled', taskLabels['pick-up']));
+
+test('Job changing to drop-off', sheetAt('accepted', job.more, taskLabels['switch-to-dropoff']));
+
+test('Job failing an attempt', sheetAt('pickup_scheduled', job.more, taskLabels['fail-attempt']));
+
+test(
+  'Job receiving with a photo',
+  sheetAt('picked_up', job.more, taskLabels['receive-with-photo']),
+);
+
+test('Job declining a quote', sheetAt('quote_sent', job.more, taskLabels['decline-quote'](1)));
+
+test('Job closing', sheetAt('ready_for_collection', job.more, taskLabels.close));
+
+test('Job marking ready', sheetAt('in_repair', job.more, taskLabels['mark-ready']));
+
+test(
+  'Job accepting a drop-off',
+  checkScreen(async (server) => {
+    const given = {
+      handover: 'self_dropoff',
+      pickupAddressId: undefined,
+      returnMethod: 'self_collect',
+    };
+    const { order, staff } = await anOrder(server, 'requested', given);
+    const prepare = (page, t) => press(page, t(taskLabels.accept));
+    return { person: staff, path: `/jobs/${order.id}`, prepare };
+  }),
+);
 
 test('Job posting an update', sheetAt('in_repair', job.more, taskLabels.note));
 
@@ -61,6 +100,36 @@ test(
     path: '/inbox',
     prepare: (page, t) => press(page, t(scanTitle)),
   })),
+);
+
+test(
+  'Inbox with an unknown tag',
+  checkScreen(async (server) => ({
+    person: (await aWorkshop(server)).staff,
+    path: '/inbox',
+    async prepare(page, t) {
+      await press(page, t(scanTitle));
+      await page.getByLabel(t(tags.number)).fill('42');
+      await press(page, t(tags.open));
+      await expect(sheetOf(page).getByRole('alert')).toBeVisible();
+    },
+  })),
+);
+
+test(
+  'Tag with long lines',
+  checkScreen(async (server) => {
+    const name =
+      'Værkstedet for ladcykler, elcykler og racercykler ved den gamle godsbanegård i Aarhus';
+    const workshop = await aWorkshop(server, { name });
+    const customer = await aCustomer(server, {
+      name: 'Test Customer With A Very Long Double-Barrelled Family Name That Goes On',
+    });
+    const label = 'Dunkelgrünes Familienlastenfahrrad mit Regenverdeck und Korb';
+    const bike = await customer.call(addBike, { body: { label, type: 'cargo' } });
+    const { order } = await anOrder(server, 'at_workshop', { workshop, customer, bikeId: bike.id });
+    return { person: workshop.staff, path: `/jobs/${order.id}/tag` };
+  }),
 );
 
 test(

@@ -4,6 +4,7 @@ import { answerDamageReport, reportDamage } from '@bike-repair/core/contract/inc
 import { chooseReturn } from '@bike-repair/core/contract/order-actions';
 import { common } from '../../../apps/mobile/src/ui/messages.ts';
 import { messages as bikes } from '../../../apps/mobile/src/features/bikes/messages.ts';
+import { draftMessages } from '../../../apps/mobile/src/features/booking/draft-messages.ts';
 import { messages as booking } from '../../../apps/mobile/src/features/booking/messages.ts';
 import { messages as documents } from '../../../apps/mobile/src/features/documents/messages.ts';
 import { damageMessages } from '../../../apps/mobile/src/features/incidents/messages.ts';
@@ -151,8 +152,7 @@ test(
   })),
 );
 
-test(
-  'Orders with a draft',
+const withDraft = (then?) =>
   checkScreen(async (server) => ({
     person: await aReturningCustomer(server),
     path: `/book/${(await aWorkshop(server)).id}`,
@@ -160,8 +160,45 @@ test(
       await page.getByLabel(t(booking.fault)).fill('The rear tyre is flat.');
       await page.goto('/orders');
       await expect(shown(page, 'Test Cykler')).toBeVisible();
+      await then?.(page, t);
     },
+  }));
+
+test('Orders with a draft', withDraft());
+
+test(
+  'Discard draft',
+  withDraft((page, t) => press(page, t(draftMessages.discard))),
+);
+
+test(
+  'Choose country',
+  checkScreen(async (server) => ({
+    person: await aCustomer(server),
+    path: '/find',
+    prepare: (page, t) => tap(page, `${t(common.country)}:`),
   })),
+);
+
+test(
+  'Delete address',
+  checkScreen(async (server) => ({
+    person: await aReturningCustomer(server),
+    path: '/settings/addresses',
+    prepare: (page, t) => tap(page, `${t(common.delete)}:`),
+  })),
+);
+
+test(
+  'Collect it myself',
+  checkScreen(async (server) => {
+    const { customer, order } = await anOrder(server, 'quote_sent', {
+      returnMethod: 'self_collect',
+    });
+    await customer.on(order, chooseReturn, { returnMethod: 'delivery' });
+    const prepare = (page, t) => press(page, t(quotes.collectMyself));
+    return { person: customer, path: quotePath(order.quotes[0]), prepare };
+  }),
 );
 
 test(

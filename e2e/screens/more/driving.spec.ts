@@ -1,8 +1,15 @@
+import { cancel } from '@bike-repair/core/contract/order-actions';
 import { reportNames } from '@bike-repair/core/messages/legs';
-import { messages, queueMessages } from '../../../apps/mobile/src/features/driver-run/messages.ts';
+import {
+  confirmLabels,
+  messages,
+  queueMessages,
+} from '../../../apps/mobile/src/features/driver-run/messages.ts';
+import { messages as photos } from '../../../apps/mobile/src/features/photos/messages.ts';
 import { checkScreen } from '../../support/check-screen.js';
-import { aDay } from '../../support/driving.js';
-import { expect, press, shown, tap, test } from '../../support/fixtures.js';
+import { aDay, aStop } from '../../support/driving.js';
+import { aWorkshop, expect, press, shown, tap, test } from '../../support/fixtures.js';
+import { choosePhoto } from '../../support/photos.js';
 
 const onTheRun = (who, prepare) =>
   checkScreen(async (server) => ({ person: (await aDay(server))[who], path: '/run', prepare }));
@@ -37,4 +44,61 @@ test(
 test(
   'Run moving a stop',
   onTheRun('staff', (page, t) => tap(page, `${t(messages.move)}: Skovvejen 17`)),
+);
+
+const collected = reportNames.pickup.handed_over;
+
+/** The customer cancels while the driver, who has no coverage, reports on the stop. */
+const cancelledDuring = (report, notice) =>
+  checkScreen(async (server) => {
+    const workshop = await aWorkshop(server);
+    const { order, customer, driver } = await aStop(server, workshop);
+    await aStop(server, workshop, { line: 'Skovvejen 17', km: 3 });
+    async function prepare(page, t) {
+      await expect(shown(page, t(messages.nextStop))).toBeVisible();
+      await page.context().setOffline(true);
+      await customer.on(order, cancel);
+      await report(page, t);
+      await page.context().setOffline(false);
+      await expect(shown(page, t(notice))).toBeVisible();
+    }
+    return { person: driver, path: '/run', prepare };
+  });
+
+test(
+  'Run with a stop called off',
+  cancelledDuring((page, t) => press(page, t(messages.setOut)), queueMessages.calledOff),
+);
+
+test(
+  'Run with a refused pickup',
+  cancelledDuring(async (page, t) => {
+    await press(page, t(collected));
+    await press(page, t(confirmLabels.pickup));
+  }, queueMessages.refused),
+);
+
+/** Makes the server refuse a request, by swapping its body for one that it cannot take. */
+const spoil = (page, address, postData) =>
+  page.route(address, (route) => route.continue({ postData }));
+
+test(
+  'Run with a stuck report',
+  onTheRun('driver', async (page, t) => {
+    await spoil(page, '**/api/legs/*/reports', '{}');
+    await press(page, t(messages.setOut));
+    await expect(shown(page, t(queueMessages.stuck('')))).toBeVisible();
+  }),
+);
+
+test(
+  'Run with a lost photo',
+  onTheRun('driver', async (page, t) => {
+    await spoil(page, '**/api/photos', 'No photo');
+    await press(page, t(collected));
+    await choosePhoto(page, { button: t(photos.library) });
+    await expect(shown(page, t(messages.removePhoto))).toBeVisible();
+    await press(page, t(confirmLabels.pickup));
+    await expect(shown(page, t(queueMessages.photoLost))).toBeVisible();
+  }),
 );

@@ -1,4 +1,5 @@
 import { startOnboarding } from '@bike-repair/core/contract/checkout';
+import { accountTexts } from '../../../apps/mobile/src/features/pay/record-messages.ts';
 import { common } from '../../../apps/mobile/src/ui/messages.ts';
 import { stripePaymentProvider } from '../../../apps/server/src/adapters/payments/stripe-provider.ts';
 import { aQuotedOrder } from '../../../apps/server/test/payments.js';
@@ -45,3 +46,27 @@ test(
     }),
   ),
 );
+
+for (const state of ['missing', 'incomplete', 'in_review', 'ready']) {
+  test(
+    `Stripe account ${state}`,
+    checkScreen(async () => {
+      const { manager } = await aWorkshop(server);
+      if (state !== 'missing') {
+        const account = new URL((await manager.call(startOnboarding)).url).searchParams.get(
+          'account',
+        );
+        if (state !== 'incomplete') stripe.books.setChargesEnabled(account, state === 'ready');
+        await stripe.delivered();
+      }
+      const prepare = (page, t) =>
+        shown(page, t(accountTexts[state])).evaluate((notice) => notice.scrollIntoView());
+      return {
+        person: manager,
+        path: '/workshop/details',
+        device: { baseURL: server.url },
+        prepare,
+      };
+    }),
+  );
+}

@@ -2,8 +2,11 @@ import { invite } from '@bike-repair/core/contract/team';
 import { messages as figures } from '../../../apps/mobile/src/features/figures/messages.ts';
 import { messages as prices } from '../../../apps/mobile/src/features/price-list/messages.ts';
 import { messages as team } from '../../../apps/mobile/src/features/team/messages.ts';
+import { messages as details } from '../../../apps/mobile/src/features/workshop-settings/details/messages.ts';
 import { messages as hours } from '../../../apps/mobile/src/features/workshop-settings/hours/messages.ts';
+import { common } from '../../../apps/mobile/src/ui/messages.ts';
 import { checkScreen } from '../../support/check-screen.js';
+import { aDay } from '../../support/driving.js';
 import {
   aCustomer,
   anOrder,
@@ -14,6 +17,7 @@ import {
   tap,
   test,
 } from '../../support/fixtures.js';
+import { aPriceList } from '../../support/workshop.js';
 
 const asManager = (path, prepare) =>
   checkScreen(async (server) => ({ person: (await aWorkshop(server)).manager, path, prepare }));
@@ -63,4 +67,51 @@ test(
     }
     return { person, path: '/orders', prepare };
   }),
+);
+
+test(
+  'Workshop removing the insurance',
+  asManager('/workshop/details?edit=insurance', tapping(details.removeInsurance)),
+);
+
+test('Workshop leaving', asManager('/workshop/team', tapping(team.leave)));
+
+test(
+  'Workshop removing a driver',
+  checkScreen(async (server) => ({
+    person: (await aDay(server)).manager,
+    path: '/workshop/team',
+    async prepare(page, t) {
+      await tap(page, 'Test Driver');
+      await tap(page, t(team.remove));
+    },
+  })),
+);
+
+test(
+  'Workshop deleting a price',
+  checkScreen(async (server) => {
+    const { manager } = await aWorkshop(server);
+    await aPriceList(manager);
+    async function prepare(page, t) {
+      await tap(page, /275/);
+      await tap(sheetOf(page), t(common.delete));
+    }
+    return { person: manager, path: '/workshop/prices', prepare };
+  }),
+);
+
+test(
+  'Workshop in Germany without a VAT number',
+  checkScreen(async (server) => ({
+    person: (
+      await aWorkshop(server, {
+        country: 'de',
+        postalCode: '24937',
+        city: 'Flensburg',
+        vatNumber: null,
+      })
+    ).manager,
+    path: '/workshop',
+  })),
 );

@@ -6,6 +6,7 @@ import { sendCommand, useCommand } from '@/platform/api/use-command';
 import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { common } from '@/ui/messages';
 import { ErrorNotice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { messages } from './messages';
@@ -26,6 +27,7 @@ export function AcceptSheet({ order, onClose }: { order: Order; onClose: () => v
         {...sheet}
         text={order.fault}
         confirmLabel={t(taskLabels.accept)}
+        keepLabel={t(common.back)}
         onConfirm={() => sendCommand(accept, { params, body: {} })}
       >
         <Trips order={order} />

@@ -43,7 +43,7 @@ export const taskLabels = {
   }),
   'decline-quote': (number: number) => ({
     en: `Record quote ${number} as declined`,
-    da: `Registrer tilbud ${number} som afslået`,
+    da: `Registrer tilbud\u00a0${number} som afslået`,
     de: `Angebot ${number} als abgelehnt erfassen`,
   }),
   'no-repair': {

@@ -4,6 +4,7 @@ import { useLanguage } from '@/platform/language';
 import { Button } from '@/ui/button';
 import { Inline } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { space } from '@/ui/tokens';
 import { messages } from './messages';
 import { setPush, usePushSetting } from './push-setting';
 
@@ -15,7 +16,7 @@ export function PushOffer() {
   if (!undecided) return null;
   return (
     <Notice tone="accent" icon={Bell} text={t(messages.offer)}>
-      <Inline wrap gap="l">
+      <Inline wrap gap="l" style={{ marginTop: space.xs }}>
         <Button
           compact
           kind="secondary"

@@ -47,7 +47,12 @@ function Preview({ tag: { number, link, lines } }: { tag: Tag }) {
         <Text variant="display">{number}</Text>
         <QrCode text={link} size={200} label={t(messages.qrCode)} />
         {lines.map((line, index) => (
-          <Text key={index} variant={index === 0 ? 'strong' : 'small'} align="center">
+          <Text
+            key={index}
+            variant={index === 0 ? 'strong' : 'small'}
+            align="center"
+            numberOfLines={2}
+          >
             {line}
           </Text>
         ))}

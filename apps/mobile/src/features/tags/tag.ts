@@ -33,6 +33,7 @@ export function tagPage({ number, link, lines }: Tag): string {
   h1 { margin: 0; font-size: 30pt }
   svg { width: 42mm }
   p { margin: 0; max-height: 2.6em; overflow: hidden; overflow-wrap: anywhere }
+  p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2 }
   p:first-of-type { font-weight: bold }
 </style>
 <h1>${number}</h1>
