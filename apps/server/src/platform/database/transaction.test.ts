@@ -50,9 +50,13 @@ test.each([
 });
 
 test('work that outlives its transaction cannot slip into the next one', async () => {
-  const over = await transact(server.db, async (db) => ({ db }));
+  const over = await transact(server.db, async (db) => ({
+    db,
+    unsent: db('parts').insert({ name: 'chain' }),
+  }));
 
   await expect(write(over.db, add('chain'))).rejects.toThrow('The transaction is over');
   await expect(query(over.db, add('chain'))).rejects.toThrow('The transaction is over');
-  expect(() => over.db('parts')).toThrow('The transaction is over');
+  await expect(over.unsent).rejects.toThrow('The transaction is over');
+  expect(await parts()).toEqual([]);
 });

@@ -28,7 +28,11 @@ export async function transact<Result>(
     if (isOver) throw new Error('The transaction is over');
     return connection;
   }
-  const db: Database = Object.assign((table: string) => pool(table).connection(heldConnection()), {
+  // A builder is sent some time after it is made, so it must ask again then.
+  const forKnex = {
+    query: (statement: pg.QueryConfig, done: () => void) => heldConnection().query(statement, done),
+  };
+  const db: Database = Object.assign((table: string) => pool(table).connection(forKnex), {
     client: pool.client,
     held: { connection: heldConnection, onFailure },
   });
