@@ -7,7 +7,7 @@ import {
   type UrlParts,
 } from '@bike-repair/core/contract/endpoint';
 import * as v from 'valibot';
-import { setOnline } from '../connection';
+import { trackRequest } from '../connection';
 import { currentLanguage } from '../language';
 import { expireSession, useSession } from '../session';
 import { Refused, Unreachable } from './errors';
@@ -23,6 +23,7 @@ function authHeaders(): Record<string, string> {
 async function exchange(url: string, init: RequestInit, timeoutMs: number, isFile: boolean) {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  const setOnline = trackRequest();
   try {
     const response = await fetch(serverUrl + url, { ...init, signal: timeout.signal });
     if (isFile && response.ok && !response.headers.get('content-type')?.includes('html'))
