@@ -1,22 +1,14 @@
-import { stripePaymentProvider } from '../apps/server/src/adapters/payments/stripe-provider.ts';
 import { aQuotedOrder } from '../apps/server/test/payments.js';
-import { startStripe } from '../apps/server/test/stripe/stand-in.js';
 import { routeStripeJs } from '../apps/server/test/stripe/stripe-js.js';
-import { startTestServer } from '../apps/server/test/test-server.js';
 import { aWorkshop, expect, shown, tap, test } from './support/fixtures.js';
 import { quotePath } from './support/money.js';
+import { startServerWithStripe } from './support/stripe.js';
 
-let stripe, server;
+let stripe, server, stop;
 test.beforeAll(async () => {
-  stripe = await startStripe();
-  const paymentProvider = stripePaymentProvider(stripe.settings);
-  server = await startTestServer({ adapters: { paymentProvider } });
-  stripe.serverUrl = server.url;
+  ({ stripe, server, stop } = await startServerWithStripe());
 });
-test.afterAll(async () => {
-  await stripe.stop();
-  await server.stop();
-});
+test.afterAll(() => stop());
 
 test('a workshop sets up Stripe, and is paid through 3-D Secure', async ({ open }) => {
   const device = { baseURL: server.url };

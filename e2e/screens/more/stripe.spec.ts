@@ -1,26 +1,18 @@
 import { startOnboarding } from '@bike-repair/core/contract/checkout';
 import { accountTexts } from '../../../apps/mobile/src/features/pay/record-messages.ts';
 import { common } from '../../../apps/mobile/src/ui/messages.ts';
-import { stripePaymentProvider } from '../../../apps/server/src/adapters/payments/stripe-provider.ts';
 import { aQuotedOrder } from '../../../apps/server/test/payments.js';
-import { startStripe } from '../../../apps/server/test/stripe/stand-in.js';
 import { routeStripeJs } from '../../../apps/server/test/stripe/stripe-js.js';
-import { startTestServer } from '../../../apps/server/test/test-server.js';
 import { checkScreen } from '../../support/check-screen.js';
 import { aWorkshop, expect, shown, tap, test } from '../../support/fixtures.js';
 import { payPath } from '../../support/money.js';
+import { startServerWithStripe } from '../../support/stripe.js';
 
-let stripe, server;
+let stripe, server, stop;
 test.beforeAll(async () => {
-  stripe = await startStripe();
-  const paymentProvider = stripePaymentProvider(stripe.settings);
-  server = await startTestServer({ adapters: { paymentProvider } });
-  stripe.serverUrl = server.url;
+  ({ stripe, server, stop } = await startServerWithStripe());
 });
-test.afterAll(async () => {
-  await stripe.stop();
-  await server.stop();
-});
+test.afterAll(() => stop());
 
 const payScreen = (prepare) => async () => {
   const workshop = await aWorkshop(server);
